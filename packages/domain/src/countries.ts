@@ -1,0 +1,25 @@
+import { countries } from 'countries-list';
+import { z } from 'zod';
+
+export interface Country {
+  /** ISO 3166-1 alpha-2 code. */
+  code: string;
+  name: string;
+}
+
+const countryNamesByCode = new Map(Object.entries(countries).map(([code, { name }]) => [code, name]));
+
+export const countryCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code) => countryNamesByCode.has(code), 'Choose a country');
+
+/** Returns the English name of `countryCode`, or the code itself when it is unknown. */
+export function getCountryName(countryCode: string): string {
+  return countryNamesByCode.get(countryCode) ?? countryCode;
+}
+
+export function listCountries(): Country[] {
+  return [...countryNamesByCode].map(([code, name]) => ({ code, name })).sort((a, b) => a.name.localeCompare(b.name));
+}

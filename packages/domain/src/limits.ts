@@ -1,0 +1,23 @@
+/** Input limits shared by the forms and the API. Text lengths count grapheme clusters. */
+export const LIMITS = {
+  photosPerSpot: 10,
+  photoLongEdgePixels: 3072,
+  uploadBytes: 20 * 1024 * 1024,
+  uploadPixels: 25_000_000,
+  unpublishedUploadBytesPerUser: 2 * 1024 * 1024 * 1024,
+  spotsPerDay: 300,
+  commentsPerHour: 60,
+  plateLookupsPerHour: 120,
+  captionLength: 2000,
+  commentLength: 500,
+  tagCount: 20,
+  tagLength: 30,
+  modelNameLength: 60,
+  trimLength: 60,
+  colourLength: 40,
+  plateLength: 16,
+  localityNameLength: 100,
+  searchQueryLength: 100,
+  earliestYear: 1885,
+  powerKw: 2000,
+} as const;

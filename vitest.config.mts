@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['packages/domain/src/**/*.test.ts'], testTimeout: 60_000, isolate: false } },
+      {
+        test: {
+          name: 'api',
+          include: ['apps/api/**/*.test.ts'],
+          globalSetup: 'apps/api/test/globalSetup.ts',
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+          // Each test creates its own server and database, so the test files of one worker can share loaded modules.
+          isolate: false,
+        },
+      },
+    ],
+  },
+});
