@@ -1,5 +1,5 @@
 import { findBrand, getBrandName } from './catalog/catalog';
-import { findLeadingModel, findTrim } from './catalog/nameMatching';
+import { findLeadingModel, findModelByTrim, findTrim } from './catalog/nameMatching';
 import { getRarityRank, type Rarity } from './rarityTiers';
 
 export const CLASSIC_AGE_YEARS = 30;
@@ -30,11 +30,11 @@ export interface RarityClassification {
 }
 
 function findMostSpecificMatch({ brandId, modelName, trim }: RarityInput): RarityReason {
-  const match = findLeadingModel(brandId, modelName ?? '');
-  if (!match) return { type: 'brand', tier: findBrand(brandId)?.tier ?? 'common', brandName: getBrandName(brandId) };
+  const modelText = modelName ?? '';
+  const model = findLeadingModel(brandId, modelText)?.model ?? findModelByTrim(brandId, modelText);
+  if (!model) return { type: 'brand', tier: findBrand(brandId)?.tier ?? 'common', brandName: getBrandName(brandId) };
 
-  const { model, remainingText } = match;
-  const catalogTrim = findTrim(model, `${remainingText} ${trim ?? ''}`);
+  const catalogTrim = findTrim(model, `${modelText} ${trim ?? ''}`);
   if (!catalogTrim) return { type: 'model', tier: model.tier, modelName: model.name };
   return { type: 'trim', tier: catalogTrim.tier, modelName: model.name, trimName: catalogTrim.name };
 }

@@ -3,7 +3,20 @@ import { findBrand, findModel, listBrands, type CatalogBrand, type CatalogModel,
 import { buildNameKey } from './nameKeys';
 
 /** The brands that a picker offers before the user types. */
-export const POPULAR_BRAND_IDS: readonly string[] = ['porsche', 'ferrari', 'lamborghini', 'bmw', 'volkswagen'];
+export const POPULAR_BRAND_IDS: readonly string[] = [
+  'porsche',
+  'ferrari',
+  'lamborghini',
+  'bmw',
+  'mercedes-benz',
+  'audi',
+  'mclaren',
+  'aston-martin',
+  'volkswagen',
+  'ford',
+  'toyota',
+  'alfa-romeo',
+];
 
 /** Lower ranks are listed first. */
 const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, typo: 4, none: 5 };

@@ -1,0 +1,148 @@
+import type { BrandDefinition } from '../brandDefinition';
+
+export const AMERICAN_BRANDS: BrandDefinition[] = [
+  { name: 'AMC', tier: 'rare', aliases: ['American Motors'], models: { rare: 'AMX, Eagle, Gremlin, Javelin, Pacer' } },
+  {
+    name: 'Buick',
+    tier: 'uncommon',
+    models: { uncommon: 'Century, Electra, LeSabre, Park Avenue, Regal, Riviera, Roadmaster, Skylark' },
+    trims: { Regal: { rare: 'Grand National', epic: 'GNX' } },
+  },
+  {
+    name: 'Cadillac',
+    tier: 'uncommon',
+    models: {
+      uncommon: 'ATS, BLS, CT5, CT6, CTS, DeVille, Escalade, Fleetwood, Lyriq, Seville, SRX, STS, XT4, XT5',
+      rare: 'Allanté, Eldorado, Series 62, XLR',
+    },
+    trims: { CTS: { rare: 'V' }, CT5: { rare: 'V Blackwing' } },
+  },
+  {
+    name: 'Chevrolet',
+    tier: 'common',
+    aliases: ['Chevy'],
+    models: {
+      common: 'Aveo, Captiva, Cruze, Epica, Kalos, Lacetti, Matiz, Nubira, Orlando, Spark, Tacuma, Trax, Volt',
+      uncommon: `Blazer, C10, Camaro, Caprice, Chevy Van, Impala, Malibu, Monte Carlo, Nova, Silverado, Suburban,
+        Tahoe`,
+      rare: 'Bel Air, Chevelle, Corvair, Corvette, El Camino, SSR',
+    },
+    trims: {
+      Camaro: { uncommon: 'SS', rare: 'Z28, ZL1' },
+      Corvette: { rare: 'Stingray, Grand Sport', epic: 'Z06, ZR1' },
+    },
+  },
+  {
+    name: 'Chrysler',
+    tier: 'common',
+    models: {
+      common: '300C, 300M, Grand Voyager, Neon, Pacifica, PT Cruiser, Sebring, Stratus, Town & Country, Voyager',
+      uncommon: 'Crossfire, Imperial, LeBaron, New Yorker, Newport',
+    },
+    trims: { '300C': { rare: 'SRT8' } },
+  },
+  { name: 'Czinger', tier: 'legendary', models: { legendary: '21C' } },
+  { name: 'DeLorean', tier: 'epic', aliases: ['DMC'], models: { epic: 'DMC-12' } },
+  { name: 'DeSoto', tier: 'rare', models: { rare: 'Adventurer, Firedome' } },
+  {
+    name: 'Dodge',
+    tier: 'uncommon',
+    models: {
+      common: 'Avenger, Caliber, Journey, Nitro',
+      uncommon: 'Challenger, Charger, Coronet, Dart, Durango, Magnum, Ram',
+      epic: 'Viper',
+    },
+    trims: {
+      Challenger: { rare: 'Hellcat, SRT Hellcat, R/T', epic: 'Demon, SRT Demon' },
+      Charger: { rare: 'Hellcat, SRT Hellcat, R/T', epic: 'Daytona' },
+      Viper: { epic: 'GTS, ACR' },
+    },
+  },
+  { name: 'Fisker', tier: 'uncommon', models: { uncommon: 'Ocean', rare: 'Karma' } },
+  {
+    name: 'Ford',
+    tier: 'common',
+    models: {
+      common: `B-Max, C-Max, Capri, Cougar, EcoSport, Edge, Escort, Explorer, Fiesta, Focus, Fusion, Galaxy,
+        Grand C-Max, Ka, Ka+, Kuga, Maverick, Mondeo, Mustang Mach-E|Mach-E, Puma, Ranger, S-Max, Scorpio, Sierra,
+        Streetka, Tourneo, Transit`,
+      uncommon: `Anglia, Bronco, Consul, Cortina, Crown Victoria, F-100, F-150, F-250, Fairlane, Falcon, Galaxie,
+        Granada, Mustang, Probe, Taunus, Thunderbird, Torino`,
+      rare: 'Model A, Model T',
+      legendary: 'GT, GT40, RS200',
+    },
+    trims: {
+      Escort: { rare: 'RS, RS2000, Mexico', epic: 'Cosworth, RS Cosworth' },
+      Fiesta: { uncommon: 'ST' },
+      Focus: { uncommon: 'ST', rare: 'RS', epic: 'RS500' },
+      'F-150': { rare: 'Raptor, Lightning' },
+      Mustang: {
+        uncommon: 'GT',
+        rare: 'Mach 1, Bullitt, Dark Horse, Shelby',
+        epic: 'GT350, GT500, Shelby GT350, Shelby GT500, Boss',
+        legendary: 'GTD',
+      },
+      Sierra: { rare: 'Cosworth, RS Cosworth', epic: 'RS500' },
+    },
+  },
+  {
+    name: 'GMC',
+    tier: 'uncommon',
+    models: { uncommon: 'Hummer EV, Sierra, Suburban, Vandura, Yukon', rare: 'Syclone, Typhoon' },
+  },
+  { name: 'Hennessey', tier: 'legendary', models: { legendary: 'Venom F5, Venom GT' } },
+  { name: 'Hudson', tier: 'rare', models: { rare: 'Commodore, Hornet' } },
+  { name: 'Hummer', tier: 'uncommon', models: { uncommon: 'H2, H3', rare: 'H1' } },
+  {
+    name: 'Jeep',
+    tier: 'common',
+    models: {
+      common: 'Avenger, Cherokee, Commander, Compass, Grand Cherokee, Patriot, Renegade, Wrangler',
+      uncommon: 'CJ, Gladiator, Wagoneer',
+    },
+    trims: { 'Grand Cherokee': { uncommon: 'SRT', rare: 'Trackhawk' } },
+  },
+  { name: 'Lincoln', tier: 'uncommon', models: { uncommon: 'Aviator, Continental, Mark V, Navigator, Town Car' } },
+  {
+    name: 'Lucid',
+    tier: 'uncommon',
+    aliases: ['Lucid Motors'],
+    models: { uncommon: 'Air, Gravity' },
+    trims: { Air: { epic: 'Sapphire' } },
+  },
+  { name: 'Mercury', tier: 'uncommon', models: { uncommon: 'Comet, Cougar, Grand Marquis, Monterey' } },
+  { name: 'Oldsmobile', tier: 'uncommon', models: { uncommon: '88, 98, Cutlass, Toronado', rare: '442' } },
+  { name: 'Packard', tier: 'rare', models: { rare: 'Caribbean, Clipper, Patrician' } },
+  {
+    name: 'Plymouth',
+    tier: 'rare',
+    models: {
+      uncommon: 'Fury, Satellite, Valiant',
+      rare: 'Barracuda|Cuda, GTX, Prowler, Road Runner',
+      legendary: 'Superbird',
+    },
+  },
+  {
+    name: 'Pontiac',
+    tier: 'uncommon',
+    models: {
+      uncommon: 'Bonneville, Catalina, Fiero, Firebird, Grand Prix, LeMans, Solstice, Trans Sport',
+      rare: 'GTO',
+    },
+    trims: { Firebird: { rare: 'Trans Am' } },
+  },
+  { name: 'Ram', tier: 'uncommon', models: { uncommon: '1500, 2500, 3500' }, trims: { '1500': { rare: 'TRX' } } },
+  { name: 'Rivian', tier: 'rare', models: { rare: 'R1S, R1T' } },
+  { name: 'Saleen', tier: 'epic', models: { epic: 'S1, S281', legendary: 'S7' } },
+  { name: 'Shelby', tier: 'epic', models: { epic: 'Cobra, GT350, GT500, Series 1', legendary: 'Daytona Coupe' } },
+  { name: 'SSC', tier: 'legendary', models: { legendary: 'Tuatara, Ultimate Aero' } },
+  { name: 'Studebaker', tier: 'rare', models: { rare: 'Avanti, Champion, Commander, Hawk' } },
+  {
+    name: 'Tesla',
+    tier: 'common',
+    aliases: ['Tesla Motors'],
+    models: { common: 'Model 3, Model S, Model X, Model Y', rare: 'Cybertruck, Roadster' },
+    trims: { 'Model S': { uncommon: 'Plaid' }, 'Model X': { uncommon: 'Plaid' } },
+  },
+  { name: 'Willys', tier: 'uncommon', aliases: ['Willys-Overland'], models: { uncommon: 'Jeep, M38A1, MB' } },
+];
