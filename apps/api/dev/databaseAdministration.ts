@@ -1,0 +1,43 @@
+import pg from 'pg';
+
+const MAINTENANCE_DATABASE_NAME = 'postgres';
+
+/** Returns the address of `databaseName` on the server of `databaseUrl`. */
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs one statement on the server of `databaseUrl`, without connecting to the database that it names. */
+export async function runServerStatement(
+  databaseUrl: string,
+  statement: string,
+  values: unknown[] = [],
+): Promise<pg.QueryResult> {
+  const client = new pg.Client(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME));
+  await client.connect();
+  try {
+    return await client.query(statement, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database that `databaseUrl` names, as a copy of `templateName` when given. */
+export async function createNamedDatabase(databaseUrl: string, templateName = 'template0'): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runServerStatement(
+    databaseUrl,
+    `create database ${name} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+  );
+}
+
+export async function dropNamedDatabase(databaseUrl: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runServerStatement(databaseUrl, `drop database if exists ${name} with (force)`);
+}

@@ -1,0 +1,28 @@
+import type { Database } from '../../src/database/database';
+import type { ApiDependencies, ApiSettings } from '../../src/dependencies';
+import { createLogger } from '../../src/logger';
+import { DEFAULT_MAP_STYLE_URLS } from '../../src/mapStyles';
+import { createFakeClock } from './fakeClock';
+import { createFakeMailer } from './fakeMailer';
+import { createMemoryMediaStore } from './memoryMediaStore';
+
+/** Builds dependencies that reach nothing but `db`. */
+export function createFakeDependencies(db: Database, sessionSecret: string) {
+  const settings: ApiSettings = {
+    sessionSecret,
+    // A phone and a browser reach the same development API under different host names.
+    resolvePublicUrl: (request) => `${request.protocol}://${request.host}`,
+    trustedProxies: [],
+    timeZone: 'Europe/Amsterdam',
+    mapStyleUrls: DEFAULT_MAP_STYLE_URLS,
+  };
+  return {
+    settings,
+    db,
+    logger: createLogger('error'),
+    clock: createFakeClock(),
+    mailer: createFakeMailer(),
+    mediaStore: createMemoryMediaStore(),
+    carDetector: { detectCar: async () => null },
+  } satisfies ApiDependencies;
+}

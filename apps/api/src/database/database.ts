@@ -1,0 +1,62 @@
+import { Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DatabaseSchema } from './schema';
+
+export type Database = Kysely<DatabaseSchema>;
+export type DatabaseTransaction = Transaction<DatabaseSchema>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const MAX_TRANSACTION_ATTEMPTS = 5;
+const DEADLOCK_ERROR_CODE = '40P01';
+const UNIQUE_VIOLATION_ERROR_CODE = '23505';
+
+function createTypeOverrides(): pg.TypeOverrides {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // Values without a zone stay text; a Date would shift them by the server's offset.
+  types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+  types.setTypeParser(pg.types.builtins.TIMESTAMP, (text) => text.replace(' ', 'T'));
+  return types;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c jit=off',
+    types: createTypeOverrides(),
+  });
+  // Without both listeners, a dropped connection is an uncaught exception. The pool replaces the connection.
+  const logConnectionError = (error: Error) => logger.warn({ err: error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DatabaseSchema>({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Runs `callback` in a transaction, and again after a deadlock. `callback` must have no other side effects. */
+export async function runTransaction<Result>(
+  db: Database,
+  callback: (transaction: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await db.transaction().execute(callback);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
+      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === UNIQUE_VIOLATION_ERROR_CODE &&
+    error.constraint === constraintName
+  );
+}

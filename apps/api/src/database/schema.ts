@@ -1,0 +1,5 @@
+import type { AccountTables } from './tables/accountTables';
+import type { SpotTables } from './tables/spotTables';
+import type { SystemTables } from './tables/systemTables';
+
+export type DatabaseSchema = AccountTables & SpotTables & SystemTables;

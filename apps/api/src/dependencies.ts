@@ -1,0 +1,29 @@
+import type { FastifyRequest } from 'fastify';
+import type { Logger } from 'pino';
+import type { CarDetector } from './adapters/carDetector';
+import type { Clock } from './adapters/clock';
+import type { Mailer } from './adapters/mailer';
+import type { MediaStore } from './adapters/mediaStore';
+import type { Database } from './database/database';
+
+export interface ApiSettings {
+  sessionSecret: string;
+  /** Returns the origin, without a trailing slash, of the URLs in the response to `request`. */
+  resolvePublicUrl: (request: FastifyRequest) => string;
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header names the client. */
+  trustedProxies: string[];
+  /** IANA time zone whose calendar days the community shares. */
+  timeZone: string;
+  mapStyleUrls: { dark: string; light: string };
+}
+
+/** Everything that an entry point passes to the server and the job runner. */
+export interface ApiDependencies {
+  settings: ApiSettings;
+  db: Database;
+  logger: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  carDetector: CarDetector;
+}

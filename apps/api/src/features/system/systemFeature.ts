@@ -1,0 +1,42 @@
+import { flagsSchema } from '@carspotting/domain/flags';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { ApiDependencies } from '../../dependencies';
+import type { ApiFeature, ApiServer } from '../../http/apiServer';
+import { ApiError } from '../../http/errors';
+import { getFlags } from '../../services/flags';
+import { deleteExpiredRateLimitEvents } from '../../services/rateLimit';
+
+const healthRouteSchema = { response: { 200: z.object({ status: z.literal('ok') }) } };
+
+const appConfigSchema = z
+  .object({ flags: flagsSchema, mapStyleUrls: z.object({ dark: z.string(), light: z.string() }) })
+  .meta({ id: 'AppConfig' });
+
+function registerSystemRoutes(server: ApiServer, dependencies: ApiDependencies): void {
+  server.get('/health', { config: { access: 'public' }, schema: healthRouteSchema }, async () => {
+    try {
+      await sql`select 1`.execute(dependencies.db);
+    } catch {
+      throw new ApiError(503, 'database_unavailable', 'The database did not answer');
+    }
+    return { status: 'ok' as const };
+  });
+
+  server.get(
+    '/v1/config',
+    { config: { access: 'public' }, schema: { response: { 200: appConfigSchema } } },
+    async () => ({
+      flags: await getFlags(dependencies),
+      mapStyleUrls: dependencies.settings.mapStyleUrls,
+    }),
+  );
+}
+
+export const systemFeature: ApiFeature = {
+  registerRoutes: registerSystemRoutes,
+  createTasks: ({ db, clock }) => ({
+    deleteExpiredRateLimitEvents: () => deleteExpiredRateLimitEvents(db, clock.getCurrentTime()),
+  }),
+  cronItems: [{ task: 'deleteExpiredRateLimitEvents', match: '10 * * * *' }],
+};

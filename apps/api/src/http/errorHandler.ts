@@ -1,0 +1,22 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { ApiError, InvalidInputError } from './errors';
+
+function convertToApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const problems = error.validation.map(({ instancePath, message }) => `${instancePath.slice(1)}: ${message}`);
+    return new InvalidInputError(problems.join('; '));
+  }
+  // Fastify's own client errors: malformed JSON, an oversized body, an unsupported content type.
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError(error.statusCode, 'invalid_request', error.message);
+  }
+  return new ApiError(500, 'internal_error', 'Something went wrong on our side. Please try again.');
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { statusCode, code, message, details } = convertToApiError(error);
+  if (statusCode >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  return reply.code(statusCode).send({ ...details, code, message });
+}

@@ -1,0 +1,54 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { InvalidInputError } from './errors';
+
+export const PAGE_SIZE = 30;
+
+/** One row more than a page shows whether another page follows. */
+export const PAGE_QUERY_LIMIT = sql.lit(PAGE_SIZE + 1);
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const pageQuerySchema = z.object({ cursor: z.string().max(1000).optional() });
+
+export function buildPageSchema<ItemSchema extends z.ZodType>(itemSchema: ItemSchema) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Decodes `cursor` into the sort key that `buildPage` encoded. */
+export function parseCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {
+  try {
+    return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new InvalidInputError('cursor: expected the nextCursor of an earlier page');
+  }
+}
+
+const timeSortKeySchema = z.tuple([z.iso.datetime().regex(/^[12]/), z.uuid()]);
+
+/** Matches the rows after `cursor` in a list ordered by `timeColumn desc, idColumn desc`. */
+export function buildTimeCursorFilter(
+  cursor: string | undefined,
+  timeColumn: string,
+  idColumn: string,
+): Expression<SqlBool> {
+  if (!cursor) return sql.lit(true);
+  const [time, id] = parseCursor(cursor, timeSortKeySchema);
+  return sql<SqlBool>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${time}::timestamptz, ${id}::uuid)`;
+}
+
+/** Builds a page from `rows` that were selected with `PAGE_QUERY_LIMIT`. */
+export function buildPage<Row, Item>(
+  rows: Row[],
+  getSortKey: (row: Row) => unknown[],
+  mapRow: (row: Row) => Item,
+): Page<Item> {
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map(mapRow),
+    nextCursor: lastRow ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url') : null,
+  };
+}

@@ -1,0 +1,47 @@
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ApiDependencies } from './dependencies';
+import { apiFeatures } from './featureList';
+import type { ApiServer } from './http/apiServer';
+import { registerAuthentication } from './http/authentication';
+import { handleError } from './http/errorHandler';
+import { NotFoundError } from './http/errors';
+import { registerOpenApi } from './http/openApi';
+
+/** Logs the route pattern only: URLs hold plates, search terms and upload tokens. */
+function registerRequestLogging(server: ApiServer): void {
+  server.addHook('onResponse', async (request, reply) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info({ method, route: routeOptions.url, statusCode: reply.statusCode, durationMs }, 'Request');
+  });
+}
+
+/** Creates the HTTP server. The routes load on `ready` or `listen`, so hooks added before then apply to them. */
+export function createServer(dependencies: ApiDependencies): ApiServer {
+  const server = Fastify({
+    loggerInstance: dependencies.logger as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: dependencies.settings.trustedProxies,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request) => {
+    throw new NotFoundError(`No ${request.method} route matches this path`);
+  });
+  registerRequestLogging(server);
+
+  server.register(async (routeScope: ApiServer) => {
+    registerAuthentication(routeScope, dependencies);
+    await registerOpenApi(routeScope);
+    for (const feature of apiFeatures) {
+      await routeScope.register(async (featureScope: ApiServer) =>
+        feature.registerRoutes?.(featureScope, dependencies),
+      );
+    }
+  });
+  return server;
+}

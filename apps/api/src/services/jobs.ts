@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/database';
+
+export interface JobOptions {
+  runAt?: Date;
+  /** A waiting job with the same key is replaced. */
+  jobKey?: string;
+}
+
+/** Enqueues a job. Pass the write's transaction as `db`, so that both are committed or neither is. */
+export async function enqueueJob(
+  db: Database,
+  taskName: string,
+  payload: object,
+  options: JobOptions = {},
+): Promise<void> {
+  await sql`select graphile_worker.add_job(
+    ${taskName}, ${JSON.stringify(payload)}::json,
+    run_at => ${options.runAt ?? null}::timestamptz, job_key => ${options.jobKey ?? null}::text
+  )`.execute(db);
+}

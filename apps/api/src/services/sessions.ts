@@ -1,0 +1,35 @@
+import type { UserRole } from '@carspotting/domain/account';
+import type { ApiDependencies } from '../dependencies';
+import { signToken, verifyToken } from './signedTokens';
+
+const SESSION_AUDIENCE = 'session';
+
+export interface Session {
+  id: string;
+  userId: string;
+  handle: string | null;
+  role: UserRole;
+  suspendedAt: Date | null;
+}
+
+/** Creates a session and resolves to its Bearer token, which is valid until the session row is deleted. */
+export async function createSession(dependencies: ApiDependencies, userId: string): Promise<string> {
+  const session = await dependencies.db
+    .insertInto('session')
+    .values({ userId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return signToken(dependencies, SESSION_AUDIENCE, { sub: userId, sid: session.id });
+}
+
+export async function findSession(dependencies: ApiDependencies, token: string): Promise<Session | undefined> {
+  const payload = await verifyToken<{ sid: string }>(dependencies, SESSION_AUDIENCE, token);
+  if (!payload) return undefined;
+  return dependencies.db
+    .selectFrom('session')
+    .innerJoin('user', 'user.id', 'session.userId')
+    .select(['session.id', 'session.userId', 'user.handle', 'user.role', 'user.suspendedAt'])
+    .where('session.id', '=', payload.sid)
+    .where('user.deletedAt', 'is', null)
+    .executeTakeFirst();
+}

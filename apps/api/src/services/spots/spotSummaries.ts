@@ -1,0 +1,103 @@
+import { getBrandName } from '@carspotting/domain/catalog/catalog';
+import { sql, type InferResult } from 'kysely';
+import type { Database } from '../../database/database';
+import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
+import { buildRenditionUrl } from '../photos/photoUrls';
+import type { Viewer } from '../viewer';
+import { selectVisibleSpots, type SpotScope } from '../visibility';
+import type { SpotSummary } from './spotSchemas';
+
+/** Selects the columns of `buildSpotSummary` from the spots in `scope` that `viewerId` may see. */
+export function selectSpotSummaries(db: Database, viewerId: string, scope: SpotScope = 'viewable') {
+  return selectVisibleSpots(db, viewerId, scope)
+    .innerJoin('photo as cover', (join) =>
+      join.onRef('cover.spotId', '=', 'spot.id').on('cover.sortIndex', '=', sql.lit(0)),
+    )
+    .select([
+      'spot.id',
+      'spot.ownerId',
+      'owner.handle as ownerHandle',
+      'spot.brandId',
+      'spot.modelName',
+      'spot.trim',
+      'spot.year',
+      'spot.rarity',
+      'spot.photoCount',
+      'spot.likeCount',
+      'spot.hidden',
+      'spot.localityName',
+      'spot.countryCode',
+      'spot.publicCountryCode',
+      'spot.publicLatThousandths',
+      'spot.spottedAt',
+      'spot.createdAt',
+      'cover.id as coverPhotoId',
+      'cover.renditionKey',
+      'cover.thumbHash',
+      sql<boolean>`exists (select from "spotLike" where "userId" = ${viewerId} and "spotId" = spot.id)`.as('isLiked'),
+      sql<boolean>`exists (select from "savedSpot" where "userId" = ${viewerId} and "spotId" = spot.id)`.as('isSaved'),
+    ]);
+}
+
+export type SpotSummaryQuery = ReturnType<typeof selectSpotSummaries>;
+export type SpotSummaryRow = InferResult<SpotSummaryQuery>[number];
+
+export function buildSpotSummary({ viewerId, publicUrl }: Viewer, row: SpotSummaryRow): SpotSummary {
+  const isOwner = row.ownerId === viewerId;
+  const cover = { spotId: row.id, photoId: row.coverPhotoId, renditionKey: row.renditionKey };
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    ownerHandle: row.ownerHandle ?? '',
+    brandId: row.brandId,
+    brandName: getBrandName(row.brandId),
+    modelName: row.modelName,
+    trim: row.trim,
+    year: row.year,
+    rarity: row.rarity,
+    thumbnailUrl: buildRenditionUrl(publicUrl, cover, 'thumbnail'),
+    thumbHash: row.thumbHash,
+    photoCount: row.photoCount,
+    likeCount: row.likeCount,
+    isLiked: row.isLiked,
+    isSaved: row.isSaved,
+    hidden: row.hidden,
+    localityName: isOwner || row.publicLatThousandths !== null ? row.localityName : null,
+    countryCode: isOwner ? row.countryCode : row.publicCountryCode,
+    spottedAt: row.spottedAt,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+/** Runs `query` for the page after `cursor`, newest spot first. */
+export async function fetchSpotPage(
+  viewer: Viewer,
+  query: SpotSummaryQuery,
+  cursor?: string,
+): Promise<Page<SpotSummary>> {
+  const rows = await query
+    .where(buildTimeCursorFilter(cursor, 'spot.createdAt', 'spot.id'))
+    .orderBy('spot.createdAt', 'desc')
+    .orderBy('spot.id', 'desc')
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  return buildPage(
+    rows,
+    (row) => [row.createdAt, row.id],
+    (row) => buildSpotSummary(viewer, row),
+  );
+}
+
+/** Loads the summaries of `spotIds` in one query. The map omits spots that the viewer may not see in `scope`. */
+export async function fetchSpotSummariesById(
+  db: Database,
+  viewer: Viewer,
+  spotIds: string[],
+  scope: SpotScope = 'viewable',
+): Promise<Map<string, SpotSummary>> {
+  if (spotIds.length === 0) return new Map();
+  const rows = await selectSpotSummaries(db, viewer.viewerId, scope)
+    .where('spot.id', '=', sql<string>`any(${spotIds}::uuid[])`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, buildSpotSummary(viewer, row)]));
+}

@@ -1,0 +1,5 @@
+/** Whom a response is for. A Fastify request is one. */
+export interface Viewer {
+  viewerId: string;
+  publicUrl: string;
+}
