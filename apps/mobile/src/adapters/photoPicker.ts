@@ -1,0 +1,15 @@
+export type PhotoPickResult =
+  /** `uris` are temporary files with their original bytes, possibly HEIC. */
+  | { status: 'picked'; uris: string[] }
+  | { status: 'cancelled' }
+  | { status: 'denied' }
+  /** The phone has no camera, or the picker failed. */
+  | { status: 'unavailable' };
+
+export interface PhotoPicker {
+  pickFromLibrary(maxCount: number): Promise<PhotoPickResult>;
+  /** Also saves the shot to the phone's library at full size. */
+  takePhoto(): Promise<PhotoPickResult>;
+  /** Present where the library picker removes GPS metadata (Android): picks files with their metadata. */
+  pickFromFiles?: (maxCount: number) => Promise<PhotoPickResult>;
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Garage: undefined;
+  Discover: undefined;
+  Search: undefined;
+  Activity: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  Onboarding: undefined;
+  CommunityRules: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  /** Without params, a new spot. `draftId` resumes a draft; `spotId` edits a queued or published spot. */
+  SpotForm: { draftId: string } | { spotId: string } | undefined;
+  SpotDetail: { spotId: string };
+  /** A user's spots of one brand, or of one model of it. */
+  GarageSpots: { userId: string; brandId: string; modelKey?: string; title: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

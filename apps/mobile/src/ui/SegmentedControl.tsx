@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { createStylesHook, radii, sizes } from './theme';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  segments: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({ segments, value, onChange }: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(segment.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
+                {segment.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surface },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile - 3 },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
+}));

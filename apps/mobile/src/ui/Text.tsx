@@ -1,0 +1,31 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme, type ColorName } from './theme';
+import { textStyles, type TextVariant } from './typography';
+
+/** Large type grows less with the system's text size, as the platform's own titles do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  figure: 1.4,
+  heading: 1.5,
+  navigationTitle: 1.4,
+  badge: 1.3,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { createStylesHook, radii, sizes, spacing } from './theme';
+
+const TOAST_DURATION_MS = 4500;
+const BOTTOM_BAR_CLEARANCE = 76;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+type ShowToast = (message: string, action?: ToastAction) => void;
+
+const ToastContext = createContext<ShowToast>(() => {
+  throw new Error('useToast needs a ToastProvider above it');
+});
+
+/** Returns the function that shows a short message above the tab bar. An open sheet or modal covers it. */
+export function useToast(): ShowToast {
+  return useContext(ToastContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<{ message: string; action?: ToastAction } | null>(null);
+
+  const showToast = useCallback<ShowToast>((message, action) => {
+    setToast({ message, action });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+          <Animated.View entering={FadeInDown} style={styles.toast}>
+            <Text variant="captionStrong" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && <TextButton label={toast.action.label} variant="captionStrong" onPress={runAction} />}
+          </Animated.View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.screenMargin,
+    right: spacing.screenMargin,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: sizes.button,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
+  },
+  message: { flex: 1, paddingVertical: 10 },
+}));

@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { sizes } from './theme';
+import { Touchable } from './Touchable';
+
+interface ValueRowProps {
+  label: string;
+  value: string | null;
+  placeholder?: string;
+  /** Drawn before the value: a logo or a flag. */
+  adornment?: ReactNode;
+  /** Small text after the value, such as `from photo`. */
+  note?: string;
+  onPress: () => void;
+}
+
+/** A form row that shows its current value and opens a picker. */
+export function ValueRow({ label, value, placeholder = 'Choose', adornment, note, onPress }: ValueRowProps) {
+  const shownValue = value ?? placeholder;
+  return (
+    <Touchable
+      aria-label={[label, shownValue, note].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <Text color="textSecondary">{label}</Text>
+      <View style={styles.value}>
+        {adornment}
+        <Text
+          variant={value ? 'bodyStrong' : 'body'}
+          color={value ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={styles.valueText}
+        >
+          {shownValue}
+        </Text>
+        {note && (
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            {note}
+          </Text>
+        )}
+      </View>
+      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
+  valueText: { flexShrink: 1 },
+});
