@@ -1,7 +1,20 @@
+import { authFeature } from './features/auth/authFeature';
 import { avatarsFeature } from './features/avatars/avatarsFeature';
+import { garageFeature } from './features/garage/garageFeature';
+import { meFeature } from './features/me/meFeature';
 import { photosFeature } from './features/photos/photosFeature';
+import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
 import { uploadsFeature } from './features/uploads/uploadsFeature';
 import type { ApiFeature } from './http/apiServer';
 
-export const apiFeatures: ApiFeature[] = [systemFeature, uploadsFeature, photosFeature, avatarsFeature];
+export const apiFeatures: ApiFeature[] = [
+  systemFeature,
+  authFeature,
+  meFeature,
+  spotsFeature,
+  garageFeature,
+  uploadsFeature,
+  photosFeature,
+  avatarsFeature,
+];

@@ -1,0 +1,64 @@
+import { handleSchema } from '@carspotting/domain/account';
+import { countryCodeSchema } from '@carspotting/domain/countries';
+import { z } from 'zod';
+import { isUniqueViolation, runTransaction, type DatabaseTransaction } from '../../database/database';
+import type { ApiDependencies } from '../../dependencies';
+import { ApiError } from '../../http/errors';
+import { settleFirstAppearancesOfUser } from '../../services/hp/firstAppearances';
+
+export const accountChangesSchema = z
+  .object({ handle: handleSchema, country: countryCodeSchema, isPrivate: z.boolean() })
+  .partial();
+type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+async function acceptPendingFollowRequests(transaction: DatabaseTransaction, userId: string): Promise<void> {
+  await transaction
+    .updateTable('follow')
+    .set({ status: 'active' })
+    .where('followeeId', '=', userId)
+    .where('status', '=', 'pending')
+    .execute();
+}
+
+async function applyAccountChanges(
+  transaction: DatabaseTransaction,
+  userId: string,
+  changes: AccountChanges,
+  now: Date,
+): Promise<void> {
+  const { suspendedAt, ...account } = await transaction
+    .selectFrom('user')
+    .select(['handle', 'country', 'isPrivate', 'suspendedAt'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (suspendedAt) throw new ApiError(403, 'account_suspended', 'Your account is suspended.');
+
+  await transaction
+    .updateTable('user')
+    .set({ ...account, ...changes })
+    .where('id', '=', userId)
+    .execute();
+
+  const isTurningPublic = account.isPrivate && changes.isPrivate === false;
+  if (isTurningPublic) {
+    await acceptPendingFollowRequests(transaction, userId);
+    await settleFirstAppearancesOfUser(transaction, userId, now);
+  }
+}
+
+export async function updateAccount(
+  { db, clock }: ApiDependencies,
+  userId: string,
+  changes: AccountChanges,
+): Promise<void> {
+  try {
+    await runTransaction(db, (transaction) =>
+      applyAccountChanges(transaction, userId, changes, clock.getCurrentTime()),
+    );
+  } catch (error) {
+    if (isUniqueViolation(error, 'user_handle_unique'))
+      throw new ApiError(409, 'handle_taken', 'That handle is taken.');
+    throw error;
+  }
+}
