@@ -10,6 +10,7 @@ import {
 } from './catalog';
 import { BRAND_DEFINITIONS } from './data/allBrands';
 import { buildNameKey } from './nameKeys';
+import { findTrim } from './nameMatching';
 
 const brands = listBrands();
 const models = brands.flatMap((brand) => brand.models);
@@ -53,6 +54,10 @@ describe('catalog data', () => {
     const keys = models.flatMap((model) => model.trims.map((trim) => `${model.id}/${buildNameKey(trim.name)}`));
 
     expect(listDuplicates(keys)).toEqual([]);
+  });
+
+  test('has no model whose own name matches one of its trims', () => {
+    expect(models.filter((model) => findTrim(model, model.name))).toEqual([]);
   });
 
   test('declares trims only for listed models', () => {

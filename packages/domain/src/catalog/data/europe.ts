@@ -41,7 +41,7 @@ export const OTHER_EUROPEAN_BRANDS: BrandDefinition[] = [
   {
     name: 'Saab',
     tier: 'common',
-    models: { common: '9-3, 9-5, 900, 9000', uncommon: '9-7X, 90, 95, 96, 99', rare: '9-4X, Sonett' },
+    models: { common: '9-3, 9-5, 900, 9000', uncommon: '9-7X, 90, 95 Estate, 96, 99', rare: '9-4X, Sonett' },
     trims: { '9-3': { uncommon: 'Aero', rare: 'Viggen, Turbo X' }, '900': { uncommon: 'Turbo, Cabriolet' } },
   },
   {

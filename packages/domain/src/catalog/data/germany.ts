@@ -13,7 +13,7 @@ export const GERMAN_VOLUME_BRANDS: BrandDefinition[] = [
     },
     trims: {
       R8: { rare: 'V8, V10, V10 Plus, Spyder', epic: 'GT, LMX' },
-      'RS 6': { rare: 'Avant, Performance', epic: 'GT' },
+      'RS 6': { epic: 'GT' },
     },
   },
   {
@@ -113,7 +113,7 @@ export const GERMAN_VOLUME_BRANDS: BrandDefinition[] = [
       Cayenne: { rare: 'Turbo, Turbo S, Turbo GT' },
       Panamera: { rare: 'GTS, Turbo, Turbo S' },
       Taycan: { rare: 'Turbo, Turbo S', epic: 'Turbo GT' },
-      '356': { epic: 'Speedster, Carrera' },
+      '356': { epic: 'Speedster, Carrera 2' },
     },
   },
   {
