@@ -1,5 +1,6 @@
 import { authFeature } from './features/auth/authFeature';
 import { avatarsFeature } from './features/avatars/avatarsFeature';
+import { brandsFeature } from './features/brands/brandsFeature';
 import { garageFeature } from './features/garage/garageFeature';
 import { meFeature } from './features/me/meFeature';
 import { photosFeature } from './features/photos/photosFeature';
@@ -17,4 +18,5 @@ export const apiFeatures: ApiFeature[] = [
   uploadsFeature,
   photosFeature,
   avatarsFeature,
+  brandsFeature,
 ];
