@@ -1,4 +1,5 @@
 import type { Coordinates } from '@carspotting/domain/coordinates';
+import type { FeatureCollection, Polygon } from 'geojson';
 import type { ReactElement, Ref } from 'react';
 
 /** Degrees. Longitudes are not wrapped, so `west` can be below -180 and `east` above 180. */
@@ -38,7 +39,7 @@ export interface MapViewProps {
   isInteractive: boolean;
   markers?: MapMarker[];
   /** Polygons that are drawn filled and outlined in `color`. */
-  areas?: { polygons: GeoJSON.FeatureCollection<GeoJSON.Polygon>; color: string };
+  areas?: { polygons: FeatureCollection<Polygon>; color: string };
   /** Points at the bottom edge that other views cover; the attribution stays above them. */
   bottomInset?: number;
   /** Called once the map has loaded, and after each movement. */
