@@ -4,6 +4,7 @@ import type { CarDetector } from './adapters/carDetector';
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
+import type { VehicleRegistry } from './adapters/vehicleRegistry';
 import type { Database } from './database/database';
 
 export interface ApiSettings {
@@ -26,4 +27,5 @@ export interface ApiDependencies {
   mailer: Mailer;
   mediaStore: MediaStore;
   carDetector: CarDetector;
+  vehicleRegistry: VehicleRegistry;
 }

@@ -4,6 +4,7 @@ import { brandsFeature } from './features/brands/brandsFeature';
 import { garageFeature } from './features/garage/garageFeature';
 import { meFeature } from './features/me/meFeature';
 import { photosFeature } from './features/photos/photosFeature';
+import { platesFeature } from './features/plates/platesFeature';
 import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
 import { uploadsFeature } from './features/uploads/uploadsFeature';
@@ -19,4 +20,5 @@ export const apiFeatures: ApiFeature[] = [
   photosFeature,
   avatarsFeature,
   brandsFeature,
+  platesFeature,
 ];

@@ -4,6 +4,7 @@ import { createLogger } from '../../src/logger';
 import { DEFAULT_MAP_STYLE_URLS } from '../../src/mapStyles';
 import { createFakeClock } from './fakeClock';
 import { createFakeMailer } from './fakeMailer';
+import { createFakeVehicleRegistry } from './fakeVehicleRegistry';
 import { createMemoryMediaStore } from './memoryMediaStore';
 
 /** Builds dependencies that reach nothing but `db`. */
@@ -24,5 +25,6 @@ export function createFakeDependencies(db: Database, sessionSecret: string) {
     mailer: createFakeMailer(),
     mediaStore: createMemoryMediaStore(),
     carDetector: { detectCar: async () => null },
+    vehicleRegistry: createFakeVehicleRegistry(),
   } satisfies ApiDependencies;
 }

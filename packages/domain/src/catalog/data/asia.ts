@@ -5,7 +5,7 @@ export const OTHER_ASIAN_BRANDS: BrandDefinition[] = [
   {
     name: 'BYD',
     tier: 'common',
-    models: { common: 'Atto 2, Atto 3, Dolphin, Dolphin Surf, Han, Seal, Seal U, Sealion 7, Tang' },
+    models: { common: 'Atto 2, Atto 3, Dolphin, Dolphin Surf, Han, Seal, Seal 6, Seal U, Sealion 7, Tang' },
   },
   { name: 'Chery', tier: 'common', models: { common: 'Tiggo 4, Tiggo 7, Tiggo 8' } },
   { name: 'Daewoo', tier: 'common', models: { common: 'Kalos, Lacetti, Lanos, Matiz, Nexia, Nubira, Tacuma' } },
@@ -55,5 +55,5 @@ export const OTHER_ASIAN_BRANDS: BrandDefinition[] = [
   { name: 'Xiaomi', tier: 'uncommon', models: { uncommon: 'SU7, YU7' }, trims: { SU7: { epic: 'Ultra' } } },
   { name: 'XPeng', tier: 'common', models: { common: 'G6, G9, P5, P7, X9' } },
   { name: 'Yangwang', tier: 'epic', models: { epic: 'U8, U9' } },
-  { name: 'Zeekr', tier: 'common', models: { common: '001, 7X, X' } },
+  { name: 'Zeekr', tier: 'common', models: { common: '001, 7GT, 7X, X' } },
 ];

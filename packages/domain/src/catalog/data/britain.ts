@@ -50,7 +50,7 @@ export const BRITISH_BRANDS: BrandDefinition[] = [
     aliases: ['Jaguar Cars'],
     models: {
       common: 'E-Pace, F-Pace, I-Pace, S-Type, X-Type, XE, XF',
-      uncommon: 'F-Type, XJ, XJS, XK, XK8',
+      uncommon: 'F-Type, Sovereign, XJ, XJS, XK, XK8',
       rare: 'E-Type|XKE, Mark 2|Mk 2|Mk II, XJR, XKR',
       epic: 'XK120, XK140, XK150',
       legendary: 'C-Type, D-Type, XJ220, XJR-15, XKSS',

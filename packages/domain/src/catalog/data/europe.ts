@@ -48,9 +48,9 @@ export const OTHER_EUROPEAN_BRANDS: BrandDefinition[] = [
     name: 'SEAT',
     tier: 'common',
     models: {
-      common: 'Alhambra, Altea, Arona, Arosa, Ateca, Córdoba, Exeo, Ibiza, León, Marbella, Mii, Tarraco, Toledo',
+      common: 'Alhambra, Altea, Arona, Arosa, Ateca, Córdoba, Exeo, Ibiza, Leon, Marbella, Mii, Tarraco, Toledo',
     },
-    trims: { León: { uncommon: 'Cupra' } },
+    trims: { Leon: { uncommon: 'Cupra' } },
   },
   {
     name: 'Škoda',

@@ -59,9 +59,9 @@ export const GERMAN_VOLUME_BRANDS: BrandDefinition[] = [
       legendary: '300 SL, SLR McLaren|SLR, AMG One, CLK GTR, 540 K',
     },
     trims: {
-      'A-Class': { uncommon: 'A 35, A 45' },
-      'C-Class': { uncommon: 'C 43, C 55', rare: 'C 63', epic: 'Black Series' },
-      'E-Class': { uncommon: 'E 43, E 53, E 55', rare: 'E 63' },
+      'A-Class': { uncommon: 'A 35, A 45, A 45 S' },
+      'C-Class': { uncommon: 'C 43, C 55', rare: 'C 63, C 63 S', epic: 'Black Series' },
+      'E-Class': { uncommon: 'E 43, E 53, E 55', rare: 'E 63, E 63 S' },
       'S-Class': { rare: 'S 63, S 65, Maybach' },
       'G-Class': { rare: 'G 55, G 63, G 65', epic: '4x4 Squared', legendary: '6x6, Landaulet' },
       CLA: { uncommon: 'CLA 35, CLA 45' },
@@ -127,7 +127,7 @@ export const GERMAN_VOLUME_BRANDS: BrandDefinition[] = [
     aliases: ['VW'],
     models: {
       common: `Amarok, Arteon, Beetle|Kever|Käfer, Bora, Caddy, California, Caravelle, CC, Crafter, Eos, Fox, Golf,
-        Golf Plus, Golf Sportsvan, ID.3, ID.4, ID.5, ID.7, ID. Buzz, Jetta, LT, Lupo, Multivan, New Beetle, Passat,
+        Golf Plus, Golf Sportsvan, ID.3, ID.4, ID.5, ID.7, ID. Buzz, ID. Polo, Jetta, LT, Lupo, Multivan, New Beetle, Passat,
         Polo, Scirocco, Sharan, T-Cross, T-Roc, Taigo, Tayron, Tiguan, Touareg, Touran, Transporter, up!, Vento`,
       uncommon: '181, Buggy, Corrado, Derby, Karmann Ghia, Phaeton, T1, T2, T3, Type 3',
       epic: 'XL1',

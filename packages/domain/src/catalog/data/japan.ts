@@ -39,7 +39,7 @@ export const JAPANESE_BRANDS: BrandDefinition[] = [
     name: 'Mazda',
     tier: 'common',
     models: {
-      common: `Mazda2|2, Mazda3|3, Mazda5|5, Mazda6|6, Mazda6e|6e, 121, 323, 626, CX-3, CX-5, CX-7, CX-30, CX-60,
+      common: `Mazda2|2, Mazda3|3, Mazda5|5, Mazda6|6, Mazda6e|6e, 121, 323, 626, CX-3, CX-5, CX-6e, CX-7, CX-30, CX-60,
         CX-80, Demio, MPV, MX-30, Premacy, Tribute`,
       uncommon: '929, MX-3, MX-5|Miata, MX-6, RX-8, Xedos 6',
       rare: 'RX-3, RX-7',
@@ -86,7 +86,7 @@ export const JAPANESE_BRANDS: BrandDefinition[] = [
     name: 'Suzuki',
     tier: 'common',
     models: {
-      common: `Across, Alto, Baleno, Celerio, Grand Vitara, Ignis, Jimny, Kizashi, Liana, S-Cross, Samurai, Splash,
+      common: `Across, Alto, Baleno, Celerio, e Vitara, Grand Vitara, Ignis, Jimny, Kizashi, Liana, S-Cross, Samurai, Splash,
         Swace, Swift, SX4, Vitara, Wagon R|Wagon R+`,
       rare: 'Cappuccino, X-90',
     },
