@@ -25,6 +25,7 @@ export interface ThumbnailFrame {
 
 /** Returns null when the boxes do not overlap. */
 export function intersectBoxes(first: Box, second: Box): Box | null {
+  'worklet';
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
   const w = Math.min(first.x + first.w, second.x + second.w) - x;
@@ -43,11 +44,13 @@ export function convertToRelativeBox(box: Box, container: Box): Box {
 }
 
 function clampValue(value: number, min: number, max: number): number {
+  'worklet';
   return Math.max(min, Math.min(max, value));
 }
 
 /** Returns the `w` × `h` box inside `bounds` whose centre is nearest to the centre of `target`. */
 function centerBox(w: number, h: number, target: Box, bounds: Box): Box {
+  'worklet';
   return {
     x: clampValue(target.x + (target.w - w) / 2, bounds.x, bounds.x + bounds.w - w),
     y: clampValue(target.y + (target.h - h) / 2, bounds.y, bounds.y + bounds.h - h),
@@ -58,6 +61,7 @@ function centerBox(w: number, h: number, target: Box, bounds: Box): Box {
 
 /** Returns the largest box of `aspectRatio` (width / height in pixels) in the crop, positioned on the focus box. */
 export function calculateCoverBox({ photoSize, crop, focusBox }: FrameInput, aspectRatio: number): Box {
+  'worklet';
   const bounds = crop ?? FULL_BOX;
   const fractionRatio = (aspectRatio * photoSize.height) / photoSize.width;
   const w = Math.min(bounds.w, bounds.h * fractionRatio);
@@ -67,6 +71,7 @@ export function calculateCoverBox({ photoSize, crop, focusBox }: FrameInput, asp
 
 /** Frames the focus box at 3:2. When it does not fit, the frame shows all of it and the rest is fill. */
 export function calculateThumbnailFrame(input: FrameInput): ThumbnailFrame {
+  'worklet';
   const bounds = input.crop ?? FULL_BOX;
   const cover = calculateCoverBox(input, THUMBNAIL_ASPECT_RATIO);
   const focus = input.focusBox && intersectBoxes(input.focusBox, bounds);

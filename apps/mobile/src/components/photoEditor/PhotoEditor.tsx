@@ -1,0 +1,64 @@
+import type { PhotoEdits } from '@carspotting/domain/photoEdits';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullScreenModal } from '../../ui/FullScreenModal';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { spacing } from '../../ui/theme';
+import { CropMode } from './CropMode';
+import type { EditablePhoto } from './editablePhoto';
+import { EditorHeader } from './EditorHeader';
+import { FocusMode } from './FocusMode';
+
+const MODES = [
+  { value: 'crop', label: 'Crop' },
+  { value: 'focus', label: 'Preview frame' },
+] as const;
+type EditorMode = (typeof MODES)[number]['value'];
+
+interface PhotoEditorProps {
+  photo: EditablePhoto;
+  initialEdits: PhotoEdits;
+  onDone: (edits: PhotoEdits) => void;
+  onCancel: () => void;
+}
+
+/** Edits a photo's metadata; the file stays unchanged. */
+export function PhotoEditor({ isVisible, ...props }: PhotoEditorProps & { isVisible: boolean }) {
+  return (
+    <FullScreenModal isVisible={isVisible} onRequestClose={props.onCancel}>
+      <PhotoEditorContent {...props} />
+    </FullScreenModal>
+  );
+}
+
+function PhotoEditorContent({ photo, initialEdits, onDone, onCancel }: PhotoEditorProps) {
+  const insets = useSafeAreaInsets();
+  const [mode, setMode] = useState<EditorMode>('crop');
+  const [edits, setEdits] = useState(initialEdits);
+  const updateEdits = (changes: Partial<PhotoEdits>) => setEdits((current) => ({ ...current, ...changes }));
+
+  return (
+    <>
+      <EditorHeader
+        title={MODES.find(({ value }) => value === mode)?.label ?? ''}
+        onCancel={onCancel}
+        onDone={() => onDone(edits)}
+      />
+      {mode === 'crop' && <CropMode photo={photo} crop={edits.crop} onChange={(crop) => updateEdits({ crop })} />}
+      {mode === 'focus' && (
+        <FocusMode
+          photo={photo}
+          crop={edits.crop}
+          focusBox={edits.focusBox}
+          onChange={(focusBox) => updateEdits({ focusBox })}
+        />
+      )}
+      <View style={[styles.modes, { paddingBottom: insets.bottom + 12 }]}>
+        <SegmentedControl segments={MODES} value={mode} onChange={setMode} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ modes: { paddingHorizontal: spacing.screenMargin, paddingTop: 12 } });
