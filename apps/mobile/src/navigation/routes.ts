@@ -12,6 +12,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   SignInCode: { email: string };
+  AccountLoading: undefined;
   Onboarding: undefined;
   CommunityRules: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -1,0 +1,12 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { HeaderBar } from '../ui/HeaderBar';
+import { IconButton } from '../ui/IconButton';
+
+/** The header of a pushed screen, with its trailing controls as children. */
+export function BackHeader({ title, children }: { title: string; children?: ReactNode }) {
+  const navigation = useAppNavigation();
+  const backButton = <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />;
+  return <HeaderBar title={title} leading={backButton} trailing={children} />;
+}

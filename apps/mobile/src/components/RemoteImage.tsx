@@ -1,0 +1,31 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo } from 'react';
+import { useAuthHeaders } from '../services/session/sessionHooks';
+
+const FADE_DURATION_MS = 160;
+
+interface RemoteImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
+  /** A photo or avatar URL from the API. */
+  url: string;
+  thumbHash?: string;
+}
+
+/** Loads an image with the session's token, caches it on disk, and fades to it from its ThumbHash. */
+export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...props }: RemoteImageProps) {
+  const headers = useAuthHeaders();
+  const source = useMemo(() => ({ uri: url, headers }), [url, headers]);
+  const placeholder = useMemo(() => (thumbHash ? { thumbhash: thumbHash } : undefined), [thumbHash]);
+  return (
+    <Image
+      accessibilityLabel=""
+      source={source}
+      placeholder={placeholder}
+      placeholderContentFit="cover"
+      contentFit={contentFit}
+      cachePolicy="memory-disk"
+      recyclingKey={url}
+      transition={FADE_DURATION_MS}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../ui/theme';
+import { ConnectionBanner } from './ConnectionBanner';
+
+/** The root of a screen: clear of the status bar, under the connection banner. Its content handles the bottom inset. */
+export function Screen({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}>
+      <ConnectionBanner />
+      {children}
+    </View>
+  );
+}

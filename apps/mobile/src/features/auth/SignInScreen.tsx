@@ -1,0 +1,101 @@
+import { emailSchema } from '@carspotting/domain/account';
+import Mail from 'lucide-react-native/icons/mail';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage } from '../../api/apiError';
+import type { RootScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { FormLayout } from '../../ui/FormLayout';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { createStylesHook, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { CardFanIllustration } from './CardFanIllustration';
+import { useSendSignInCode } from './useSendSignInCode';
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sendCode = useSendSignInCode();
+  const [emailText, setEmailText] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function submitEmail(): void {
+    if (sendCode.isPending) return;
+    const { data: email, error } = emailSchema.safeParse(emailText);
+    setErrorMessage(error?.issues[0]?.message);
+    if (!email) return;
+    sendCode.mutate(email, {
+      onSuccess: () => navigation.navigate('SignInCode', { email }),
+      onError: (requestError) => setErrorMessage(getErrorMessage(requestError)),
+    });
+  }
+
+  const footer = (
+    <>
+      <Button label="Send me a code" isBusy={sendCode.isPending} onPress={submitEmail} />
+      <Touchable role="link" onPress={() => navigation.navigate('CommunityRules')} style={styles.rulesLink}>
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          By continuing you accept the{' '}
+          <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+            community rules
+          </Text>
+          .
+        </Text>
+      </Touchable>
+    </>
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FormLayout footer={footer}>
+        <View style={styles.illustration}>
+          <CardFanIllustration />
+        </View>
+        <Text role="heading" variant="display" style={styles.headline}>
+          Spot it.{'\n'}
+          <Text variant="display" color="accentText" style={styles.headline}>
+            Park it in your garage.
+          </Text>
+        </Text>
+        <TextField
+          isLabelHidden
+          label="Email address"
+          placeholder="Email address"
+          icon={Mail}
+          value={emailText}
+          error={errorMessage}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onChangeText={(text) => {
+            setEmailText(text);
+            setErrorMessage(undefined);
+          }}
+          onSubmitEditing={submitEmail}
+        />
+      </FormLayout>
+      {navigation.canGoBack() && (
+        <IconButton
+          icon={X}
+          label="Close"
+          onPress={() => navigation.goBack()}
+          style={[styles.closeButton, { top: insets.top + 4 }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  illustration: { flex: 1, minHeight: 120, marginHorizontal: -spacing.screenMargin },
+  headline: { lineHeight: 54 },
+  rulesLink: { minHeight: sizes.touchTarget, marginBottom: -12, justifyContent: 'center' },
+  closeButton: { position: 'absolute', left: spacing.screenMargin },
+}));

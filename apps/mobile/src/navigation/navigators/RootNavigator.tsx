@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountLoadingScreen } from '../../features/auth/AccountLoadingScreen';
+import { OnboardingScreen } from '../../features/auth/OnboardingScreen';
+import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
+import { SignInScreen } from '../../features/auth/SignInScreen';
+import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
+import { useAccountStage } from '../../services/useAccountStage';
+import { useSession } from '../../services/session/sessionHooks';
+import type { RootStackParamList } from '../routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const memberScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+  </Stack.Group>
+);
+
+/** Registers only the screens of the current account stage; React Navigation leaves those that disappear. */
+export function RootNavigator() {
+  const stage = useAccountStage();
+  const { isExpired } = useSession();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stage === 'loading' && <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />}
+      {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'member' && memberScreens}
+      {(stage === 'signedOut' || isExpired) && (
+        <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </Stack.Group>
+      )}
+      <Stack.Screen name="CommunityRules" navigationKey={stage} component={CommunityRulesScreen} />
+    </Stack.Navigator>
+  );
+}
