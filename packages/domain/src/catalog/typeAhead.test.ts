@@ -22,6 +22,14 @@ test('searchBrands lists nothing for unrelated text', () => {
   expect(searchBrands('qqqqq')).toEqual([]);
 });
 
+test('searchBrands lists no typo matches beside a literal match', () => {
+  expect(searchBrands('ford').map((brand) => brand.id)).toEqual(['ford']);
+});
+
+test('searchBrands ignores a match in the middle of an alias', () => {
+  expect(searchBrands('por').map((brand) => brand.id)).toEqual(['porsche']);
+});
+
 test('searchModels ignores accents', () => {
   expect(searchModels('lamborghini', 'huracan')[0]?.name).toBe('Huracán');
 });

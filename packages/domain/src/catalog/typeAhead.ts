@@ -23,6 +23,8 @@ const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, typo: 4,
 const MIN_TYPO_QUERY_LENGTH = 4;
 const MIN_TWO_TYPO_QUERY_LENGTH = 7;
 
+type NamedItem = Pick<CatalogBrand, 'name' | 'aliases'>;
+
 /** Digits are never treated as typos: 2008 and 3008 are different models. */
 function isTypoOf(queryKey: string, nameKey: string): boolean {
   if (queryKey.length < MIN_TYPO_QUERY_LENGTH || /\d/.test(queryKey)) return false;
@@ -39,15 +41,24 @@ function rankName(name: string, queryKey: string): number {
   return isTypoOf(queryKey, nameKey) ? MATCH_RANKS.typo : MATCH_RANKS.none;
 }
 
-function searchByName<Item extends { name: string; aliases: string[] }>(items: Item[], query: string): Item[] {
+/** Aliases are not shown, so a match in the middle of one would look like an error. */
+function rankItem({ name, aliases }: NamedItem, queryKey: string): number {
+  const aliasRanks = aliases.map((alias) => rankName(alias, queryKey)).filter((rank) => rank !== MATCH_RANKS.substring);
+  return Math.min(rankName(name, queryKey), ...aliasRanks);
+}
+
+function searchByName<Item extends NamedItem>(items: Item[], query: string): Item[] {
   const queryKey = buildNameKey(query);
   if (!queryKey) return [...items];
 
-  return items
-    .map((item) => ({ item, rank: Math.min(...[item.name, ...item.aliases].map((name) => rankName(name, queryKey))) }))
+  const matches = items
+    .map((item) => ({ item, rank: rankItem(item, queryKey) }))
     .filter(({ rank }) => rank !== MATCH_RANKS.none)
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ item }) => item);
+    .sort((first, second) => first.rank - second.rank);
+
+  // A query that matches as typed has no typo.
+  const literalMatches = matches.filter(({ rank }) => rank !== MATCH_RANKS.typo);
+  return (literalMatches.length > 0 ? literalMatches : matches).map(({ item }) => item);
 }
 
 /** Lists the brands that match `query`, best first. An empty `query` matches every brand. */

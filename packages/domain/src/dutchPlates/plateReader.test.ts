@@ -36,12 +36,20 @@ test('keeps an O in a sidecode that has vowels', () => {
   expect(chooseDutchPlate([buildLine('DO-12-34')])).toBe('DO1234');
 });
 
-test.each(['PORSCHE', 'TOYOTA', 'GT3 RS', '911 GT3', 'AMG C63', '020 123456', '06-12345678', 'www.auto24.nl', ''])(
-  'finds no plate in %j',
-  (text) => {
-    expect(chooseDutchPlate([buildLine(text)])).toBeNull();
-  },
-);
+test.each([
+  'PORSCHE',
+  'TOYOTA',
+  'GT3 RS',
+  '911 GT3',
+  '296 GTB',
+  'AMG C63',
+  '020 123456',
+  '06-12345678',
+  'www.auto24.nl',
+  '',
+])('finds no plate in %j', (text) => {
+  expect(chooseDutchPlate([buildLine(text)])).toBeNull();
+});
 
 test('finds the plate among badges and dealer text', () => {
   const lines = [buildLine('PORSCHE', 90), buildLine('911 Carrera S', 60), buildLine('GB-123-D'), buildLine('Centrum')];

@@ -32,14 +32,14 @@ const LETTER_SUBSTITUTIONS: Record<string, string> = {
 };
 
 const FIRST_SIDECODE_WITHOUT_VOWELS = 4;
-/** Sidecodes from this one on are not issued to cars, so only a flawless reading of one counts. */
-const FIRST_UNISSUED_SIDECODE = 13;
 
 /** A candidate's cost is the sum of these. The cheapest candidate is the plate. */
-const COSTS = { substitution: 2, missingDash: 1, misplacedDash: 3, unissuedLetter: 1, unissuedSidecode: 6 };
+const COSTS = { substitution: 2, missingDash: 1, misplacedDash: 3, unissuedLetter: 1 };
+/** Sidecode 12 is issued to vans only, and 13 and 14 to no cars, so only a flawless reading of those two counts. */
+const COSTS_BY_SIDECODE: Record<number, number> = { 12: 2, 13: 6, 14: 6 };
 const MAX_COST = 6;
-/** Without dashes, a word or a number is a few substitutions away from a plate. */
-const MAX_COST_WITHOUT_DASHES = 4;
+/** Without both dashes, a badge such as `296 GTB` is a few substitutions away from a plate. */
+const MAX_COST_WITHOUT_BOTH_DASHES = 4;
 
 interface PlateCandidate {
   plate: string;
@@ -82,13 +82,12 @@ function calculateDashCost(dashedText: string, pattern: string): number {
 function calculateIssuingCost(plate: string, sidecode: number): number {
   const unissuedLetterPattern = sidecode >= FIRST_SIDECODE_WITHOUT_VOWELS ? /[ACEU]/g : /C/g;
   const unissuedLetterCount = plate.match(unissuedLetterPattern)?.length ?? 0;
-  const sidecodeCost = sidecode >= FIRST_UNISSUED_SIDECODE ? COSTS.unissuedSidecode : 0;
-  return unissuedLetterCount * COSTS.unissuedLetter + sidecodeCost;
+  return unissuedLetterCount * COSTS.unissuedLetter + (COSTS_BY_SIDECODE[sidecode] ?? 0);
 }
 
 function listCandidates(dashedText: string, textHeight: number): PlateCandidate[] {
   const characters = [...normalizePlate(dashedText)];
-  const maxCost = dashedText.includes('-') ? MAX_COST : MAX_COST_WITHOUT_DASHES;
+  const maxCost = listDashIndexes(dashedText).length === 2 ? MAX_COST : MAX_COST_WITHOUT_BOTH_DASHES;
 
   return SIDECODE_PATTERNS.flatMap((pattern, patternIndex) => {
     const sidecode = patternIndex + 1;

@@ -3,8 +3,8 @@ import { UNAVAILABLE_PLATE } from '../../../dev/fakes/fakeVehicleRegistry';
 import { createTestApi } from '../../../test/createTestApi';
 import { createLogger } from '../../logger';
 
-async function createApiWithUser({ country = 'NL', dependencies = {} } = {}) {
-  const api = await createTestApi({ dependencies });
+async function createApiWithUser({ country = 'NL', logger = createLogger('silent') } = {}) {
+  const api = await createTestApi({ dependencies: { logger } });
   const user = await api.createUser({ country });
   const lookUpPlate = (plate: string) => api.sendRequest(user, { url: `/v1/plates/${encodeURIComponent(plate)}` });
   return { api, lookUpPlate };
@@ -87,7 +87,7 @@ test('refuses the 121st lookup in an hour', { timeout: 60_000 }, async () => {
 test('logs a failed lookup without the plate', async () => {
   const logLines: string[] = [];
   const logger = createLogger('trace', { write: (line) => logLines.push(line) });
-  const { lookUpPlate } = await createApiWithUser({ dependencies: { logger } });
+  const { lookUpPlate } = await createApiWithUser({ logger });
 
   await lookUpPlate(UNAVAILABLE_PLATE);
 
