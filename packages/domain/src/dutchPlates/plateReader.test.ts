@@ -13,6 +13,7 @@ test.each([
   ['GB·123·D', 'GB123D'],
   ['NL GB-123-D', 'GB123D'],
   ['NLGB-123-D', 'GB123D'],
+  ['1-ZJ-654', '1ZJ654'],
   ['NL-12-34', 'NL1234'],
   ['TAXI GB-123-D', 'GB123D'],
 ])('reads %j as %s', (text, expectedPlate) => {

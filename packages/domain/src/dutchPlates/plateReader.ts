@@ -36,7 +36,7 @@ const FIRST_SIDECODE_WITHOUT_VOWELS = 4;
 /** A candidate's cost is the sum of these. The cheapest candidate is the plate. */
 const COSTS = { substitution: 2, missingDash: 1, misplacedDash: 3, unissuedLetter: 1 };
 /** Sidecode 12 is issued to vans only, and 13 and 14 to no cars, so only a flawless reading of those two counts. */
-const COSTS_BY_SIDECODE: Record<number, number> = { 12: 2, 13: 6, 14: 6 };
+const COSTS_BY_SIDECODE: Record<number, number> = { 12: 2, 13: 5, 14: 5 };
 const MAX_COST = 6;
 /** Without both dashes, a badge such as `296 GTB` is a few substitutions away from a plate. */
 const MAX_COST_WITHOUT_BOTH_DASHES = 4;
