@@ -19,7 +19,7 @@ import {
 import type { RenditionName } from './photoUrls';
 
 const FULL_LONG_EDGE = 2048;
-const THUMBNAIL_SIZE: Size = { width: 600, height: 600 / THUMBNAIL_ASPECT_RATIO };
+const THUMBNAIL_SIZE: Size = { width: 576, height: 576 / THUMBNAIL_ASPECT_RATIO };
 const PIN_EDGE = 144;
 const PREVIEW_SIZE: Size = { width: 48, height: 48 / THUMBNAIL_ASPECT_RATIO };
 const FILL_BLUR_SIGMA = 2.5;
@@ -96,7 +96,7 @@ export function renderRenditions(original: Buffer, input: RenditionInput): Promi
     const pin = await renderArea(full, input.crop, calculateCoverBox(input, 1), { width: PIN_EDGE, height: PIN_EDGE });
     const files = {
       full: await openBitmap(full).jpeg({ quality: 82, optimiseCoding: false }).toBuffer(),
-      thumbnail: await openBitmap(thumbnail).jpeg({ quality: 74 }).toBuffer(),
+      thumbnail: await openBitmap(thumbnail).jpeg({ quality: 72 }).toBuffer(),
       pin: await openBitmap(pin).jpeg({ quality: 74 }).toBuffer(),
     };
     return { files, width: full.width, height: full.height, thumbHash: await calculateThumbHash(thumbnail) };
