@@ -38,6 +38,12 @@ export async function createNamedDatabase(databaseUrl: string, templateName = 't
 }
 
 export async function dropNamedDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runServerStatement(databaseUrl, `drop database if exists ${name} with (force)`);
+  const databaseName = getDatabaseName(databaseUrl);
+  // `drop database … with (force)` fails for a role that is no superuser while autovacuum is in the database.
+  await runServerStatement(
+    databaseUrl,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runServerStatement(databaseUrl, `drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
