@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import type { ApiSettings } from './dependencies';
+import { DEFAULT_MAP_STYLE_URLS } from './mapStyles';
+
+const MIN_SESSION_SECRET_LENGTH = 32;
+const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
+
+function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' });
+
+const originSchema = httpUrlSchema
+  .transform((url) => new URL(url))
+  .refine((url) => url.href === `${url.origin}/`, 'expected an origin without a path, such as https://api.example.com')
+  .transform((url) => url.origin);
+
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const addressRangeListSchema = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter((range) => range !== ''))
+  .refine(
+    (ranges) => ranges.every((range) => addressRangeSchema.safeParse(range).success),
+    'expected comma-separated IP addresses or CIDR ranges',
+  );
+
+const portMessage = 'expected a port number from 0 to 65535';
+
+const configurationSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
+  SESSION_SECRET: z
+    .string()
+    .min(MIN_SESSION_SECRET_LENGTH, `expected at least ${MIN_SESSION_SECRET_LENGTH} characters`),
+  PUBLIC_URL: originSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'expected an email address, with or without a display name'),
+  MEDIA_DIRECTORY: z.string(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(portMessage).int(portMessage).min(0, portMessage).max(65_535, portMessage).default(3000),
+  TRUSTED_PROXIES: addressRangeListSchema.default([]),
+  TIME_ZONE: z.string().refine(isTimeZone, 'expected an IANA time zone name').default('Europe/Amsterdam'),
+  MAP_STYLE_URL_DARK: httpUrlSchema.default(DEFAULT_MAP_STYLE_URLS.dark),
+  MAP_STYLE_URL_LIGHT: httpUrlSchema.default(DEFAULT_MAP_STYLE_URLS.light),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info'),
+});
+
+export type Configuration = z.infer<typeof configurationSchema>;
+
+/** Throws one error that names every missing or invalid variable, and quotes no value. An empty one is missing. */
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+  const result = configurationSchema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `${name}: ${name in variables ? message : 'not set'}`;
+  });
+  throw new Error(`Invalid configuration (see docs/configuration.md). ${problems.join('; ')}.`);
+}
+
+export function buildApiSettings(configuration: Configuration): ApiSettings {
+  return {
+    sessionSecret: configuration.SESSION_SECRET,
+    resolvePublicUrl: () => configuration.PUBLIC_URL,
+    trustedProxies: configuration.TRUSTED_PROXIES,
+    timeZone: configuration.TIME_ZONE,
+    mapStyleUrls: { dark: configuration.MAP_STYLE_URL_DARK, light: configuration.MAP_STYLE_URL_LIGHT },
+  };
+}
