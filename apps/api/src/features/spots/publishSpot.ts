@@ -1,4 +1,5 @@
 import { LIMITS } from '@carspotting/domain/limits';
+import type { PhotoEdits } from '@carspotting/domain/photoEdits';
 import { runTransaction, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { preparePhotos } from '../../services/photos/spotPhotos';
@@ -8,6 +9,8 @@ import type { SpotFields } from '../../services/spots/spotColumns';
 import { applySpotChanges, insertSpot } from '../../services/spots/spotWrites';
 import { formatLocalDateTime } from './localDateTime';
 import type { NewSpotInput } from './spotInputSchemas';
+
+const NO_PHOTO_EDITS: PhotoEdits = { crop: null, focusBox: null, plateMasks: [] };
 
 interface PublishedSpot {
   revision: number;
@@ -84,7 +87,8 @@ export async function publishSpot(
   );
   if (isAlreadyApplied(input, spotBeforeRendering)) return { isCreated: false };
   if (!spotBeforeRendering) await assertBelowRateLimit(db, dailyLimit, clock.getCurrentTime());
-  const photos = await preparePhotos(dependencies, { ownerId, spotId, photos: input.photos });
+  const photoInputs = input.photos.map((photo) => ({ ...NO_PHOTO_EDITS, ...photo }));
+  const photos = await preparePhotos(dependencies, { ownerId, spotId, photos: photoInputs });
 
   return runTransaction(db, async (transaction) => {
     const publishedSpot = await lockPublishedSpot(transaction, spotId, ownerId);

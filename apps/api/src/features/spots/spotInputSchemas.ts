@@ -12,8 +12,7 @@ const MAX_LOOKUP_FIELD_COUNT = 20;
 const photoListSchema = z
   .array(photoInputSchema)
   .min(1, 'Add at least one photo')
-  .max(LIMITS.photosPerSpot, `A spot can have ${LIMITS.photosPerSpot} photos at most`)
-  .refine((photos) => new Set(photos.map((photo) => photo.id)).size === photos.length, 'Expected distinct photo ids');
+  .max(LIMITS.photosPerSpot, `A spot can have ${LIMITS.photosPerSpot} photos at most`);
 
 const optionalFieldsSchema = z
   .object({
