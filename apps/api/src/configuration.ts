@@ -48,6 +48,8 @@ const configurationSchema = z.object({
   TIME_ZONE: z.string().refine(isTimeZone, 'expected an IANA time zone name').default('Europe/Amsterdam'),
   MAP_STYLE_URL_DARK: httpUrlSchema.default(DEFAULT_MAP_STYLE_URLS.dark),
   MAP_STYLE_URL_LIGHT: httpUrlSchema.default(DEFAULT_MAP_STYLE_URLS.light),
+  VEHICLE_REGISTRY_URL: originSchema.default('https://opendata.rdw.nl'),
+  VEHICLE_REGISTRY_APP_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 

@@ -3,6 +3,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
 import { createCarDetector } from './adapters/production/carDetector/carDetector';
 import { createDiskMediaStore } from './adapters/production/diskMediaStore';
+import { createOpenDataVehicleRegistry } from './adapters/production/openDataVehicleRegistry';
 import { createSmtpMailer } from './adapters/production/smtpMailer';
 import { systemClock } from './adapters/production/systemClock';
 import { buildApiSettings, parseConfiguration, type Configuration } from './configuration';
@@ -53,6 +54,11 @@ async function startApi(configuration: Configuration): Promise<void> {
     mailer: createSmtpMailer({ smtpUrl: configuration.SMTP_URL, from: configuration.MAIL_FROM }),
     mediaStore: createDiskMediaStore(configuration.MEDIA_DIRECTORY),
     carDetector,
+    vehicleRegistry: createOpenDataVehicleRegistry({
+      origin: configuration.VEHICLE_REGISTRY_URL,
+      appToken: configuration.VEHICLE_REGISTRY_APP_TOKEN,
+      logger,
+    }),
   };
   const server = createServer(dependencies);
   server.addHook('onResponse', async () => {

@@ -3,8 +3,6 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { fuelRowSchema, RegistryUnavailableError, vehicleRowSchema, type VehicleRegistry } from '../vehicleRegistry';
 
-export const DEFAULT_VEHICLE_REGISTRY_URL = 'https://opendata.rdw.nl';
-
 const VEHICLE_DATASET_ID = 'm9d7-ebf2';
 const FUEL_DATASET_ID = '8ys7-d773';
 const DEFAULT_TIMEOUT_MS = 5000;
