@@ -8,7 +8,7 @@ import { DEMO_STORIES, type DemoStory } from './demoStories';
 const OTHER_ACCOUNTS = DEMO_ACCOUNTS.filter((account) => account !== MAIN_DEMO_ACCOUNT);
 
 /** Indexes in the list of cars. */
-const CLOSE_UP_INDEXES = [0, 2, 18, 21, 24, 28];
+const CLOSE_UP_INDEXES = [0, 2, 20, 21, 25, 28];
 const NO_LOCATION_INDEXES = [11, 31, 42, 53];
 const FOLLOWERS_ONLY_INDEXES = [13, 47];
 

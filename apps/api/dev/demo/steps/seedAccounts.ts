@@ -5,7 +5,6 @@ import { DEMO_ACCOUNTS, type DemoAccount } from '../demoAccounts';
 import { calculatePastTime, getCyclicItem, type DemoContext, type DemoUser } from '../demoContext';
 
 const ACCOUNT_AGE_DAYS = 90;
-const AVATAR_SOURCE_WIDTH = 576;
 const AVATAR_PAINTS = Object.values(PAINTS).reverse();
 
 async function signUp({ sendRequest, dependencies }: DemoContext, account: DemoAccount): Promise<DemoUser> {
@@ -23,7 +22,7 @@ async function signUp({ sendRequest, dependencies }: DemoContext, account: DemoA
 
 async function uploadAvatar({ sendRequest }: DemoContext, user: DemoUser, index: number): Promise<void> {
   const paint = getCyclicItem(AVATAR_PAINTS, index);
-  const content = await renderDetailPhoto(getCyclicItem(DETAIL_NAMES, index), paint, AVATAR_SOURCE_WIDTH);
+  const content = await renderDetailPhoto(getCyclicItem(DETAIL_NAMES, index), paint);
   await sendRequest(user, 'PUT', '/v1/me/avatar', content);
 }
 
