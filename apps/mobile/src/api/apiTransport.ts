@@ -1,0 +1,60 @@
+import type { Network } from '../adapters/network';
+import { ApiRequestError, createResponseError } from './apiError';
+
+export type RequestOutcome = ApiRequestError['kind'];
+
+/** Sends a JSON request. Resolves to a 2xx response whose body has arrived, or throws `ApiRequestError`. */
+export type ApiTransport = (request: Request) => Promise<Response>;
+
+export interface TransportOptions {
+  network: Network;
+  timeoutMs: number;
+  onOutcome: (outcome: RequestOutcome) => void;
+}
+
+export interface Credentials {
+  getToken(): string;
+  /** Called with the token of a request that got 401. */
+  onUnauthorized?(token: string): void;
+}
+
+async function fetchWholeResponse({ network, timeoutMs }: TransportOptions, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener('abort', abortRequest);
+  try {
+    const response = await network.sendRequest(new Request(request, { signal: controller.signal }));
+    const bodyText = await response.text();
+    if (!response.ok) throw createResponseError(response.status, bodyText);
+    return new Response(bodyText || null, { status: response.status });
+  } catch (error) {
+    if (error instanceof ApiRequestError || request.signal.aborted) throw error;
+    throw new ApiRequestError(controller.signal.aborted ? 'timeout' : 'unreachable');
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener('abort', abortRequest);
+  }
+}
+
+export function buildAuthHeaders(token: string | null): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
+export function createApiTransport(options: TransportOptions, credentials?: Credentials): ApiTransport {
+  return async (request) => {
+    const token = credentials?.getToken();
+    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+    try {
+      const response = await fetchWholeResponse(options, request);
+      options.onOutcome('response');
+      return response;
+    } catch (error) {
+      if (error instanceof ApiRequestError) {
+        if (token && error.status === 401) credentials?.onUnauthorized?.(token);
+        options.onOutcome(error.kind);
+      }
+      throw error;
+    }
+  };
+}

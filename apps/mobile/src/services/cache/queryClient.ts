@@ -1,0 +1,33 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { isNotFoundError } from '../../api/apiError';
+import { removeSpotFromCache } from './cacheRemoval';
+
+const STALE_TIME_MS = 30_000;
+
+/**
+ * Requests are sent whatever the connectivity flag says (`networkMode`), so they fail instead of pausing. Failed
+ * queries are refetched on reconnection and foregrounding. `persistQueries` bounds the cache, not `gcTime`.
+ */
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (!isNotFoundError(error)) return;
+        const [keyName, spotId, ...otherKeyParts] = query.queryKey;
+        query.setState({ data: undefined });
+        if (keyName === 'spot' && otherKeyParts.length === 0) removeSpotFromCache(queryClient, String(spotId));
+      },
+    }),
+  });
+  return queryClient;
+}

@@ -1,0 +1,85 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { AppAdapters } from '../adapters/appAdapters';
+import { createApiClient, type ApiClient } from '../api/apiClient';
+import { createApiTransport, type TransportOptions } from '../api/apiTransport';
+import { createAppConfigCache, type AppConfigCache } from './appConfig';
+import { createQueryClient } from './cache/queryClient';
+import { createConnectionMonitor, type ConnectionMonitor } from './connection/connectionMonitor';
+import { createSession, type Session } from './session/session';
+import { createSessionRevoker } from './session/sessionRevoker';
+import { DEFAULT_TIMING, type Timing } from './timing';
+
+export interface Services {
+  adapters: AppAdapters;
+  appConfig: AppConfigCache;
+  connection: ConnectionMonitor;
+  session: Session;
+  /** What screens use while nobody is signed in. */
+  signedOut: { api: ApiClient; queryClient: QueryClient };
+  /** Restores the saved session and its stores. It awaits no request. */
+  start(): Promise<void>;
+  /** Ends all timers and subscriptions for good, and closes the stores. */
+  stop(): Promise<void>;
+}
+
+export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_TIMING): Services {
+  const { network, device } = adapters;
+  const connection = createConnectionMonitor(() => api.GET('/health'), timing.healthCheckIntervalMs);
+  const transportOptions: TransportOptions = {
+    network,
+    timeoutMs: timing.requestTimeoutMs,
+    onOutcome: connection.reportOutcome,
+  };
+  const api: ApiClient = createApiClient(adapters.apiUrl, createApiTransport(transportOptions));
+  const appConfig = createAppConfigCache(adapters.storePersistence, api);
+  const revoker = createSessionRevoker(adapters.secureStore, api, timing.queueIntervalMs);
+  const session = createSession({ adapters, transportOptions, timing }, api, revoker);
+  let unsubscribeFunctions: (() => void)[] = [];
+  let startup: Promise<void> | undefined;
+
+  function synchronize(): void {
+    void session.getValue().account?.drainQueues();
+    void revoker.drain();
+    void appConfig.refresh();
+  }
+
+  function handleConnectionChange(): void {
+    const isOnline = connection.getValue() === 'online';
+    onlineManager.setOnline(isOnline);
+    if (isOnline) synchronize();
+  }
+
+  function handleForegroundChange(isInForeground: boolean): void {
+    connection.reportForeground(isInForeground);
+    focusManager.setFocused(isInForeground);
+    if (isInForeground) synchronize();
+    else void session.getValue().account?.saveCache();
+  }
+
+  async function startServices(): Promise<void> {
+    await Promise.all([appConfig.load(), session.restore()]);
+    unsubscribeFunctions = [
+      connection.subscribe(handleConnectionChange),
+      network.subscribeToConnectivity(connection.reportConnectivity),
+      device.subscribeToForeground(handleForegroundChange),
+    ];
+    onlineManager.setOnline(connection.getValue() === 'online');
+    synchronize();
+  }
+
+  return {
+    adapters,
+    appConfig,
+    connection,
+    session,
+    signedOut: { api, queryClient: createQueryClient() },
+    start: () => (startup = startServices()),
+    async stop() {
+      await Promise.allSettled([startup]);
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      connection.reportForeground(false);
+      revoker.stop();
+      await Promise.all([session.close(), appConfig.close()]);
+    },
+  };
+}

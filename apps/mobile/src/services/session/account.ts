@@ -1,0 +1,102 @@
+import { hashKey, type QueryClient } from '@tanstack/react-query';
+import type { AppAdapters } from '../../adapters/appAdapters';
+import type { PhotoFiles } from '../../adapters/photoFiles';
+import { createApiClient, type ApiClient } from '../../api/apiClient';
+import { createApiTransport, type Credentials, type TransportOptions } from '../../api/apiTransport';
+import { openCacheStore } from '../../storage/cacheStore';
+import { openDurableStore, type DurableStore } from '../../storage/durableStore';
+import { createQueryClient } from '../cache/queryClient';
+import { persistQueries } from '../cache/queryPersistence';
+import { queryKeys } from '../cache/sharedQueries';
+import { createDrafts, type Drafts } from '../drafts/drafts';
+import { createPhotoFileCleaner, type PhotoFileCleaner } from '../drafts/photoFileCleaner';
+import { createRequestQueue, type RequestQueue } from '../requestQueue';
+import type { Timing } from '../timing';
+import { createUploadQueue, type UploadQueue } from '../uploadQueue/uploadQueue';
+
+/** Everything on the phone that belongs to one user. Its `api` sends only that user's token. */
+export interface Account {
+  userId: string;
+  getToken(): string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  store: DurableStore;
+  photoFiles: PhotoFiles;
+  photoFileCleaner: PhotoFileCleaner;
+  drafts: Drafts;
+  uploadQueue: UploadQueue;
+  requestQueue: RequestQueue;
+  drainQueues(): Promise<void>;
+  saveCache(): Promise<void>;
+  /** Stops the queues and closes the stores. Drafts and queued writes stay on disk. */
+  close(options: { shouldClearCache: boolean }): Promise<void>;
+}
+
+export interface AccountEnvironment {
+  adapters: AppAdapters;
+  transportOptions: TransportOptions;
+  timing: Timing;
+}
+
+export interface AccountCredentials extends Credentials {
+  isExpired(): boolean;
+}
+
+/** Opens the stores of `userId`. It sends no request. */
+export async function openAccount(
+  { adapters, transportOptions, timing }: AccountEnvironment,
+  userId: string,
+  credentials: AccountCredentials,
+): Promise<Account> {
+  const { apiUrl, photoFiles, storePersistence } = adapters;
+  const [store, cache] = await Promise.all([
+    openDurableStore(storePersistence, userId),
+    openCacheStore(storePersistence, `cache-${userId}`),
+  ]);
+  const photoFileCleaner = createPhotoFileCleaner(photoFiles, store, userId);
+  await photoFileCleaner.sweepFiles();
+
+  const transport = createApiTransport(transportOptions, credentials);
+  const api = createApiClient(apiUrl, transport);
+  const queryClient = createQueryClient();
+  const queryPersistence = persistQueries(queryClient, cache, {
+    saveDelayMs: timing.cacheSaveDelayMs,
+    pinnedQueryHashes: [hashKey(queryKeys.me), hashKey(queryKeys.garage(userId))],
+  });
+
+  let isClosed = false;
+  const canSend = () => !isClosed && !credentials.isExpired();
+  const requestQueue = createRequestQueue({
+    store,
+    canSend,
+    sendRequest: ({ method, path }) => transport(new Request(`${apiUrl}${path}`, { method })),
+    intervalMs: timing.queueIntervalMs,
+  });
+  const resources = { userId, api, queryClient, store, photoFiles, photoFileCleaner, requestQueue };
+  const uploadQueue = createUploadQueue({ ...resources, canSend, timing });
+
+  return {
+    ...resources,
+    uploadQueue,
+    drafts: createDrafts(store, photoFileCleaner),
+    getToken: credentials.getToken,
+    saveCache: queryPersistence.flush,
+    async drainQueues() {
+      await Promise.all([uploadQueue.drain(), requestQueue.drain()]);
+    },
+    async close({ shouldClearCache }) {
+      isClosed = true;
+      uploadQueue.stop();
+      requestQueue.stop();
+      queryPersistence.stop();
+      if (shouldClearCache) {
+        cache.store.delTables();
+        await cache.save();
+      } else {
+        await queryPersistence.flush();
+      }
+      queryClient.clear();
+      await Promise.all([store.close(), cache.close()]);
+    },
+  };
+}
