@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import type { SharedLink, Sharing } from '../sharing';
+
+function formatLinkAsText({ message, url }: SharedLink): string {
+  return `${message}\n${url}`;
+}
+
+export function createNativeSharing(): Sharing {
+  // A receiving app can still read a file after the share sheet has closed, so files stay until the next start.
+  const shareDirectory = new Directory(Paths.cache, 'shared');
+  if (shareDirectory.exists) shareDirectory.delete();
+
+  function prepareFile(fileName: string): File {
+    shareDirectory.create({ idempotent: true });
+    return new File(shareDirectory, fileName);
+  }
+
+  return {
+    async shareLink(link) {
+      // Android ignores `url`.
+      await Share.share(Platform.OS === 'ios' ? link : { message: formatLinkAsText(link) });
+    },
+
+    async shareImage(png, fileName, link) {
+      const imageFile = prepareFile(fileName);
+      imageFile.create({ overwrite: true });
+      imageFile.write(png);
+      // On Android, React Native shares only text and expo-sharing only a file.
+      if (Platform.OS === 'ios') await Share.share({ url: imageFile.uri, message: formatLinkAsText(link) });
+      else await shareAsync(imageFile.uri, { mimeType: 'image/png' });
+    },
+
+    async shareDownload(url, headers, fileName, mimeType) {
+      const downloadedFile = await File.downloadFileAsync(url, prepareFile(fileName), { headers, idempotent: true });
+      await shareAsync(downloadedFile.uri, { mimeType });
+    },
+  };
+}
