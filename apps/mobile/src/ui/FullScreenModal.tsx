@@ -3,6 +3,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalRegistration } from './openModals';
 import { useTheme } from './theme';
 import { useAndroidDismissal } from './useAndroidDismissal';
 
@@ -19,6 +20,7 @@ export function FullScreenModal({ isVisible, children, onRequestClose, onClosed 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useModalRegistration(isVisible);
   useAndroidDismissal(isVisible, onClosed);
   return (
     <Modal

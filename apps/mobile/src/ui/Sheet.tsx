@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useModalRegistration } from './openModals';
 import { Text } from './Text';
 import { createStylesHook, radii, spacing } from './theme';
 import { useAndroidDismissal } from './useAndroidDismissal';
@@ -43,6 +44,7 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
     return () => clearTimeout(timer);
   }, [isVisible, openFraction, dragOffset]);
 
+  useModalRegistration(isPresented);
   useAndroidDismissal(isPresented, onClosed);
 
   const dragGesture = Gesture.Pan()
