@@ -4,7 +4,7 @@ import { createApiClient, type ApiClient } from '../api/apiClient';
 import { createApiTransport, type TransportOptions } from '../api/apiTransport';
 import { createAppConfigCache, type AppConfigCache } from './appConfig';
 import { createQueryClient } from './cache/queryClient';
-import { createConnectionMonitor, type ConnectionMonitor } from './connection/connectionMonitor';
+import { createConnectionMonitor, type ConnectionMonitor } from './connectionMonitor';
 import { createSession, type Session } from './session/session';
 import { createSessionRevoker } from './session/sessionRevoker';
 import { DEFAULT_TIMING, type Timing } from './timing';

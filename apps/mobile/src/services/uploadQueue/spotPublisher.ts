@@ -9,8 +9,6 @@ import type { PhotoFileCleaner } from '../drafts/photoFileCleaner';
 import { sendSpotWithPhotos } from '../spots/photoUpload';
 import { cacheSpot, refreshAfterOwnSpotChange, type SpotCacheContext } from '../spots/spotCache';
 
-export const PENDING_REWARD_ROW_ID = 'latest';
-
 export interface PublisherContext extends SpotCacheContext {
   store: DurableStore;
   photoFiles: PhotoFiles;
@@ -48,7 +46,7 @@ export function createSpotPublisher(context: PublisherContext): SpotPublisher {
     await store.write(() => {
       if (!isCurrentRevision()) return;
       queuedSpots.deleteRow(spot.id);
-      if (!rewardedSpotIds.has(spot.id)) store.rewards.setRow(PENDING_REWARD_ROW_ID, { spot, reward });
+      if (!rewardedSpotIds.has(spot.id)) store.rewards.setRow(spot.id, { spot, reward });
       rewardedSpotIds.add(spot.id);
     });
     await context.photoFileCleaner.deleteUnusedFiles(draft.photos);

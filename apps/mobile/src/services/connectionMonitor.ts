@@ -1,5 +1,5 @@
-import type { RequestOutcome } from '../../api/apiTransport';
-import { createObservable, type Observable } from '../../storage/observable';
+import type { RequestOutcome } from '../api/apiTransport';
+import { createObservable, type Observable } from '../storage/observable';
 
 export type ConnectionStatus = 'online' | 'offline' | 'slow' | 'unreachable';
 

@@ -1,5 +1,5 @@
-import { useServices } from '../ServicesContext';
-import { useObservable } from '../useObservable';
+import { useServices } from './ServicesContext';
+import { useObservable } from './useObservable';
 import type { ConnectionStatus } from './connectionMonitor';
 
 export function useConnectionStatus(): ConnectionStatus {
