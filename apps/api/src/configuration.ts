@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiSettings } from './dependencies';
-import { DEFAULT_MAP_STYLE_URLS } from './mapStyles';
+import { DEFAULT_MAP_STYLE_URLS } from '@carspotting/domain/mapStyles';
 
 const MIN_SESSION_SECRET_LENGTH = 32;
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;

@@ -1,7 +1,7 @@
 import type { Database } from '../../src/database/database';
 import type { ApiDependencies, ApiSettings } from '../../src/dependencies';
 import { createLogger } from '../../src/logger';
-import { DEFAULT_MAP_STYLE_URLS } from '../../src/mapStyles';
+import { DEFAULT_MAP_STYLE_URLS } from '@carspotting/domain/mapStyles';
 import { createFakeClock } from './fakeClock';
 import { createFakeMailer } from './fakeMailer';
 import { createFakeVehicleRegistry } from './fakeVehicleRegistry';
