@@ -1,6 +1,6 @@
 import { RegistryUnavailableError, type VehicleRegistry } from '../../src/adapters/vehicleRegistry';
-import fuelRows from './registrySamples/fuels.json';
-import vehicleRows from './registrySamples/vehicles.json';
+import fuelRows from './registrySamples/fuels.json' with { type: 'json' };
+import vehicleRows from './registrySamples/vehicles.json' with { type: 'json' };
 
 /** A lookup of this plate simulates an outage. */
 export const UNAVAILABLE_PLATE = 'XX503X';
