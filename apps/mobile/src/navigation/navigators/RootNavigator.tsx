@@ -4,6 +4,9 @@ import { OnboardingScreen } from '../../features/auth/OnboardingScreen';
 import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
+import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
+import { RewardSheet } from '../../features/reward/RewardSheet';
+import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
 import { useAccountStage } from '../../services/useAccountStage';
 import { useSession } from '../../services/session/sessionHooks';
 import type { RootStackParamList } from '../routes';
@@ -14,6 +17,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const memberScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="GarageSpots" component={GarageSpotsScreen} />
+    <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
   </Stack.Group>
 );
 
@@ -22,7 +27,15 @@ export function RootNavigator() {
   const stage = useAccountStage();
   const { isExpired } = useSession();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          {stage === 'member' && <RewardSheet routeName={state.routes[state.index]?.name} />}
+        </>
+      )}
+    >
       {stage === 'loading' && <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />}
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
       {stage === 'member' && memberScreens}

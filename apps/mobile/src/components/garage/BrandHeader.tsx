@@ -1,0 +1,38 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatCount, joinDetails } from '../../ui/formatting';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { sizes } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { BrandLogo } from '../BrandLogo';
+import type { BrandGroup } from './garageRows';
+
+export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup: BrandGroup }) {
+  const navigation = useAppNavigation();
+  const { brandId, brandName, spotCount, modelCount } = brandGroup;
+  const summary = joinDetails([formatCount(spotCount, 'spot'), modelCount > 1 && formatCount(modelCount, 'model')]);
+  return (
+    <Touchable
+      aria-label={`${brandName}, ${summary}`}
+      onPress={() => navigation.push('GarageSpots', { userId, brandId, title: brandName })}
+      style={styles.header}
+    >
+      <BrandLogo brandId={brandId} size={28} />
+      <Text variant="heading" numberOfLines={1} style={styles.name}>
+        {brandName}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="right" style={styles.summary}>
+        {summary}
+      </Text>
+      <Icon icon={ChevronRight} size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.touchTarget, marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  name: { flex: 1, marginLeft: 6 },
+  summary: { maxWidth: '45%' },
+});

@@ -1,0 +1,12 @@
+import type { Garage } from '../../api/types';
+import { LevelPanel } from '../level/LevelPanel';
+
+/** Renders nothing for a private account, whose HP the viewer does not receive. */
+export function GarageLevelPanel({ garage }: { garage: Garage }) {
+  if (garage.hp === null) return null;
+  const counts = [
+    { count: garage.spotCount, noun: 'spot' },
+    { count: garage.brandCount, noun: 'brand' },
+  ];
+  return <LevelPanel hp={garage.hp} counts={counts} />;
+}

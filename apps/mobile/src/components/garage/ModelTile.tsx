@@ -1,0 +1,42 @@
+import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatCount } from '../../ui/formatting';
+import { RemoteImage } from '../RemoteImage';
+import { PhotoTile } from '../tiles/PhotoTile';
+import type { ModelGroup } from './garageRows';
+
+interface ModelTileProps {
+  userId: string;
+  brandId: string;
+  brandName: string;
+  modelGroup: ModelGroup;
+}
+
+/** Opens the model's spot, or the grid of its spots when it has several. */
+export const ModelTile = memo(function ModelTile({ userId, brandId, brandName, modelGroup }: ModelTileProps) {
+  const navigation = useAppNavigation();
+  const { modelKey, modelName, spotCount, coverSpotId, thumbnailUrl, thumbHash } = modelGroup;
+
+  function openModelGroup(): void {
+    if (spotCount === 1) {
+      navigation.push('SpotDetail', { spotId: coverSpotId });
+      return;
+    }
+    const title = modelName === null ? `${brandName} · ${UNKNOWN_MODEL_LABEL}` : `${brandName} ${modelName}`;
+    navigation.push('GarageSpots', { userId, brandId, modelKey, title });
+  }
+
+  return (
+    <PhotoTile
+      isBrandHidden
+      photo={<RemoteImage url={thumbnailUrl} thumbHash={thumbHash} style={StyleSheet.absoluteFill} />}
+      brandName={brandName}
+      modelName={modelName}
+      rarity={modelGroup.rarity}
+      caption={formatCount(spotCount, 'spot')}
+      onPress={openModelGroup}
+    />
+  );
+});

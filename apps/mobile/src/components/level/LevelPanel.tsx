@@ -1,0 +1,60 @@
+import { calculateLevelProgress } from '@carspotting/domain/hp';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../ui/formatting';
+import { Panel } from '../../ui/Panel';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { LevelGauge } from './LevelGauge';
+
+interface LevelPanelProps {
+  hp: number;
+  /** Shown as `48 spots · 19 brands`. `noun` is singular; a zero count is left out. */
+  counts: { count: number; noun: string }[];
+}
+
+export function LevelPanel({ hp, counts }: LevelPanelProps) {
+  const { level, hpToNextLevel, fraction } = calculateLevelProgress(hp);
+  const nonZeroCounts = counts.filter(({ count }) => count > 0);
+  return (
+    <Panel style={styles.panel}>
+      <LevelGauge hp={hp} />
+      <View style={styles.details}>
+        <View style={styles.hpRow}>
+          <Text variant="figure">
+            {formatNumber(hp)}{' '}
+            <Text variant="tileTitle" color="accentText" maxFontSizeMultiplier={1.4}>
+              HP
+            </Text>
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatNumber(hpToNextLevel)} to level {level + 1}
+          </Text>
+        </View>
+        <ProgressBar fraction={fraction} />
+        <Text variant="caption" color="textSecondary" style={styles.counts}>
+          {nonZeroCounts.length === 0 && 'Every spot earns HP'}
+          {nonZeroCounts.map(({ count, noun }, index) => (
+            <Fragment key={noun}>
+              {index > 0 && ' · '}
+              <Text variant="captionStrong">{formatNumber(count)}</Text> {count === 1 ? noun : `${noun}s`}
+            </Fragment>
+          ))}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  details: { flex: 1, gap: 4 },
+  hpRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  counts: { marginTop: 4 },
+});

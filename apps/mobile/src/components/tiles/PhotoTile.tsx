@@ -1,0 +1,92 @@
+import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import { isSpecialRarity, type Rarity } from '@carspotting/domain/rarityTiers';
+import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { joinDetails } from '../../ui/formatting';
+import { Text } from '../../ui/Text';
+import { createStylesHook, radii } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { RarityDiamonds } from '../RarityDiamonds';
+
+interface PhotoTileProps {
+  /** Fills the 3:2 frame. */
+  photo: ReactNode;
+  brandName: string;
+  modelName: string | null;
+  /** Set below a heading that names the brand. */
+  isBrandHidden?: boolean;
+  rarity?: Rarity;
+  caption?: string;
+  /** Drawn over the photo and outside the tile's button, so it can hold a button of its own. */
+  overlay?: ReactNode;
+  onPress: () => void;
+}
+
+/** The base of every tile: a 3:2 photo above the car's name. It takes the width of its parent. */
+export function PhotoTile(props: PhotoTileProps) {
+  const { photo, brandName, modelName, isBrandHidden, rarity, caption, overlay, onPress } = props;
+  const styles = useStyles();
+  const title = modelName ?? UNKNOWN_MODEL_LABEL;
+  const specialRarity = rarity && isSpecialRarity(rarity) ? rarity : null;
+  return (
+    <View>
+      <Touchable
+        aria-label={`${brandName} ${title}`}
+        accessibilityHint={joinDetails([specialRarity, caption])}
+        onPress={() => onPress()}
+      >
+        <View style={styles.frame}>
+          {photo}
+          {specialRarity && (
+            <View style={styles.rarity}>
+              <RarityDiamonds rarity={specialRarity} isOnPhoto />
+            </View>
+          )}
+        </View>
+        {!isBrandHidden && (
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {brandName}
+          </Text>
+        )}
+        <Text variant="tileTitle" color={modelName === null ? 'textSecondary' : 'text'} numberOfLines={1}>
+          {title}
+        </Text>
+        {!!caption && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {caption}
+          </Text>
+        )}
+      </Touchable>
+      {overlay && <View style={styles.overlay}>{overlay}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    aspectRatio: THUMBNAIL_ASPECT_RATIO,
+    marginBottom: 7,
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
+  },
+  rarity: {
+    position: 'absolute',
+    top: 8,
+    left: 8,
+    paddingHorizontal: 7,
+    paddingVertical: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoScrim,
+  },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: THUMBNAIL_ASPECT_RATIO,
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,34 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SpotSummary } from '../../api/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Badge } from '../../ui/Badge';
+import { RemoteImage } from '../RemoteImage';
+import { PhotoTile } from './PhotoTile';
+
+interface SpotTileProps {
+  spot: SpotSummary;
+  caption?: string;
+  isBrandHidden?: boolean;
+  /** Replaces opening Spot Detail. Pass a stable function: the tile is memoised. */
+  onPress?: (spot: SpotSummary) => void;
+}
+
+export const SpotTile = memo(function SpotTile({ spot, caption, isBrandHidden, onPress }: SpotTileProps) {
+  const navigation = useAppNavigation();
+  return (
+    <PhotoTile
+      photo={<RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />}
+      brandName={spot.brandName}
+      modelName={spot.modelName}
+      isBrandHidden={isBrandHidden}
+      rarity={spot.rarity}
+      caption={caption}
+      overlay={spot.hidden && <Badge label="Hidden" icon={EyeOff} style={styles.hiddenBadge} />}
+      onPress={() => (onPress ? onPress(spot) : navigation.push('SpotDetail', { spotId: spot.id }))}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ hiddenBadge: { position: 'absolute', left: 8, bottom: 8, pointerEvents: 'none' } });

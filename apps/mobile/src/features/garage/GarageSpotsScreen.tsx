@@ -1,0 +1,65 @@
+import { parseISO } from 'date-fns/parseISO';
+import CarFront from 'lucide-react-native/icons/car-front';
+import type { ReactElement } from 'react';
+import { getData } from '../../api/apiClient';
+import type { SpotSummary } from '../../api/types';
+import { BackHeader } from '../../components/BackHeader';
+import { splitIntoTileRows } from '../../components/garage/garageRows';
+import { QueuedSpotTile } from '../../components/garage/QueuedSpotTile';
+import { Screen } from '../../components/Screen';
+import { SpotGrid } from '../../components/tiles/SpotGrid';
+import { SpotTile } from '../../components/tiles/SpotTile';
+import { TileRow } from '../../components/tiles/TileRow';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useApi } from '../../services/ServicesContext';
+import { useViewerId } from '../../services/session/sessionHooks';
+import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
+import { usePagedQuery } from '../../services/usePagedQuery';
+import { EmptyState } from '../../ui/EmptyState';
+import { formatDate, joinDetails } from '../../ui/formatting';
+
+function renderSpotTile(spot: SpotSummary): ReactElement {
+  const caption = joinDetails([spot.trim ?? spot.localityName, formatDate(parseISO(spot.spottedAt))]);
+  return <SpotTile isBrandHidden spot={spot} caption={caption} />;
+}
+
+/** A user's spots of one brand or model. The viewer's own brand page starts with that brand's queued spots. */
+export function GarageSpotsScreen({ route, navigation }: RootScreenProps<'GarageSpots'>) {
+  const { userId, brandId, modelKey, title } = route.params;
+  const api = useApi();
+  const isOwnBrandPage = useViewerId() === userId && modelKey === undefined;
+  const queuedSpots = useQueuedSpots().filter(({ draft }) => isOwnBrandPage && draft.fields.brandId === brandId);
+  const spots = usePagedQuery(['userSpots', userId, { brandId, modelKey }], (cursor) =>
+    getData(
+      api.GET('/v1/users/{userId}/spots', { params: { path: { userId }, query: { brandId, modelKey, cursor } } }),
+    ),
+  );
+
+  const queuedRows = splitIntoTileRows(queuedSpots).map((rowSpots, rowIndex) => (
+    <TileRow key={rowIndex}>
+      {rowSpots.map((queuedSpot) => (
+        <QueuedSpotTile key={queuedSpot.draft.id} queuedSpot={queuedSpot} />
+      ))}
+    </TileRow>
+  ));
+  const emptyState = (
+    <EmptyState
+      icon={CarFront}
+      title="No spots here"
+      message="They were deleted, or belong to another model now."
+      action={{ label: 'Back to the garage', onPress: () => navigation.goBack() }}
+    />
+  );
+
+  return (
+    <Screen>
+      <BackHeader title={title} />
+      <SpotGrid
+        query={spots}
+        header={queuedRows}
+        emptyState={queuedSpots.length === 0 && emptyState}
+        renderTile={renderSpotTile}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { useViewerId } from '../../services/session/sessionHooks';
+import { useRefresh } from '../../services/useRefresh';
+import { Badge } from '../../ui/Badge';
+import { RefreshControl } from '../../ui/RefreshControl';
+import { createStylesHook, fixedColors, spacing } from '../../ui/theme';
+import type { DisplayedSpot } from './displayedSpot';
+import { SpotHero } from './hero/SpotHero';
+import { SpotTopBar, TOP_BAR_HEIGHT } from './hero/SpotTopBar';
+import { useHeroSize } from './hero/useHeroSize';
+import { OwnerRow } from './sections/OwnerRow';
+import { PendingDetails } from './sections/PendingDetails';
+import { SpotFacts } from './sections/SpotFacts';
+import { SpotHeadline } from './sections/SpotHeadline';
+import { SpotSpecs } from './sections/SpotSpecs';
+import { SpotStory } from './sections/SpotStory';
+import { UploadNotice } from './sections/UploadNotice';
+import { VisibilityNotice } from './sections/VisibilityNotice';
+import { SpotMenu } from './SpotMenu';
+import type { SpotDetail } from './useSpotDetail';
+
+interface SpotDetailContentProps extends SpotDetail {
+  spot: DisplayedSpot;
+  isDeleting: boolean;
+  onDelete: () => void;
+}
+
+/** Draws queued, summarised and published spots with one tree, so that a change between them remounts nothing. */
+export function SpotDetailContent(props: SpotDetailContentProps) {
+  const { spot, queuedSpot, publishedSpot, error, refetch, isDeleting, onDelete } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const heroSize = useHeroSize(spot.photos[0]?.aspectRatio);
+  const { refresh, isRefreshing } = useRefresh(async () => (queuedSpot ? undefined : refetch()));
+  const [isOverPhoto, setIsOverPhoto] = useState(true);
+  const isOwner = useViewerId() === spot.ownerId;
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={(event) => setIsOverPhoto(event.nativeEvent.contentOffset.y < heroSize.height - TOP_BAR_HEIGHT)}
+        refreshControl={
+          <RefreshControl refreshing={isRefreshing} progressViewOffset={insets.top} onRefresh={refresh} />
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.screenMargin }}
+      >
+        <SpotHero photos={spot.photos}>
+          {spot.isFirstAppearance && <Badge label="First appearance" icon={Sparkles} variant="accent" />}
+        </SpotHero>
+        <View style={styles.banner}>
+          <ConnectionBanner />
+        </View>
+        <View style={styles.sections}>
+          <SpotHeadline spot={spot} />
+          {queuedSpot && <UploadNotice queuedSpot={queuedSpot} />}
+          <VisibilityNotice spot={spot} />
+          {queuedSpot || publishedSpot ? <SpotSpecs spot={spot} /> : <PendingDetails error={error} onRetry={refetch} />}
+          {spot.owner && <OwnerRow owner={spot.owner} />}
+          <SpotStory spot={spot} />
+          <SpotFacts spot={spot} isOwner={isOwner} />
+        </View>
+      </ScrollView>
+      <SpotTopBar title={`${spot.brandName} ${spot.modelName ?? UNKNOWN_MODEL_LABEL}`} isOverPhoto={isOverPhoto}>
+        <SpotMenu
+          spotId={spot.id}
+          isOwner={isOwner}
+          isQueued={queuedSpot !== undefined}
+          isOverPhoto={isOverPhoto}
+          onDelete={onDelete}
+        />
+      </SpotTopBar>
+      {isDeleting && (
+        <ActivityIndicator aria-label="Deleting" size="large" color={fixedColors.onPhoto} style={styles.progress} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  banner: { paddingVertical: 7 },
+  sections: { paddingHorizontal: spacing.screenMargin, gap: 14 },
+  progress: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+}));

@@ -1,0 +1,39 @@
+import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isNotFoundError } from '../../api/apiError';
+import { BackHeader } from '../../components/BackHeader';
+import { NotAvailableState } from '../../components/NotAvailableState';
+import { RetryState } from '../../components/RetryState';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { radii, spacing } from '../../ui/theme';
+import { DetailBlocks } from './sections/PendingDetails';
+
+/** The screen while the phone knows nothing of the spot: loading, failed or not available. */
+export function SpotDetailPlaceholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  function renderState(): ReactNode {
+    if (isNotFoundError(error)) return <NotAvailableState />;
+    if (error) return <RetryState title="Couldn’t load this spot" error={error} onRetry={onRetry} />;
+    return (
+      <Skeleton style={styles.skeleton}>
+        <SkeletonBlock aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.panel} />
+        <SkeletonBlock width={100} height={12} />
+        <SkeletonBlock width="65%" height={32} />
+        <DetailBlocks />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <Screen>
+      <BackHeader title="Spot" />
+      <ScrollView contentContainerStyle={styles.content}>{renderState()}</ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+  skeleton: { gap: 14 },
+});

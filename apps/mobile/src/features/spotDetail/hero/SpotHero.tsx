@@ -1,0 +1,99 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '../../../ui/Badge';
+import { darkTheme, spacing } from '../../../ui/theme';
+import type { DisplayedPhoto } from '../displayedSpot';
+import { SpotPhoto } from '../SpotPhoto';
+import { PhotoViewer } from '../viewer/PhotoViewer';
+import { calculateContainedSize } from '../viewer/zoomGeometry';
+import { PhotoBackdrop } from './PhotoBackdrop';
+import { useHeroSize } from './useHeroSize';
+
+interface SpotHeroProps {
+  photos: DisplayedPhoto[];
+  /** `Badge`s for the bottom left corner. */
+  children?: ReactNode;
+}
+
+/** The spot's photos, each shown whole. Several make a carousel; a tap opens the full-screen viewer. */
+export function SpotHero({ photos, children }: SpotHeroProps) {
+  const insets = useSafeAreaInsets();
+  const size = useHeroSize(photos[0]?.aspectRatio);
+  const carouselRef = useRef<ScrollView>(null);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState(0);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const photoIndex = Math.min(selectedIndex, photos.length - 1);
+  const hasCarousel = photos.length > 1;
+
+  function trackPhotoIndex({ contentOffset }: NativeScrollEvent): void {
+    setSelectedIndex(Math.max(Math.round(contentOffset.x / size.width), 0));
+  }
+
+  function openViewer(index: number): void {
+    setViewerIndex(index);
+    setIsViewerOpen(true);
+  }
+
+  function followViewer(index: number): void {
+    setViewerIndex(index);
+    carouselRef.current?.scrollTo({ x: index * size.width, animated: false });
+  }
+
+  return (
+    <View style={styles.hero}>
+      <ScrollView
+        ref={carouselRef}
+        testID={hasCarousel ? 'photoCarousel' : undefined}
+        horizontal
+        pagingEnabled
+        scrollEnabled={hasCarousel}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={(event) => trackPhotoIndex(event.nativeEvent)}
+      >
+        {photos.map((photo, index) => (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={hasCarousel ? `Open photo ${index + 1} of ${photos.length}` : 'Open photo'}
+            onPress={() => openViewer(index)}
+            style={[styles.page, { width: size.width, height: size.height + insets.top, paddingTop: insets.top }]}
+          >
+            <PhotoBackdrop photo={photo} />
+            {index <= photoIndex + 1 && (
+              <SpotPhoto photo={photo} size={calculateContainedSize(photo.aspectRatio, size)} />
+            )}
+          </Pressable>
+        ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <View style={styles.badges}>{children}</View>
+        {hasCarousel && <Badge label={`${photoIndex + 1} / ${photos.length}`} />}
+      </View>
+      <PhotoViewer
+        isVisible={isViewerOpen}
+        photos={photos}
+        photoIndex={viewerIndex}
+        onPhotoIndexChange={followViewer}
+        onClose={() => setIsViewerOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { backgroundColor: darkTheme.colors.background },
+  page: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  footer: {
+    position: 'absolute',
+    left: spacing.screenMargin,
+    right: spacing.screenMargin,
+    bottom: 12,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,79 @@
+import { convertKwToHorsepower, formatPower } from '@carspotting/domain/power';
+import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Zap from 'lucide-react-native/icons/zap';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../ui/Icon';
+import { Panel } from '../../../ui/Panel';
+import { Text } from '../../../ui/Text';
+import type { DisplayedSpot } from '../displayedSpot';
+
+interface SpecPanelProps {
+  icon: LucideIcon;
+  label: string;
+  figure: number;
+  unit?: string;
+  note?: string;
+  accessibilityLabel: string;
+}
+
+function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel }: SpecPanelProps) {
+  return (
+    <Panel accessible role="group" aria-label={accessibilityLabel} style={styles.panel}>
+      <View style={styles.labelRow}>
+        <Icon icon={icon} size={13} color="textSecondary" />
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+      </View>
+      <Text variant="figure">
+        {figure}
+        {unit && (
+          <Text variant="tileTitle" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {` ${unit}`}
+          </Text>
+        )}
+      </Text>
+      {note && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+function PowerPanel({ icon, label, powerKw }: { icon: LucideIcon; label: string; powerKw: number }) {
+  return (
+    <SpecPanel
+      icon={icon}
+      label={label}
+      figure={convertKwToHorsepower(powerKw)}
+      unit="hp"
+      note={`${Math.round(powerKw)} kW`}
+      accessibilityLabel={`${label}: ${formatPower(powerKw)}`}
+    />
+  );
+}
+
+/** The figures that are known. Combustion and electric power are never summed. */
+export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }: { spot: DisplayedSpot }) {
+  if (!powerCombustionKw && !powerElectricKw && !year) return null;
+  const note = powerCombustionKw && powerElectricKw ? 'Hybrid' : undefined;
+  return (
+    <View style={styles.specs}>
+      {!!powerCombustionKw && <PowerPanel icon={Fuel} label="Engine" powerKw={powerCombustionKw} />}
+      {!!powerElectricKw && <PowerPanel icon={Zap} label="Electric" powerKw={powerElectricKw} />}
+      {!!year && (
+        <SpecPanel icon={Calendar} label="Year" figure={year} note={note} accessibilityLabel={`Year: ${year}`} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  specs: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  panel: { flexGrow: 1, minWidth: '30%', padding: 12 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+});
