@@ -1,4 +1,4 @@
-import { useConnectionStatus } from '../services/connection/useConnectionStatus';
+import { useConnectionStatus } from '../services/useConnectionStatus';
 import { useAccount } from '../services/ServicesContext';
 import type { QueuedSpot } from '../services/uploadQueue/useQueuedSpots';
 import { useToast } from '../ui/Toast';
