@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaStore } from '../mediaStore';
 
 const KEY_PATTERN = /^\w[\w.-]*(\/\w[\w.-]*)*$/;
+const TEMPORARY_INFIX = '.tmp-';
 
 /** Persists the entries of `directory`, such as a file that was renamed into it. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -14,6 +15,25 @@ async function syncDirectory(directory: string): Promise<void> {
     await handle.sync();
   } finally {
     await handle.close();
+  }
+}
+
+/** Resolves to null when the file or directory that `operation` reads does not exist. */
+async function catchMissingPath<Result>(operation: Promise<Result>): Promise<Result | null> {
+  try {
+    return await operation;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+/** Deletes what a process that crashed while writing `filePath` left beside it. */
+async function deleteTemporaryFiles(filePath: string): Promise<void> {
+  const { dir: directory, base: fileName } = path.parse(filePath);
+  const entryNames = (await catchMissingPath(readdir(directory))) ?? [];
+  for (const entryName of entryNames.filter((name) => name.startsWith(`${fileName}${TEMPORARY_INFIX}`))) {
+    await rm(path.join(directory, entryName), { force: true });
   }
 }
 
@@ -29,7 +49,7 @@ export function createDiskMediaStore(directory: string): MediaStore {
   return {
     async writeFile(key, content) {
       const filePath = resolveKey(key);
-      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      const temporaryPath = `${filePath}${TEMPORARY_INFIX}${randomUUID()}`;
       await mkdir(path.dirname(filePath), { recursive: true });
       try {
         await writeFile(temporaryPath, content, { flush: true });
@@ -45,16 +65,14 @@ export function createDiskMediaStore(directory: string): MediaStore {
     },
 
     async readFile(key) {
-      try {
-        return await readFile(resolveKey(key));
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-        throw error;
-      }
+      return catchMissingPath(readFile(resolveKey(key)));
     },
 
     async deleteRecursively(key) {
-      await rm(resolveKey(key), { recursive: true, force: true });
+      const entryPath = resolveKey(key);
+      await rm(entryPath, { recursive: true, force: true });
+      // A key without an extension is a directory, whose parent can have millions of entries.
+      if (path.extname(key)) await deleteTemporaryFiles(entryPath);
     },
   };
 }

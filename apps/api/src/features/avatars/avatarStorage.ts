@@ -1,6 +1,6 @@
 import { calculateCoverBox } from '@carspotting/domain/thumbnailFrame';
 import type { Box } from '@carspotting/domain/photoEdits';
-import { runTransaction, type DatabaseTransaction } from '../../database/database';
+import { runTransaction, type Database, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import { convertToRegion } from '../../services/photos/imageProcessing';
@@ -16,13 +16,9 @@ import { buildUserVisibilityFilter } from '../../services/visibility';
 
 const AVATAR_EDGE = 384;
 
-/** Sets the user's `avatarKey` and enqueues the deletion of the previous file. */
-async function replaceAvatarKey(
-  transaction: DatabaseTransaction,
-  userId: string,
-  avatarKey: string | null,
-): Promise<void> {
-  const user = await transaction
+/** Throws for a suspended or deleted account. Locks the row when `db` is a transaction. */
+async function getActiveUser(db: Database, userId: string): Promise<{ avatarKey: string | null }> {
+  const user = await db
     .selectFrom('user')
     .select(['avatarKey', 'suspendedAt'])
     .where('id', '=', userId)
@@ -31,7 +27,16 @@ async function replaceAvatarKey(
     .executeTakeFirst();
   if (!user) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
   if (user.suspendedAt) throw new ApiError(403, 'account_suspended', 'Your account is suspended.');
+  return user;
+}
 
+/** Sets the user's `avatarKey` and enqueues the deletion of the previous file. */
+async function replaceAvatarKey(
+  transaction: DatabaseTransaction,
+  userId: string,
+  avatarKey: string | null,
+): Promise<void> {
+  const user = await getActiveUser(transaction, userId);
   await transaction.updateTable('user').set({ avatarKey }).where('id', '=', userId).execute();
   if (user.avatarKey) await enqueueMediaDeletion(transaction, buildAvatarFileKey(userId, user.avatarKey));
 }
@@ -43,6 +48,7 @@ export async function saveAvatar(
   content: Buffer,
   crop: Box | null,
 ): Promise<string> {
+  await getActiveUser(db, userId);
   const avatar = await convertUploadedImage(content, (image, photoSize) =>
     image
       .extract(convertToRegion(calculateCoverBox({ photoSize, crop, focusBox: null }, 1), photoSize))
