@@ -14,11 +14,21 @@ interface ValueRowProps {
   adornment?: ReactNode;
   /** Small text after the value, such as `from photo`. */
   note?: string;
+  /** False when a control follows the row. */
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
 /** A form row that shows its current value and opens a picker. */
-export function ValueRow({ label, value, placeholder = 'Choose', adornment, note, onPress }: ValueRowProps) {
+export function ValueRow({
+  label,
+  value,
+  placeholder = 'Choose',
+  adornment,
+  note,
+  hasChevron = true,
+  onPress,
+}: ValueRowProps) {
   const shownValue = value ?? placeholder;
   return (
     <Touchable
@@ -43,7 +53,7 @@ export function ValueRow({ label, value, placeholder = 'Choose', adornment, note
           </Text>
         )}
       </View>
-      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -53,7 +53,7 @@ export function FocusMode({ photo, crop, focusBox, onChange }: FocusModeProps) {
       <View style={styles.row}>
         <ThumbnailPreview photo={photo} crop={crop} focusBox={box} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{focusBox ? 'Your preview' : 'Automatic'}</Text>
+          <Text variant="bodyStrong">{focusBox ? 'Preview' : 'Automatic'}</Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {focusBox
               ? 'The box stays in view.'

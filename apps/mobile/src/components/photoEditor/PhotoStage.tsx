@@ -2,9 +2,8 @@ import { fitSize } from '@carspotting/domain/cropGeometry';
 import type { Box, Size } from '@carspotting/domain/photoEdits';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { ErrorText } from '../../ui/ErrorText';
 import { fixedColors } from '../../ui/theme';
 import { HANDLE_RADIUS } from './DraggableBox';
 import type { EditablePhoto } from './editablePhoto';
@@ -23,7 +22,6 @@ interface PhotoStageProps {
 /** Shows the whole photo as large as the free space allows. */
 export function PhotoStage({ photo, highlightedBox, children }: PhotoStageProps) {
   const [area, setArea] = useState<Size | null>(null);
-  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const displaySize =
     area && fitSize(photo, { width: area.width - 2 * STAGE_MARGIN, height: area.height - 2 * STAGE_MARGIN });
 
@@ -32,18 +30,10 @@ export function PhotoStage({ photo, highlightedBox, children }: PhotoStageProps)
       {displaySize && (
         <View>
           <View style={[styles.photo, displaySize]}>
-            <Image
-              source={photo.source}
-              contentFit="fill"
-              style={StyleSheet.absoluteFill}
-              onLoad={() => setLoadStatus('loaded')}
-              onError={() => setLoadStatus('failed')}
-            />
+            <Image source={{ uri: photo.uri }} contentFit="fill" style={StyleSheet.absoluteFill} />
             <OutsideScrim box={highlightedBox} displaySize={displaySize} />
-            {loadStatus === 'loading' && <ActivityIndicator aria-label="Loading photo" />}
-            {loadStatus === 'failed' && <ErrorText message="This photo couldn’t be loaded. Check your connection." />}
           </View>
-          {loadStatus !== 'failed' && children(displaySize)}
+          {children(displaySize)}
         </View>
       )}
     </View>
@@ -65,6 +55,6 @@ function OutsideScrim({ box, displaySize: { width, height } }: { box: SharedValu
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  photo: { margin: HANDLE_RADIUS, justifyContent: 'center' },
+  photo: { margin: HANDLE_RADIUS },
   scrim: { borderColor: fixedColors.black, opacity: 0.6 },
 });

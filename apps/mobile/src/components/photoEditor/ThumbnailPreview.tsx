@@ -33,11 +33,16 @@ export function ThumbnailPreview({ photo, crop, focusBox }: ThumbnailPreviewProp
 
   return (
     <View accessible role="img" aria-label="Thumbnail preview" style={styles.thumbnail}>
-      <Image source={photo.source} blurRadius={16} style={StyleSheet.absoluteFill} />
+      <Image source={{ uri: photo.uri }} blurRadius={16} style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.layer, destinationStyle]}>
         <Animated.View style={[styles.layer, photoStyle]}>
           {/* With downscaling, each change of size would decode the file again. */}
-          <Image source={photo.source} contentFit="fill" allowDownscaling={false} style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri: photo.uri }}
+            contentFit="fill"
+            allowDownscaling={false}
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </Animated.View>
     </View>

@@ -1,7 +1,6 @@
 import type { Size } from '@carspotting/domain/photoEdits';
-import type { ImageSource } from 'expo-image';
 
-/** An upright original: a local file, or the owner's URL with its authorisation header. */
+/** An upright original on the phone. */
 export interface EditablePhoto extends Size {
-  source: ImageSource;
+  uri: string;
 }

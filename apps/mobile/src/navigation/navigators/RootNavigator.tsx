@@ -7,6 +7,7 @@ import { CommunityRulesScreen } from '../../features/communityRules/CommunityRul
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
 import { RewardSheet } from '../../features/reward/RewardSheet';
 import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
+import { SpotFormScreen } from '../../features/spotForm/SpotFormScreen';
 import { useAccountStage } from '../../services/useAccountStage';
 import { useSession } from '../../services/session/sessionHooks';
 import type { RootStackParamList } from '../routes';
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const memberScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="SpotForm" component={SpotFormScreen} />
     <Stack.Screen name="GarageSpots" component={GarageSpotsScreen} />
     <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
   </Stack.Group>

@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { createStylesHook, radii, sizes } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+
+interface CollapsibleSectionProps {
+  title: string;
+  icon: LucideIcon;
+  /** Shown while the section is collapsed. */
+  summary: string;
+  /** Expands the section, which stays expanded once the error is fixed. */
+  hasError: boolean;
+  children: ReactNode;
+}
+
+export function CollapsibleSection({ title, icon, summary, hasError, children }: CollapsibleSectionProps) {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (hasError && !isExpanded) setIsExpanded(true);
+  return (
+    <View style={styles.panel}>
+      <Touchable
+        aria-label={isExpanded ? title : `${title}, ${summary}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}
+      >
+        <Icon icon={icon} />
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="textSecondary" align="right" numberOfLines={1} style={styles.summary}>
+          {isExpanded ? '' : summary}
+        </Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="textSecondary" />
+      </Touchable>
+      {isExpanded && <View style={styles.content}>{children}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  panel: { paddingHorizontal: 14, borderRadius: radii.panel, backgroundColor: colors.surface },
+  header: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { flex: 1 },
+  content: { paddingTop: 4, paddingBottom: 14, gap: 14 },
+}));

@@ -1,0 +1,61 @@
+import { LIMITS } from '@carspotting/domain/limits';
+import { useRef, useState } from 'react';
+import { pickPhotos, type PhotoAccessFailure, type PhotoSource } from '../../../components/photoSource/photoSources';
+import { useAccount, useAdapters } from '../../../services/ServicesContext';
+import { formatCount } from '../../../ui/formatting';
+import { useSpotForm } from '../spotFormStore';
+import { importPhoto, type ImportResult } from './importPhoto';
+
+export interface PhotoImport {
+  addPhotos: (source: PhotoSource) => Promise<void>;
+  accessFailure: PhotoAccessFailure | null;
+  errorMessage: string | null;
+}
+
+function describeFailures(statuses: ImportResult['status'][]): string | null {
+  if (statuses.includes('notStored')) return 'A photo couldn’t be stored on this phone. Is its storage full?';
+  const undecodableCount = statuses.filter((status) => status === 'undecodable').length;
+  if (undecodableCount === 0) return null;
+  return `${formatCount(undecodableCount, 'file')} couldn’t be opened as a photo, so we left ${undecodableCount === 1 ? 'it' : 'them'} out.`;
+}
+
+/** Adds picked photos to the form one at a time, which bounds the memory that decoding takes. */
+export function usePhotoImport(onPhotoAdded: (source: PhotoSource) => void): PhotoImport {
+  const form = useSpotForm();
+  const adapters = useAdapters();
+  const { userId } = useAccount();
+  const [accessFailure, setAccessFailure] = useState<PhotoAccessFailure | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isRunning = useRef(false);
+
+  async function importPhotos(uris: string[], source: PhotoSource): Promise<void> {
+    const statuses: ImportResult['status'][] = [];
+    form.updateState({ pendingPhotoCount: uris.length });
+    for (const uri of uris) {
+      const result = await importPhoto(adapters, userId, uri);
+      statuses.push(result.status);
+      form.updateState({ pendingPhotoCount: uris.length - statuses.length });
+      if (result.status !== 'imported') continue;
+      form.updatePhotos((photos) => [...photos, result.photo]);
+      onPhotoAdded(source);
+    }
+    setErrorMessage(describeFailures(statuses));
+  }
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    const maxCount = LIMITS.photosPerSpot - form.getValue().draft.photos.length;
+    if (isRunning.current || maxCount === 0) return;
+    isRunning.current = true;
+    setAccessFailure(null);
+    setErrorMessage(null);
+    try {
+      const result = await pickPhotos(adapters.photoPicker, source, maxCount);
+      if (result.status === 'picked') await importPhotos(result.uris.slice(0, maxCount), source);
+      else if (result.status !== 'cancelled') setAccessFailure({ source, status: result.status });
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return { addPhotos, accessFailure, errorMessage };
+}
