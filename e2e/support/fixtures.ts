@@ -4,6 +4,7 @@ import type { PreviewScenario } from '../../dev/preview/src/scenario';
 import { createApiFaults, type ApiFaults } from './apiFaults';
 import { createAppDriver, type AppDriver } from './appDriver';
 
+const MAX_BUNDLER_MESSAGE_LENGTH = 1500;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 interface Fixtures {
@@ -39,7 +40,9 @@ export const test = base.extend<Fixtures>({
     });
     page.on('response', async (response) => {
       if (response.request().resourceType() !== 'script' || response.status() < 500) return;
-      throw new Error(`The preview does not bundle: ${(await response.text()).slice(0, 1500)}`);
+      // Chromium discards the body of a failed script, which holds Metro's message.
+      const body = await (await fetch(response.url())).text();
+      throw new Error(`The preview does not bundle: ${body.slice(0, MAX_BUNDLER_MESSAGE_LENGTH)}`);
     });
 
     const position = { lat: 52.3731, lng: 4.8926 };
