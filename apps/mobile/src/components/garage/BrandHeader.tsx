@@ -16,7 +16,7 @@ export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup
   return (
     <Touchable
       aria-label={`${brandName}, ${summary}`}
-      onPress={() => navigation.push('GarageSpots', { userId, brandId, title: brandName })}
+      onPress={() => navigation.navigate('GarageSpots', { userId, brandId, title: brandName })}
       style={styles.header}
     >
       <BrandLogo brandId={brandId} size={28} />

@@ -21,11 +21,11 @@ export const ModelTile = memo(function ModelTile({ userId, brandId, brandName, m
 
   function openModelGroup(): void {
     if (spotCount === 1) {
-      navigation.push('SpotDetail', { spotId: coverSpotId });
+      navigation.navigate('SpotDetail', { spotId: coverSpotId });
       return;
     }
     const title = modelName === null ? `${brandName} · ${UNKNOWN_MODEL_LABEL}` : `${brandName} ${modelName}`;
-    navigation.push('GarageSpots', { userId, brandId, modelKey, title });
+    navigation.navigate('GarageSpots', { userId, brandId, modelKey, title });
   }
 
   return (

@@ -36,7 +36,7 @@ export function QueuedSpotTile({ queuedSpot }: { queuedSpot: QueuedSpot }) {
       modelName={fields.modelName.trim() || null}
       caption={description}
       overlay={overlay}
-      onPress={() => navigation.push('SpotDetail', { spotId: id })}
+      onPress={() => navigation.navigate('SpotDetail', { spotId: id })}
     />
   );
 }

@@ -26,7 +26,7 @@ export const SpotTile = memo(function SpotTile({ spot, caption, isBrandHidden, o
       rarity={spot.rarity}
       caption={caption}
       overlay={spot.hidden && <Badge label="Hidden" icon={EyeOff} style={styles.hiddenBadge} />}
-      onPress={() => (onPress ? onPress(spot) : navigation.push('SpotDetail', { spotId: spot.id }))}
+      onPress={() => (onPress ? onPress(spot) : navigation.navigate('SpotDetail', { spotId: spot.id }))}
     />
   );
 });

@@ -12,6 +12,12 @@ export function SpotDetailScreen({ route }: RootScreenProps<'SpotDetail'>) {
 
   if (!detail.spot) return <SpotDetailPlaceholder error={detail.error} onRetry={detail.refetch} />;
   return (
-    <SpotDetailContent {...detail} spot={detail.spot} isDeleting={deletedDetail !== null} onDelete={requestDeletion} />
+    <SpotDetailContent
+      key={spotId}
+      {...detail}
+      spot={detail.spot}
+      isDeleting={deletedDetail !== null}
+      onDelete={requestDeletion}
+    />
   );
 }

@@ -54,8 +54,9 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
     offsetY.set(0);
   }, [photoIndex, pagePosition, scale, offsetX, offsetY]);
 
-  function animateZoom(targetScale: number, targetX: number, targetY: number): void {
+  function animateZoom(requestedScale: number, targetX: number, targetY: number): void {
     'worklet';
+    const targetScale = Math.max(requestedScale, 1);
     scale.set(withSpring(targetScale, SPRING));
     offsetX.set(withSpring(clampOffset(targetX, photoSize.width * targetScale, viewport.width), SPRING));
     offsetY.set(withSpring(clampOffset(targetY, photoSize.height * targetScale, viewport.height), SPRING));
@@ -80,6 +81,12 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
   }
 
   const pinch = Gesture.Pinch()
+    .onStart(() => {
+      // The first finger may have started a drag.
+      dragMode.set('move');
+      pagePosition.set(withSpring(photoIndex, SPRING));
+      closeDragDistance.set(withSpring(0, SPRING));
+    })
     .onChange((event) => {
       // The focal point jumps to the remaining finger when the other one lifts.
       if (event.numberOfPointers < 2) return;
@@ -89,10 +96,9 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
       offsetY.set(calculateZoomedOffset(offsetY.get(), event.focalY - viewport.height / 2, scaleChange));
       scale.set(nextScale);
     })
-    .onEnd(() => animateZoom(Math.max(scale.get(), 1), offsetX.get(), offsetY.get()));
+    .onEnd(() => animateZoom(scale.get(), offsetX.get(), offsetY.get()));
 
   const drag = Gesture.Pan()
-    .withTestId('viewerDrag')
     .maxPointers(1)
     .onStart((event) => {
       const isHorizontal = Math.abs(event.velocityX) > Math.abs(event.velocityY);
@@ -113,7 +119,7 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
       const { velocityX, velocityY } = event;
       if (dragMode.get() === 'move') {
         const targetX = projectTranslation(offsetX.get(), velocityX);
-        // A second finger cancels the drag, and the pinch then owns the offsets.
+        // On Android a second finger cancels the drag, and the pinch then owns the offsets.
         if (isCompleted) animateZoom(scale.get(), targetX, projectTranslation(offsetY.get(), velocityY));
       } else if (dragMode.get() === 'page') {
         finishPageDrag(isCompleted ? projectTranslation(event.translationX, velocityX) : 0);
