@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useMe } from '../../../services/session/useSession';
+import { useMe } from '../../../services/session/sessionHooks';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { ValueRow } from '../../../ui/ValueRow';
 import { useSpotField, useSpotForm } from '../spotFormStore';
