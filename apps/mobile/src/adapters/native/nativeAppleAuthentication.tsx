@@ -11,8 +11,6 @@ import type { AppleAuthentication, AppleCredential, AppleSignInButtonProps } fro
 function SignInButton({ colorScheme, height, onPress }: AppleSignInButtonProps) {
   return (
     <AppleAuthenticationButton
-      // The native view reads `buttonStyle` when it is created.
-      key={colorScheme}
       buttonType={AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={colorScheme === 'dark' ? AppleAuthenticationButtonStyle.WHITE : AppleAuthenticationButtonStyle.BLACK}
       cornerRadius={height / 2}

@@ -24,8 +24,7 @@ function subscribeToUrls(listener: (url: string) => void): () => void {
 
 export function createNativeDevice(apiUrl: string): Device {
   return {
-    // The API returns ids in lowercase, and the app compares them as strings.
-    createUuid: () => randomUUID().toLowerCase(),
+    createUuid: () => randomUUID(),
     getRegionCode: () => getLocales()[0].regionCode,
     openSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),

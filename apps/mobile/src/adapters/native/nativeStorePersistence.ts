@@ -1,6 +1,10 @@
 import type { Store } from 'tinybase/store';
 import type { StorePersistence, StorePersister } from '../storePersistence';
-import { openStoreDatabase, readContent, writeChanges } from './storeDatabase';
+import { openStoreDatabase, readContent, writeChanges, type RowKey } from './storeDatabase';
+
+function listRowKeys(store: Store): RowKey[] {
+  return store.getTableIds().flatMap((tableId) => store.getRowIds(tableId).map((rowId) => ({ tableId, rowId })));
+}
 
 /**
  * Saves only the rows that changed. TinyBase's SQLite persister is not used because it rewrites the whole store as one
@@ -9,14 +13,12 @@ import { openStoreDatabase, readContent, writeChanges } from './storeDatabase';
 async function openPersister(store: Store, storeName: string): Promise<StorePersister> {
   const database = await openStoreDatabase(storeName);
 
-  const unsavedRowKeys = new Map<string, { tableId: string; rowId: string }>();
-  function markRowUnsaved(tableId: string, rowId: string): void {
-    unsavedRowKeys.set(JSON.stringify([tableId, rowId]), { tableId, rowId });
-  }
-  for (const tableId of store.getTableIds()) {
-    store.getRowIds(tableId).forEach((rowId) => markRowUnsaved(tableId, rowId));
-  }
-  const listenerId = store.addRowListener(null, null, (_store, tableId, rowId) => markRowUnsaved(tableId, rowId));
+  // False until a load or a save succeeds, and after a failed one. The next save then rewrites every row.
+  let isDatabaseContentKnown = false;
+  const changedRowKeys = new Map<string, RowKey>();
+  const listenerId = store.addRowListener(null, null, (_store, tableId, rowId) =>
+    changedRowKeys.set(JSON.stringify([tableId, rowId]), { tableId, rowId }),
+  );
 
   // One connection holds one transaction at a time.
   let lastOperation: Promise<unknown> = Promise.resolve();
@@ -27,27 +29,29 @@ async function openPersister(store: Store, storeName: string): Promise<StorePers
   }
 
   async function loadContent(): Promise<void> {
+    isDatabaseContentKnown = false;
     const content = await readContent(database);
     if (!content) return;
     const [tables, values] = content;
     // `setTables` and `setValues` ignore an empty object instead of clearing the store.
     store.transaction(() => store.delTables().delValues().setTables(tables).setValues(values));
-    unsavedRowKeys.clear();
+    changedRowKeys.clear();
+    isDatabaseContentKnown = true;
   }
 
   async function saveChanges(): Promise<void> {
-    const rowChanges = [...unsavedRowKeys.values()].map(({ tableId, rowId }) => ({
+    const replacesAllRows = !isDatabaseContentKnown;
+    const rowKeys = replacesAllRows ? listRowKeys(store) : [...changedRowKeys.values()];
+    const rows = rowKeys.map(({ tableId, rowId }) => ({
       tableId,
       rowId,
       row: store.hasRow(tableId, rowId) ? store.getRow(tableId, rowId) : null,
     }));
-    unsavedRowKeys.clear();
-    try {
-      await writeChanges(database, rowChanges, store.getValues());
-    } catch (error) {
-      rowChanges.forEach(({ tableId, rowId }) => markRowUnsaved(tableId, rowId));
-      throw error;
-    }
+    changedRowKeys.clear();
+
+    isDatabaseContentKnown = false;
+    await writeChanges(database, { replacesAllRows, rows, values: store.getValues() });
+    isDatabaseContentKnown = true;
   }
 
   async function closeDatabase(): Promise<void> {

@@ -17,11 +17,16 @@ const UPSERT_ROW_SQL = `
   ON CONFLICT (table_id, row_id) DO UPDATE SET cells_json = excluded.cells_json
 `;
 
-export interface RowChange {
+export interface RowKey {
   tableId: string;
   rowId: string;
-  /** Null deletes the row. */
-  row: Row | null;
+}
+
+export interface StoreChanges {
+  replacesAllRows: boolean;
+  /** A null `row` is deleted. */
+  rows: (RowKey & { row: Row | null })[];
+  values: Values;
 }
 
 export async function openStoreDatabase(storeName: string): Promise<SQLiteDatabase> {
@@ -48,9 +53,10 @@ export async function readContent(database: SQLiteDatabase): Promise<Content | n
 }
 
 /** Writes everything or nothing. */
-export function writeChanges(database: SQLiteDatabase, rowChanges: RowChange[], values: Values): Promise<void> {
+export function writeChanges(database: SQLiteDatabase, { replacesAllRows, rows, values }: StoreChanges): Promise<void> {
   return database.withTransactionAsync(async () => {
-    for (const { tableId, rowId, row } of rowChanges) {
+    if (replacesAllRows) await database.runAsync('DELETE FROM store_row');
+    for (const { tableId, rowId, row } of rows) {
       if (row) await database.runAsync(UPSERT_ROW_SQL, tableId, rowId, JSON.stringify(row));
       else await database.runAsync('DELETE FROM store_row WHERE table_id = ? AND row_id = ?', tableId, rowId);
     }
