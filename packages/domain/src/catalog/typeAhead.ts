@@ -26,7 +26,7 @@ const MIN_TWO_TYPO_QUERY_LENGTH = 7;
 type NamedItem = Pick<CatalogBrand, 'name' | 'aliases'>;
 
 /** Digits are never treated as typos: 2008 and 3008 are different models. */
-function isTypoOf(queryKey: string, nameKey: string): boolean {
+export function isTypoOf(queryKey: string, nameKey: string): boolean {
   if (queryKey.length < MIN_TYPO_QUERY_LENGTH || /\d/.test(queryKey)) return false;
   const maxDistance = queryKey.length < MIN_TWO_TYPO_QUERY_LENGTH ? 1 : 2;
   return distance(queryKey, nameKey) <= maxDistance || distance(queryKey, nameKey.slice(0, queryKey.length)) <= 1;

@@ -33,6 +33,8 @@ export interface SpotTable {
   rarity: Rarity;
   caption: string | null;
   tags: Generated<string[]>;
+  /** Lexemes of the brand, model, trim and tags. */
+  searchVector: Generated<string>;
   /** `lat`, `lng` and `countryCode` are for the owner. Other viewers get only the `public…` columns. */
   lat: number | null;
   lng: number | null;

@@ -3,6 +3,7 @@ import { normalizeCoordinates } from '@carspotting/domain/coordinates';
 import { classifyRarity } from '@carspotting/domain/rarity';
 import type { Selectable } from 'kysely';
 import type { SpotTable } from '../../database/tables/spotTables';
+import { buildSearchVector } from '../search/searchVector';
 import { derivePublicLocation, findCountryCode, mergeLocation } from './spotLocation';
 
 /** The columns that users set. `buildSpotColumns` derives the others from them. */
@@ -48,7 +49,7 @@ function mergeModelName(current: SpotFields, changes: SpotChanges): string | nul
   return belongsToOldBrandOnly ? null : current.modelName;
 }
 
-/** Applies `changes` to `current` and derives the model, rarity, country and public location. */
+/** Applies `changes` to `current` and derives the model, rarity, search vector, country and public location. */
 export function buildSpotColumns(current: SpotFields, changes: SpotChanges, now: Date): SpotColumns {
   const fields = { ...current, ...changes };
   const model = resolveModel(fields.brandId, mergeModelName(current, changes));
@@ -57,6 +58,7 @@ export function buildSpotColumns(current: SpotFields, changes: SpotChanges, now:
   return {
     ...fields,
     ...model,
+    searchVector: buildSearchVector({ ...fields, ...model }),
     rarity: classifyRarity({ ...fields, modelName: model.modelName }, now.getUTCFullYear()).rarity,
     ...location,
     countryCode: coordinates && findCountryCode(coordinates),

@@ -1,0 +1,27 @@
+import type { NotNull } from 'kysely';
+import type { Database } from '../../database/database';
+import type { GarageMap } from '../../services/maps/mapSchemas';
+import { buildMapSpot } from '../../services/maps/mapSpots';
+import { selectSpotSummaries } from '../../services/spots/spotSummaries';
+import type { Viewer } from '../../services/viewer';
+
+/** Lists the viewer's own spots that have a location, at their exact coordinates, newest first. */
+export async function getGarageMap(db: Database, viewer: Viewer): Promise<GarageMap> {
+  const rows = await selectSpotSummaries(db, viewer.viewerId)
+    .select(['spot.lat', 'spot.lng'])
+    .where('spot.ownerId', '=', viewer.viewerId)
+    .where('spot.lat', 'is not', null)
+    .$narrowType<{ lat: NotNull; lng: NotNull }>()
+    .orderBy('spot.createdAt', 'desc')
+    .orderBy('spot.id', 'desc')
+    .execute();
+  return {
+    type: 'FeatureCollection',
+    features: rows.map((row) => ({
+      type: 'Feature',
+      id: row.id,
+      geometry: { type: 'Point', coordinates: [row.lng, row.lat] },
+      properties: buildMapSpot(viewer, row),
+    })),
+  };
+}

@@ -1,0 +1,76 @@
+import { findBrand, getBrandName, listBrands, resolveModel } from '@carspotting/domain/catalog/catalog';
+import { getCountryName, listCountries } from '@carspotting/domain/countries';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import { findCountryPreview } from '../../services/maps/mapPreview';
+import {
+  buildBoundedCount,
+  buildCappedCount,
+  LARGE_COUNT_LIMIT,
+  SMALL_COUNT_LIMIT,
+  type CappedCount,
+  type VisibleSpotQuery,
+} from '../../services/spots/spotCounts';
+import type { Viewer } from '../../services/viewer';
+import { selectVisibleSpots } from '../../services/visibility';
+import type { BrandCategory, BrandPage, CountryCategory, CountryPage } from './categorySchemas';
+
+const COUNTRIES = listCountries();
+
+type CategoryColumn = 'spot.publicCountryCode' | 'spot.brandId' | 'spot.modelKey';
+
+/** Adds to each of `categories` the number of `spots` whose `column` equals its `key`. Omits those without spots. */
+async function countSpotsByCategory<Category extends { key: string }>(
+  db: Database,
+  spots: VisibleSpotQuery,
+  column: CategoryColumn,
+  categories: Category[],
+): Promise<(Category & CappedCount)[]> {
+  const spotCount = buildBoundedCount(spots.where(column, '=', sql.ref<string>('category.key')), SMALL_COUNT_LIMIT);
+  const { rows } = await sql<{ key: string; spotCount: number }>`
+    select key, ${spotCount} as "spotCount" from unnest(${categories.map(({ key }) => key)}::text[]) as category (key)
+  `.execute(db);
+  const countsByKey = new Map(rows.map((row) => [row.key, row.spotCount]));
+  return categories
+    .map((category) => ({ ...category, ...buildCappedCount(countsByKey.get(category.key) ?? 0, SMALL_COUNT_LIMIT) }))
+    .filter((category) => category.spotCount > 0);
+}
+
+async function countSpots(db: Database, spots: VisibleSpotQuery): Promise<CappedCount> {
+  const { spotCount } = await db
+    .selectNoFrom(buildBoundedCount(spots, LARGE_COUNT_LIMIT).as('spotCount'))
+    .executeTakeFirstOrThrow();
+  return buildCappedCount(spotCount, LARGE_COUNT_LIMIT);
+}
+
+/** Lists the countries that have listed spots, in alphabetical order. */
+export function listCountryCategories(db: Database, viewerId: string): Promise<CountryCategory[]> {
+  const countries = COUNTRIES.map(({ code, name }) => ({ key: code, countryCode: code, name }));
+  return countSpotsByCategory(db, selectVisibleSpots(db, viewerId, 'listed'), 'spot.publicCountryCode', countries);
+}
+
+/** Lists the brands that have listed spots, in the catalog's order. */
+export function listBrandCategories(db: Database, viewerId: string): Promise<BrandCategory[]> {
+  const brands = listBrands().map(({ id, name }) => ({ key: id, brandId: id, name }));
+  return countSpotsByCategory(db, selectVisibleSpots(db, viewerId, 'listed'), 'spot.brandId', brands);
+}
+
+export async function getCountryPage(db: Database, viewer: Viewer, countryCode: string): Promise<CountryPage> {
+  const spots = selectVisibleSpots(db, viewer.viewerId, 'listed').where('spot.publicCountryCode', '=', countryCode);
+  const [count, map] = await Promise.all([countSpots(db, spots), findCountryPreview(db, viewer, countryCode)]);
+  return { countryCode, name: getCountryName(countryCode), ...count, map };
+}
+
+export async function getBrandPage(db: Database, viewerId: string, brandId: string): Promise<BrandPage> {
+  const spots = selectVisibleSpots(db, viewerId, 'listed').where('spot.brandId', '=', brandId);
+  const catalogModels = (findBrand(brandId)?.models ?? []).map(({ name }) => ({
+    key: resolveModel(brandId, name).modelKey,
+    modelName: name,
+  }));
+  const [count, models] = await Promise.all([
+    countSpots(db, spots),
+    countSpotsByCategory(db, spots, 'spot.modelKey', catalogModels),
+  ]);
+  models.sort((first, second) => second.spotCount - first.spotCount);
+  return { brandId, name: getBrandName(brandId), ...count, models };
+}

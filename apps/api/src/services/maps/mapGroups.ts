@@ -1,0 +1,89 @@
+import type { PublicCoordinates } from '@carspotting/domain/coordinates';
+import { sql, type NotNull, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database';
+import { buildBoundedCount, buildCappedCount, SMALL_COUNT_LIMIT } from '../spots/spotCounts';
+import { selectSpotSummaries } from '../spots/spotSummaries';
+import type { Viewer } from '../viewer';
+import { selectVisibleSpots } from '../visibility';
+import { buildBoundingBoxFilter, type BoundingBox } from './boundingBox';
+import type { DiscoverMap } from './mapSchemas';
+import { buildMapSpot } from './mapSpots';
+
+/** Spots read in one batch, for each group that is asked for. */
+const BATCH_SIZE_FACTOR = 3;
+
+export interface MapGroupFilter {
+  boundingBox?: BoundingBox;
+  countryCode?: string;
+  groupLimit: number;
+}
+
+interface GroupLocation extends PublicCoordinates {
+  newestSpotId: string;
+}
+
+function buildGroupId({ latThousandths, lngThousandths }: PublicCoordinates): string {
+  return `${latThousandths},${lngThousandths}`;
+}
+
+function selectLocatedSpots(db: Database, viewerId: string, { boundingBox, countryCode }: MapGroupFilter) {
+  let query = selectVisibleSpots(db, viewerId, 'listed').where('spot.publicLatThousandths', 'is not', null);
+  if (boundingBox) query = query.where(buildBoundingBoxFilter(boundingBox));
+  if (countryCode) query = query.where('spot.publicCountryCode', '=', countryCode);
+  return query
+    .select([
+      'spot.id as newestSpotId',
+      'spot.publicLatThousandths as latThousandths',
+      'spot.publicLngThousandths as lngThousandths',
+    ])
+    .$narrowType<{ latThousandths: NotNull; lngThousandths: NotNull }>()
+    .orderBy('spot.createdAt', 'desc')
+    .orderBy('spot.id', 'desc');
+}
+
+/** Reads spots newest first. A further batch, without the groups found so far, is needed only after large groups. */
+async function listGroupLocations(db: Database, viewerId: string, filter: MapGroupFilter): Promise<GroupLocation[]> {
+  const batchSize = filter.groupLimit * BATCH_SIZE_FACTOR;
+  const locationsById = new Map<string, GroupLocation>();
+  while (locationsById.size < filter.groupLimit) {
+    let query = selectLocatedSpots(db, viewerId, filter).limit(batchSize);
+    if (locationsById.size > 0) {
+      const groupId = sql`spot."publicLatThousandths" || ',' || spot."publicLngThousandths"`;
+      query = query.where(sql<SqlBool>`${groupId} <> all(${[...locationsById.keys()]}::text[])`);
+    }
+    const rows = await query.execute();
+    for (const row of rows) if (!locationsById.has(buildGroupId(row))) locationsById.set(buildGroupId(row), row);
+    if (rows.length < batchSize) break;
+  }
+  return [...locationsById.values()].slice(0, filter.groupLimit);
+}
+
+/** Groups the listed spots by equal public coordinates. The group with the newest spot is first. */
+export async function getMapGroups(db: Database, viewer: Viewer, filter: MapGroupFilter): Promise<DiscoverMap> {
+  const locations = await listGroupLocations(db, viewer.viewerId, filter);
+  const newestSpots = selectSpotSummaries(db, viewer.viewerId, 'listed')
+    .select(['spot.publicLatThousandths as latThousandths', 'spot.publicLngThousandths as lngThousandths'])
+    .where('spot.id', '=', sql<string>`any(${locations.map((location) => location.newestSpotId)}::uuid[])`)
+    .where('spot.publicLatThousandths', 'is not', null)
+    .$narrowType<{ latThousandths: NotNull; lngThousandths: NotNull }>();
+  const groupSpots = selectVisibleSpots(db, viewer.viewerId, 'listed')
+    .where('spot.publicLatThousandths', '=', sql.ref<number>('newest.latThousandths'))
+    .where('spot.publicLngThousandths', '=', sql.ref<number>('newest.lngThousandths'));
+  const rows = await db
+    .selectFrom(newestSpots.as('newest'))
+    .selectAll()
+    .select(buildBoundedCount(groupSpots, SMALL_COUNT_LIMIT).as('spotCount'))
+    .orderBy('newest.createdAt', 'desc')
+    .orderBy('newest.id', 'desc')
+    .execute();
+
+  return {
+    type: 'FeatureCollection',
+    features: rows.map((row) => ({
+      type: 'Feature',
+      id: buildGroupId(row),
+      geometry: { type: 'Point', coordinates: [row.lngThousandths / 1000, row.latThousandths / 1000] },
+      properties: { ...buildCappedCount(row.spotCount, SMALL_COUNT_LIMIT), newestSpot: buildMapSpot(viewer, row) },
+    })),
+  };
+}

@@ -1,0 +1,29 @@
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import type { selectVisibleSpots } from '../visibility';
+
+/** For a response with a count for each of hundreds of items. */
+export const SMALL_COUNT_LIMIT = 99;
+/** For a response with a few counts. */
+export const LARGE_COUNT_LIMIT = 999;
+
+export const isCountCappedSchema = z.boolean().describe('Whether there are more than the count says, as in "99+".');
+
+export const cappedCountSchema = z.object({ spotCount: z.int(), isCountCapped: isCountCappedSchema });
+export type CappedCount = z.infer<typeof cappedCountSchema>;
+
+export type VisibleSpotQuery = ReturnType<typeof selectVisibleSpots>;
+
+/** Counts at most `countLimit + 1` rows of `query`, so that the cost does not grow with the table. */
+export function buildBoundedCount(query: VisibleSpotQuery, countLimit: number): RawBuilder<number> {
+  // The order is that of the indexes, which keeps the planner from scanning the table until it has enough rows.
+  const rows = query
+    .select('spot.id')
+    .orderBy('spot.createdAt', 'desc')
+    .limit(sql.lit(countLimit + 1));
+  return sql<number>`(select count(*) from ${rows} as counted)`;
+}
+
+export function buildCappedCount(rowCount: number, countLimit: number): CappedCount {
+  return { spotCount: Math.min(rowCount, countLimit), isCountCapped: rowCount > countLimit };
+}
