@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAIN_DEMO_ACCOUNT } from '../../apps/api/dev/demo/demoAccounts';
-import { getDemoUser, type DemoUser } from '../../apps/api/dev/demo/demoContext';
+import { getCyclicItem, getDemoUser, type DemoUser } from '../../apps/api/dev/demo/demoContext';
 import type { DemoData } from '../../apps/api/dev/demo/seedDemoData';
 import { loadDemoTemplate, type DemoTemplate } from './demoTemplate';
 import { test as base, expect } from './fixtures';
@@ -16,6 +16,8 @@ interface Demo extends DemoData {
   getUser(handle: string): DemoUser;
   /** Resolves to JPEGs of demo cars, for `app.pickPhotos`. */
   loadPhotos(photoCount: number): Promise<Buffer[]>;
+  /** Like `loadPhotos`, with landscape photos of one brand, newest first and repeated as needed. */
+  loadBrandPhotos(brandId: string, photoCount?: number): Promise<Buffer[]>;
 }
 
 interface ScreenshotFixtures {
@@ -51,6 +53,14 @@ export const test = base.extend<ScreenshotFixtures, { demoTemplate: DemoTemplate
       getUser,
       mainUser: getUser(MAIN_DEMO_ACCOUNT.handle),
       loadPhotos: (photoCount) => Promise.all(spots.slice(0, photoCount).map(loadPhoto)),
+      loadBrandPhotos(brandId, photoCount = 1) {
+        const brandSpots = spots
+          .filter((spot) => spot.brandId === brandId && spot.photos[0].width > spot.photos[0].height)
+          .reverse();
+        return Promise.all(
+          Array.from({ length: photoCount }, (_, index) => loadPhoto(getCyclicItem(brandSpots, index))),
+        );
+      },
     });
   },
 
