@@ -50,6 +50,9 @@ const configurationSchema = z.object({
   MAP_STYLE_URL_LIGHT: httpUrlSchema.default(DEFAULT_MAP_STYLE_URLS.light),
   VEHICLE_REGISTRY_URL: originSchema.default('https://opendata.rdw.nl'),
   VEHICLE_REGISTRY_APP_TOKEN: z.string().optional(),
+  PUSH_SERVICE_URL: originSchema.default('https://exp.host'),
+  PUSH_ACCESS_TOKEN: z.string().optional(),
+  CONTACT_EMAIL: z.email('expected an email address').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
@@ -74,6 +77,7 @@ export function buildApiSettings(configuration: Configuration): ApiSettings {
     resolvePublicUrl: () => configuration.PUBLIC_URL,
     trustedProxies: configuration.TRUSTED_PROXIES,
     timeZone: configuration.TIME_ZONE,
+    contactEmail: configuration.CONTACT_EMAIL ?? null,
     mapStyleUrls: { dark: configuration.MAP_STYLE_URL_DARK, light: configuration.MAP_STYLE_URL_LIGHT },
   };
 }

@@ -4,6 +4,7 @@ import type { CarDetector } from './adapters/carDetector';
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
+import type { PushSender } from './adapters/pushSender';
 import type { VehicleRegistry } from './adapters/vehicleRegistry';
 import type { Database } from './database/database';
 
@@ -15,6 +16,8 @@ export interface ApiSettings {
   trustedProxies: string[];
   /** IANA time zone whose calendar days the community shares. */
   timeZone: string;
+  /** The address at which users reach the operator. */
+  contactEmail: string | null;
   mapStyleUrls: { dark: string; light: string };
 }
 
@@ -26,6 +29,7 @@ export interface ApiDependencies {
   clock: Clock;
   mailer: Mailer;
   mediaStore: MediaStore;
+  pushSender: PushSender;
   carDetector: CarDetector;
   vehicleRegistry: VehicleRegistry;
 }

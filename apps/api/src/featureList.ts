@@ -1,11 +1,19 @@
 import { authFeature } from './features/auth/authFeature';
 import { avatarsFeature } from './features/avatars/avatarsFeature';
 import { brandsFeature } from './features/brands/brandsFeature';
+import { commentsFeature } from './features/comments/commentsFeature';
+import { feedFeature } from './features/feed/feedFeature';
 import { garageFeature } from './features/garage/garageFeature';
+import { likesFeature } from './features/likes/likesFeature';
 import { mapsFeature } from './features/maps/mapsFeature';
 import { meFeature } from './features/me/meFeature';
+import { notificationsFeature } from './features/notifications/notificationsFeature';
 import { photosFeature } from './features/photos/photosFeature';
 import { platesFeature } from './features/plates/platesFeature';
+import { profilesFeature } from './features/profiles/profilesFeature';
+import { relationshipsFeature } from './features/relationships/relationshipsFeature';
+import { reportsFeature } from './features/reports/reportsFeature';
+import { savesFeature } from './features/saves/savesFeature';
 import { searchFeature } from './features/search/searchFeature';
 import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
@@ -25,4 +33,12 @@ export const apiFeatures: ApiFeature[] = [
   platesFeature,
   searchFeature,
   mapsFeature,
+  likesFeature,
+  savesFeature,
+  commentsFeature,
+  profilesFeature,
+  relationshipsFeature,
+  feedFeature,
+  notificationsFeature,
+  reportsFeature,
 ];

@@ -3,6 +3,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
 import { createCarDetector } from './adapters/production/carDetector/carDetector';
 import { createDiskMediaStore } from './adapters/production/diskMediaStore';
+import { createExpoPushSender } from './adapters/production/expoPushSender';
 import { createOpenDataVehicleRegistry } from './adapters/production/openDataVehicleRegistry';
 import { createSmtpMailer } from './adapters/production/smtpMailer';
 import { systemClock } from './adapters/production/systemClock';
@@ -53,6 +54,11 @@ async function startApi(configuration: Configuration): Promise<void> {
     clock: systemClock,
     mailer: createSmtpMailer({ smtpUrl: configuration.SMTP_URL, from: configuration.MAIL_FROM }),
     mediaStore: createDiskMediaStore(configuration.MEDIA_DIRECTORY),
+    pushSender: createExpoPushSender({
+      origin: configuration.PUSH_SERVICE_URL,
+      accessToken: configuration.PUSH_ACCESS_TOKEN,
+      logger,
+    }),
     carDetector,
     vehicleRegistry: createOpenDataVehicleRegistry({
       origin: configuration.VEHICLE_REGISTRY_URL,

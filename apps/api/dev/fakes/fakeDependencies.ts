@@ -4,6 +4,7 @@ import { createLogger } from '../../src/logger';
 import { DEFAULT_MAP_STYLE_URLS } from '@carspotting/domain/mapStyles';
 import { createFakeClock } from './fakeClock';
 import { createFakeMailer } from './fakeMailer';
+import { createFakePushSender } from './fakePushSender';
 import { createFakeVehicleRegistry } from './fakeVehicleRegistry';
 import { createMemoryMediaStore } from './memoryMediaStore';
 
@@ -15,6 +16,7 @@ export function createFakeDependencies(db: Database, sessionSecret: string) {
     resolvePublicUrl: (request) => `${request.protocol}://${request.host}`,
     trustedProxies: [],
     timeZone: 'Europe/Amsterdam',
+    contactEmail: 'support@example.com',
     mapStyleUrls: DEFAULT_MAP_STYLE_URLS,
   };
   return {
@@ -24,6 +26,7 @@ export function createFakeDependencies(db: Database, sessionSecret: string) {
     clock: createFakeClock(),
     mailer: createFakeMailer(),
     mediaStore: createMemoryMediaStore(),
+    pushSender: createFakePushSender(),
     carDetector: { detectCar: async () => null },
     vehicleRegistry: createFakeVehicleRegistry(),
   } satisfies ApiDependencies;

@@ -1,6 +1,7 @@
 import type { AccountTables } from './tables/accountTables';
 import type { DiscoverTables } from './tables/discoverTables';
+import type { SocialTables } from './tables/socialTables';
 import type { SpotTables } from './tables/spotTables';
 import type { SystemTables } from './tables/systemTables';
 
-export type DatabaseSchema = AccountTables & DiscoverTables & SpotTables & SystemTables;
+export type DatabaseSchema = AccountTables & DiscoverTables & SocialTables & SpotTables & SystemTables;

@@ -27,7 +27,8 @@ export function parseCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<So
   }
 }
 
-const timeSortKeySchema = z.tuple([z.iso.datetime().regex(/^[12]/), z.uuid()]);
+export const cursorTimeSchema = z.iso.datetime().regex(/^[12]/);
+export const timeSortKeySchema = z.tuple([cursorTimeSchema, z.uuid()]);
 
 /** Matches the rows after `cursor` in a list ordered by `timeColumn desc, idColumn desc`. */
 export function buildTimeCursorFilter(

@@ -6,7 +6,11 @@ import type { AppConfig } from '../api/types';
 import { openCacheStore, type CacheStore } from '../storage/cacheStore';
 import { createObservable, type Observable } from '../storage/observable';
 
-const DEFAULT_APP_CONFIG: AppConfig = { flags: DEFAULT_FLAGS, mapStyleUrls: DEFAULT_MAP_STYLE_URLS };
+const DEFAULT_APP_CONFIG: AppConfig = {
+  flags: DEFAULT_FLAGS,
+  mapStyleUrls: DEFAULT_MAP_STYLE_URLS,
+  contactEmail: null,
+};
 
 /** The flags and map styles last received on this phone, whoever was signed in. */
 export interface AppConfigCache extends Observable<AppConfig> {

@@ -1,11 +1,15 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
-import { NotFoundError } from '../../http/errors';
 import { buildRenditionUrl } from '../../services/photos/photoUrls';
 import { buildUserSummary, USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';
 import type { Viewer } from '../../services/viewer';
-import { buildActiveFollowFilter, buildUserVisibilityFilter, selectVisibleSpots } from '../../services/visibility';
+import {
+  buildActiveFollowFilter,
+  buildUserVisibilityFilter,
+  createUserNotFoundError,
+  selectVisibleSpots,
+} from '../../services/visibility';
 import type { BrandGroup, Garage, ModelGroup } from './garageSchemas';
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
@@ -95,7 +99,7 @@ export async function getGarage(db: Database, { viewerId, publicUrl }: Viewer, o
     .where('user.id', '=', ownerId)
     .where(buildUserVisibilityFilter(viewerId))
     .executeTakeFirst();
-  if (!owner) throw new NotFoundError(`No user with userId=${ownerId}`);
+  if (!owner) throw createUserNotFoundError(ownerId);
 
   const brandGroups = buildBrandGroups(publicUrl, await selectModelGroups(db, viewerId, ownerId).execute());
   const isHpVisible = !owner.isPrivate || owner.isFollowed || ownerId === viewerId;

@@ -5,20 +5,12 @@ import { isUniqueViolation, runTransaction, type DatabaseTransaction } from '../
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import { settleFirstAppearancesOfUser } from '../../services/hp/firstAppearances';
+import { acceptFollowRequests } from '../../services/users/followRequests';
 
 export const accountChangesSchema = z
   .object({ handle: handleSchema, country: countryCodeSchema, isPrivate: z.boolean() })
   .partial();
 type AccountChanges = z.infer<typeof accountChangesSchema>;
-
-async function acceptPendingFollowRequests(transaction: DatabaseTransaction, userId: string): Promise<void> {
-  await transaction
-    .updateTable('follow')
-    .set({ status: 'active' })
-    .where('followeeId', '=', userId)
-    .where('status', '=', 'pending')
-    .execute();
-}
 
 async function applyAccountChanges(
   transaction: DatabaseTransaction,
@@ -42,7 +34,7 @@ async function applyAccountChanges(
 
   const isTurningPublic = account.isPrivate && changes.isPrivate === false;
   if (isTurningPublic) {
-    await acceptPendingFollowRequests(transaction, userId);
+    await acceptFollowRequests(transaction, { followeeId: userId }, now);
     await settleFirstAppearancesOfUser(transaction, userId, now);
   }
 }

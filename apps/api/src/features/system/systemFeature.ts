@@ -10,7 +10,11 @@ import { deleteExpiredRateLimitEvents } from '../../services/rateLimit';
 const healthRouteSchema = { response: { 200: z.object({ status: z.literal('ok') }) } };
 
 const appConfigSchema = z
-  .object({ flags: flagsSchema, mapStyleUrls: z.object({ dark: z.string(), light: z.string() }) })
+  .object({
+    flags: flagsSchema,
+    mapStyleUrls: z.object({ dark: z.string(), light: z.string() }),
+    contactEmail: z.string().nullable(),
+  })
   .meta({ id: 'AppConfig' });
 
 function registerSystemRoutes(server: ApiServer, dependencies: ApiDependencies): void {
@@ -29,6 +33,7 @@ function registerSystemRoutes(server: ApiServer, dependencies: ApiDependencies):
     async () => ({
       flags: await getFlags(dependencies),
       mapStyleUrls: dependencies.settings.mapStyleUrls,
+      contactEmail: dependencies.settings.contactEmail,
     }),
   );
 }

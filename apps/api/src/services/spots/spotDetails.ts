@@ -2,7 +2,9 @@ import { sql, type InferResult, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database';
 import type { PhotoTable } from '../../database/tables/spotTables';
+import { buildCommentCount } from '../comments/commentVisibility';
 import { buildOriginalUrl, buildRenditionUrl } from '../photos/photoUrls';
+import { buildFollowStatus } from '../users/followStatus';
 import { buildUserSummary } from '../users/userSummary';
 import type { Viewer } from '../viewer';
 import { ANONYMOUS_VIEWER_ID, buildSpotVisibilityFilter, createSpotNotFoundError, type SpotScope } from '../visibility';
@@ -30,6 +32,8 @@ export function selectSpots(db: Database, viewerId: string, scope: SpotScope = '
     'owner.avatarKey as ownerAvatarKey',
     'owner.isPrivate as isOwnerPrivate',
     'owner.hp as ownerHp',
+    buildFollowStatus(viewerId, eb.ref('spot.ownerId')).as('ownerFollowStatus'),
+    buildCommentCount(viewerId).as('commentCount'),
     sql<boolean>`${buildSpotVisibilityFilter(ANONYMOUS_VIEWER_ID, 'featured')}`.as('isPublic'),
     sql<boolean>`exists (select from "firstAppearance" where "spotId" = spot.id)`.as('isFirstAppearance'),
     jsonArrayFrom(
@@ -79,6 +83,8 @@ export function buildSpot(viewer: Viewer, row: SpotRow): Spot {
       isPrivate: row.isOwnerPrivate,
       hp: row.ownerHp,
     }),
+    ownerFollowStatus: row.ownerFollowStatus,
+    commentCount: row.commentCount,
     revision: row.revision,
     colour: row.colour,
     plate: isOwner ? row.plate : null,

@@ -4,6 +4,7 @@ import { RARITY_TIERS } from '@carspotting/domain/rarityTiers';
 import { LOCATION_SOURCES, SPOT_VISIBILITIES } from '@carspotting/domain/spotFields';
 import { z } from 'zod';
 import { timestampSchema } from '../../http/schemas';
+import { followStatusSchema } from '../users/followStatus';
 import { userSummarySchema } from '../users/userSummary';
 
 export const raritySchema = z.enum(RARITY_TIERS);
@@ -57,6 +58,8 @@ export type Photo = z.infer<typeof photoSchema>;
 export const spotSchema = spotSummarySchema
   .extend({
     owner: userSummarySchema,
+    ownerFollowStatus: followStatusSchema.describe("The viewer's follow of the owner."),
+    commentCount: z.int().describe('Counts the comments that the viewer may see.'),
     revision: z.int(),
     colour: z.string().nullable(),
     plate: z.string().nullable().describe('Owner only.'),

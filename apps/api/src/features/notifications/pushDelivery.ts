@@ -1,0 +1,73 @@
+import { buildPushBody } from '@carspotting/domain/notifications/notificationText';
+import { getPushGroup, PUSH_GROUP_LABELS } from '@carspotting/domain/notifications/pushGroups';
+import type { PushMessage } from '../../adapters/pushSender';
+import type { Database } from '../../database/database';
+import type { ApiDependencies } from '../../dependencies';
+import { buildNotifications, selectNotifications } from './notificationItems';
+import { buildNotificationVisibilityFilter } from './notificationVisibility';
+import { recordPushTickets } from './pushReceipts';
+import { getPushPreferences } from './pushSettings';
+
+async function listDeviceTokens(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('deviceToken')
+    .innerJoin('session', 'session.id', 'deviceToken.sessionId')
+    .select('token')
+    .where('session.userId', '=', userId)
+    .execute();
+  return rows.map((row) => row.token);
+}
+
+/** Builds a message for each device of the recipient; none when the notification is read, muted or invisible now. */
+async function buildPushMessages(db: Database, notificationId: string): Promise<PushMessage[]> {
+  const recipient = await db
+    .selectFrom('notification')
+    .innerJoin('user', 'user.id', 'notification.userId')
+    .select(['user.id', 'user.suspendedAt'])
+    .where('notification.id', '=', notificationId)
+    .where('user.deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!recipient) return [];
+
+  const rows = await selectNotifications(db, recipient.id)
+    .where('notification.id', '=', notificationId)
+    .where(buildNotificationVisibilityFilter(recipient.id))
+    .execute();
+  // A push message has no URL.
+  const [notification] = await buildNotifications(db, { viewerId: recipient.id, publicUrl: '' }, rows);
+  if (!notification || notification.isRead) return [];
+
+  const { type, refId, segments } = notification;
+  if (recipient.suspendedAt && type !== 'accountSuspended') return [];
+  const pushGroup = getPushGroup(type);
+  const preferences = await getPushPreferences(db, recipient.id);
+  if (!preferences[pushGroup]) return [];
+
+  const content = { title: PUSH_GROUP_LABELS[pushGroup], body: buildPushBody(segments), data: { type, refId } };
+  return (await listDeviceTokens(db, recipient.id)).map((token) => ({ to: token, ...content }));
+}
+
+/** Resolves to false when the notification is missing or already has that value. */
+async function setIsPushed(db: Database, notificationId: string, isPushed: boolean): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('notification')
+    .set({ isPushed })
+    .where('id', '=', notificationId)
+    .where('isPushed', '<>', isPushed)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+/** Pushes a notification once. Rejects while the push service is unavailable, so that the job is retried. */
+export async function sendPush({ db, clock, pushSender }: ApiDependencies, notificationId: string): Promise<void> {
+  const messages = await buildPushMessages(db, notificationId);
+  if (messages.length === 0) return;
+  // Set before sending, so that a like that is repeated during the request causes no second push.
+  if (!(await setIsPushed(db, notificationId, true))) return;
+
+  const tickets = await pushSender.sendMessages(messages).catch(async (error: unknown) => {
+    await setIsPushed(db, notificationId, false);
+    throw error;
+  });
+  await recordPushTickets(db, messages, tickets, clock.getCurrentTime());
+}
