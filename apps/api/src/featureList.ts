@@ -3,6 +3,8 @@ import { avatarsFeature } from './features/avatars/avatarsFeature';
 import { brandsFeature } from './features/brands/brandsFeature';
 import { commentsFeature } from './features/comments/commentsFeature';
 import { feedFeature } from './features/feed/feedFeature';
+import { carOfDayFeature } from './features/carOfDay/carOfDayFeature';
+import { discoverFeature } from './features/discover/discoverFeature';
 import { garageFeature } from './features/garage/garageFeature';
 import { likesFeature } from './features/likes/likesFeature';
 import { mapsFeature } from './features/maps/mapsFeature';
@@ -14,6 +16,7 @@ import { profilesFeature } from './features/profiles/profilesFeature';
 import { relationshipsFeature } from './features/relationships/relationshipsFeature';
 import { reportsFeature } from './features/reports/reportsFeature';
 import { savesFeature } from './features/saves/savesFeature';
+import { pollsFeature } from './features/polls/pollsFeature';
 import { searchFeature } from './features/search/searchFeature';
 import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
@@ -33,6 +36,9 @@ export const apiFeatures: ApiFeature[] = [
   platesFeature,
   searchFeature,
   mapsFeature,
+  discoverFeature,
+  pollsFeature,
+  carOfDayFeature,
   likesFeature,
   savesFeature,
   commentsFeature,

@@ -2,6 +2,7 @@ import { Logger as WorkerLogger, parseCronItems, run, type Runner, type TaskList
 import type pg from 'pg';
 import type { ApiDependencies } from './dependencies';
 import { apiFeatures } from './featureList';
+import { enqueueJob } from './services/jobs';
 
 const JOB_CONCURRENCY = 3;
 
@@ -9,9 +10,16 @@ export function createTaskList(dependencies: ApiDependencies): TaskList {
   return Object.assign({}, ...apiFeatures.map((feature) => feature.createTasks?.(dependencies)));
 }
 
+export async function enqueueStartupJobs({ db }: ApiDependencies): Promise<void> {
+  for (const taskName of apiFeatures.flatMap((feature) => feature.startupTaskNames ?? [])) {
+    await enqueueJob(db, taskName, {}, { jobKey: `startup:${taskName}` });
+  }
+}
+
 /** Runs queued and recurring jobs until `stop` is called. Any number of runners can share one database. */
 export async function startJobRunner(pool: pg.Pool, dependencies: ApiDependencies): Promise<Runner> {
   const { logger } = dependencies;
+  await enqueueStartupJobs(dependencies);
   const runner = await run({
     pgPool: pool,
     taskList: createTaskList(dependencies),

@@ -24,4 +24,6 @@ export interface ApiFeature {
   createTasks?: (dependencies: ApiDependencies) => TaskList;
   /** Schedules of recurring tasks, in UTC. */
   cronItems?: CronItem[];
+  /** Tasks that also run at each start, to do the work that was due while no instance ran. */
+  startupTaskNames?: string[];
 }

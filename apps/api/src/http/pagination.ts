@@ -12,6 +12,11 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export interface PageRequest {
+  cursor?: string;
+  pageSize?: number;
+}
+
 export const pageQuerySchema = z.object({ cursor: z.string().max(1000).optional() });
 
 export function buildPageSchema<ItemSchema extends z.ZodType>(itemSchema: ItemSchema) {
@@ -41,15 +46,16 @@ export function buildTimeCursorFilter(
   return sql<SqlBool>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${time}::timestamptz, ${id}::uuid)`;
 }
 
-/** Builds a page from `rows` that were selected with `PAGE_QUERY_LIMIT`. */
+/** Builds a page from `rows` that were selected with a limit of `pageSize + 1`, such as `PAGE_QUERY_LIMIT`. */
 export function buildPage<Row, Item>(
   rows: Row[],
   getSortKey: (row: Row) => unknown[],
   mapRow: (row: Row) => Item,
+  pageSize = PAGE_SIZE,
 ): Page<Item> {
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(mapRow),
+    items: rows.slice(0, pageSize).map(mapRow),
     nextCursor: lastRow ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url') : null,
   };
 }

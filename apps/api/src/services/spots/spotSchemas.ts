@@ -77,6 +77,11 @@ export const spotSchema = spotSummarySchema
     isPublic: z.boolean().describe('Whether anyone can see the spot, also without an account.'),
     isRemoved: z.boolean(),
     isFirstAppearance: z.boolean(),
+    carOfDayDate: z.string().nullable().describe('The day on which the spot won Car of the Day.'),
+    carOfDayVote: z
+      .enum(['unavailable', 'available', 'cast'])
+      .optional()
+      .describe("The viewer's vote today. Only `GET /v1/spots/{spotId}` sends it."),
     photos: z.array(photoSchema),
   })
   .meta({ id: 'Spot' });
