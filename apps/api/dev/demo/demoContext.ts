@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addMinutes, startOfDay, subDays } from 'date-fns';
-import type { HTTPMethods, InjectOptions } from 'fastify';
+import type { InjectOptions } from 'fastify';
 import type { ApiDependencies } from '../../src/dependencies';
 import type { ApiServer } from '../../src/http/apiServer';
 import type { Spot } from '../../src/services/spots/spotSchemas';
@@ -32,7 +32,7 @@ export interface DemoContext {
   /** Calls a route as `user`, or anonymously for null. Resolves to the JSON body, and throws for an error status. */
   sendRequest<Body = undefined>(
     user: Pick<DemoUser, 'token'> | null,
-    method: HTTPMethods & InjectOptions['method'],
+    method: InjectOptions['method'],
     url: string,
     payload?: object,
   ): Promise<Body>;
@@ -47,7 +47,7 @@ export function createRequestSender(server: ApiServer): DemoContext['sendRequest
     if (response.statusCode >= 300) {
       throw new Error(`Demo request ${method} ${url} answered ${response.statusCode}: ${response.body}`);
     }
-    return response.body === '' ? undefined : response.json();
+    return response.body === '' ? undefined : JSON.parse(response.body);
   };
 }
 
