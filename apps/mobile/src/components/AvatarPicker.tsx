@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../ui/ActionSheet';
-import { ErrorText } from '../ui/ErrorText';
 import { FullScreenModal } from '../ui/FullScreenModal';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -54,7 +53,11 @@ export function AvatarPicker({ user }: { user: { handle: string | null; avatarUr
           <Icon icon={Camera} size={18} color="onAccent" />
         </View>
       </Touchable>
-      <ErrorText message={avatar.errorMessage} />
+      {avatar.errorMessage && (
+        <Text role="alert" aria-live="polite" variant="caption" color="dangerText" align="center">
+          {avatar.errorMessage}
+        </Text>
+      )}
       {crop && !avatar.isBusy && (
         <TextButton label="Retry" accessibilityLabel="Retry photo upload" onPress={() => avatar.uploadAvatar(crop)} />
       )}

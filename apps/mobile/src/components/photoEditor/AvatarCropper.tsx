@@ -114,7 +114,8 @@ const styles = StyleSheet.create({
   },
   circleArea: { pointerEvents: 'none' },
   photo: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
-  mask: { position: 'absolute', borderColor: fixedColors.backdrop },
+  // With `overflow: 'hidden'`, iOS draws the border as a layer property instead of a very large bitmap.
+  mask: { position: 'absolute', overflow: 'hidden', borderColor: fixedColors.backdrop },
   outline: { borderWidth: 2, borderColor: fixedColors.onPhoto },
   controls: { padding: spacing.screenMargin, flexDirection: 'row', alignItems: 'center', gap: 12 },
   hint: { flex: 1 },

@@ -4,12 +4,13 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { fixedColors } from '../../ui/theme';
+import { darkTheme, fixedColors } from '../../ui/theme';
 import { HANDLE_RADIUS } from './DraggableBox';
 import type { EditablePhoto } from './editablePhoto';
 
 /** Keeps the handles out of the system's edge gestures. */
 const STAGE_MARGIN = 28;
+const SCRIM_SIDES = ['above', 'below', 'left', 'right'] as const;
 
 interface PhotoStageProps {
   photo: EditablePhoto;
@@ -26,12 +27,14 @@ export function PhotoStage({ photo, highlightedBox, children }: PhotoStageProps)
     area && fitSize(photo, { width: area.width - 2 * STAGE_MARGIN, height: area.height - 2 * STAGE_MARGIN });
 
   return (
-    <View testID="photo-stage" style={styles.stage} onLayout={(event) => setArea(event.nativeEvent.layout)}>
+    <View style={styles.stage} onLayout={(event) => setArea(event.nativeEvent.layout)}>
       {displaySize && (
         <View>
           <View style={[styles.photo, displaySize]}>
             <Image source={{ uri: photo.uri }} contentFit="fill" style={StyleSheet.absoluteFill} />
-            <OutsideScrim box={highlightedBox} displaySize={displaySize} />
+            {SCRIM_SIDES.map((side) => (
+              <Scrim key={side} side={side} box={highlightedBox} displaySize={displaySize} />
+            ))}
           </View>
           {children(displaySize)}
         </View>
@@ -40,21 +43,36 @@ export function PhotoStage({ photo, highlightedBox, children }: PhotoStageProps)
   );
 }
 
-function OutsideScrim({ box, displaySize: { width, height } }: { box: SharedValue<Box>; displaySize: Size }) {
-  const borderStyle = useAnimatedStyle(() => {
+interface ScrimProps {
+  box: SharedValue<Box>;
+  side: (typeof SCRIM_SIDES)[number];
+  displaySize: Size;
+}
+
+/** Dims one side of the photo outside `box`. */
+function Scrim({ box, side, displaySize: { width, height } }: ScrimProps) {
+  const layoutStyle = useAnimatedStyle(() => {
     const { x, y, w, h } = box.get();
-    return {
-      borderLeftWidth: x * width,
-      borderTopWidth: y * height,
-      borderRightWidth: Math.max(0, 1 - x - w) * width,
-      borderBottomWidth: Math.max(0, 1 - y - h) * height,
+    const edges = {
+      above: { left: 0, right: 0, top: 0, bottom: (1 - y) * height },
+      below: { left: 0, right: 0, top: (y + h) * height, bottom: 0 },
+      left: { left: 0, right: (1 - x) * width, top: y * height, bottom: (1 - y - h) * height },
+      right: { left: (x + w) * width, right: 0, top: y * height, bottom: (1 - y - h) * height },
     };
+    return edges[side];
   });
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, borderStyle]} />;
+  return <Animated.View style={[styles.scrim, layoutStyle]} />;
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  photo: { margin: HANDLE_RADIUS },
-  scrim: { borderColor: fixedColors.black, opacity: 0.6 },
+  // Dark in both themes, because the white handles extend beyond the photo.
+  stage: {
+    flex: 1,
+    marginBottom: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: darkTheme.colors.background,
+  },
+  photo: { margin: HANDLE_RADIUS, backgroundColor: fixedColors.black },
+  scrim: { position: 'absolute', backgroundColor: fixedColors.backdrop },
 });

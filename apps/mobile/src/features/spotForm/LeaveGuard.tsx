@@ -9,12 +9,24 @@ import { useAccount, useAdapters } from '../../services/ServicesContext';
 import { ActionSheet } from '../../ui/ActionSheet';
 import { useToast } from '../../ui/Toast';
 import type { DraftAutosave } from './draftAutosave';
-import { hasSameContent, useSpotForm, useSpotFormValue } from './spotFormStore';
+import { hasSameContent, useSpotForm, useSpotFormValue, type SpotFormStore } from './spotFormStore';
 
 interface LeaveGuardProps {
   autosave: DraftAutosave;
   /** True once the spot is saved, which lets the screen close without a question. */
   isSavedRef: RefObject<boolean>;
+}
+
+function waitForPendingPhotos(form: SpotFormStore): Promise<void> {
+  return new Promise((resolve) => {
+    function resolveWhenDone(): void {
+      if (form.getValue().pendingPhotoCount > 0) return;
+      unsubscribe();
+      resolve();
+    }
+    const unsubscribe = form.subscribe(resolveWhenDone);
+    resolveWhenDone();
+  });
 }
 
 /** Asks what to do with the changes on Cancel, swipe back and Android's back button. */
@@ -46,6 +58,7 @@ export function LeaveGuard({ autosave, isSavedRef }: LeaveGuardProps) {
   }
 
   async function keepDraft(): Promise<void> {
+    await waitForPendingPhotos(form);
     if (await autosave.flush()) leaveScreen();
   }
 

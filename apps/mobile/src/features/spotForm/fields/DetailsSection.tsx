@@ -39,6 +39,7 @@ export function DetailsSection() {
       <SpotTextField
         name="plate"
         label="Plate"
+        placeholder="From any country"
         icon={Lock}
         hint="Only you can see the plate"
         autoCapitalize="characters"
@@ -55,7 +56,13 @@ function TrimField() {
   const suggestions = catalogTrims.filter(({ name }) => buildMatchKey(name).includes(buildMatchKey(trim)));
   return (
     <View style={styles.group}>
-      <SpotTextField name="trim" label="Trim" autoCapitalize="words" autoCorrect={false} />
+      <SpotTextField
+        name="trim"
+        label="Trim"
+        placeholder="Version or edition"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map(({ name }) => (

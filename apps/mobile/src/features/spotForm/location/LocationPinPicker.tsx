@@ -19,6 +19,7 @@ import { formatCoordinates } from './formatCoordinates';
 const OVERVIEW_CENTER = { lat: 49, lng: 8 };
 const OVERVIEW_CAMERA: MapCamera = { center: OVERVIEW_CENTER, zoom: 3 };
 const STREET_ZOOM = 14;
+const SAME_POINT_DEGREES = 0.00001;
 const PIN_HEIGHT = 46;
 
 interface LocationPinPickerProps {
@@ -38,7 +39,7 @@ export function LocationPinPicker({ initialCoordinates, onDone, onCancel }: Loca
   const search = useMutation({ mutationFn: (text: string) => location.findCoordinates(text) });
 
   function movePin(center: Coordinates, nextZoom: number): void {
-    setCoordinates(center);
+    setCoordinates(normalizeCoordinates(center.lat, center.lng));
     mapRef.current?.moveCamera({ center, zoom: nextZoom });
   }
 
@@ -49,9 +50,12 @@ export function LocationPinPicker({ initialCoordinates, onDone, onCancel }: Loca
 
   function followViewport(viewport: MapViewport): void {
     zoom.current = viewport.zoom;
-    // The overview's centre is not the user's choice.
-    if (coordinates === null && isOverviewCenter(viewport.center)) return;
-    setCoordinates(normalizeCoordinates(viewport.center.lat, viewport.center.lng));
+    const center = normalizeCoordinates(viewport.center.lat, viewport.center.lng);
+    // The map also reports its viewport on load and on a change of size.
+    if (center && isSamePoint(center, coordinates ?? OVERVIEW_CENTER)) return;
+    // A late search result must not undo the user's own movement.
+    if (search.isPending) search.reset();
+    setCoordinates(center);
   }
 
   const noMatchMessage = search.data === null ? 'No place found. Try a street and a town.' : null;
@@ -80,7 +84,10 @@ export function LocationPinPicker({ initialCoordinates, onDone, onCancel }: Loca
           initialCamera={coordinates ? { center: coordinates, zoom: STREET_ZOOM } : OVERVIEW_CAMERA}
           unavailableMessage="You can still search for an address, or add the location later."
           onViewportChange={followViewport}
-          onPress={(center) => movePin(center, zoom.current)}
+          onPress={(center) => {
+            search.reset();
+            movePin(center, zoom.current);
+          }}
         >
           <CenterPin />
         </AppMap>
@@ -100,8 +107,8 @@ export function LocationPinPicker({ initialCoordinates, onDone, onCancel }: Loca
   );
 }
 
-function isOverviewCenter({ lat, lng }: Coordinates): boolean {
-  return Math.hypot(lat - OVERVIEW_CENTER.lat, lng - OVERVIEW_CENTER.lng) < 0.001;
+function isSamePoint(first: Coordinates, second: Coordinates): boolean {
+  return Math.hypot(first.lat - second.lat, first.lng - second.lng) < SAME_POINT_DEGREES;
 }
 
 function CenterPin() {

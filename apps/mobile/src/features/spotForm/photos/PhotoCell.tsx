@@ -31,14 +31,16 @@ export function PhotoCell({ photo, index, size, isDownloading, onOpenMenu, onCro
         <CellImage photo={photo} isCover={isCover} size={size} />
         {isCover && <Badge label="Cover" style={styles.coverBadge} />}
       </Touchable>
-      <IconButton
-        icon={Crop}
-        label={`Crop photo ${index + 1}`}
-        variant="onPhoto"
-        diameter={isCover ? 32 : 28}
-        style={styles.cropButton}
-        onPress={onCrop}
-      />
+      {isCover && (
+        <IconButton
+          icon={Crop}
+          label="Crop photo 1"
+          variant="onPhoto"
+          diameter={32}
+          style={styles.cropButton}
+          onPress={onCrop}
+        />
+      )}
       {isDownloading && (
         <View style={[StyleSheet.absoluteFill, styles.progress]}>
           <ActivityIndicator aria-label="Loading the original" color={fixedColors.onPhoto} />
@@ -65,6 +67,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   cell: { flex: 1, borderRadius: radii.tile, overflow: 'hidden', backgroundColor: colors.surfaceRaised },
   photo: { flex: 1 },
   coverBadge: { position: 'absolute', top: 8, left: 8 },
-  cropButton: { position: 'absolute', right: -2, bottom: -2 },
+  cropButton: { position: 'absolute', right: 2, bottom: 2 },
   progress: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.backdrop },
 }));

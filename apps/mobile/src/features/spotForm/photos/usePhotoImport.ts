@@ -34,10 +34,11 @@ export function usePhotoImport(onPhotoAdded: (source: PhotoSource) => void): Pho
     for (const uri of uris) {
       const result = await importPhoto(adapters, userId, uri);
       statuses.push(result.status);
+      if (result.status === 'imported') {
+        form.updatePhotos((photos) => [...photos, result.photo]);
+        onPhotoAdded(source);
+      }
       form.updateState({ pendingPhotoCount: uris.length - statuses.length });
-      if (result.status !== 'imported') continue;
-      form.updatePhotos((photos) => [...photos, result.photo]);
-      onPhotoAdded(source);
     }
     setErrorMessage(describeFailures(statuses));
   }
