@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import cors from '@fastify/cors';
 import type { MailMessage } from '../src/adapters/mailer';
 import { createCarDetector } from '../src/adapters/production/carDetector/carDetector';
 import { createDiskMediaStore } from '../src/adapters/production/diskMediaStore';

@@ -17,8 +17,8 @@ function registerRequestLogging(server: ApiServer): void {
   });
 }
 
-/** Creates the HTTP server. The routes load on `ready` or `listen`, so hooks added before then apply to them. */
-export function createServer(dependencies: ApiDependencies): ApiServer {
+/** Creates the HTTP server. The hooks and plugins that `configureServer` adds run before authentication. */
+export function createServer(dependencies: ApiDependencies, configureServer?: (server: ApiServer) => void): ApiServer {
   const server = Fastify({
     loggerInstance: dependencies.logger as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -33,6 +33,7 @@ export function createServer(dependencies: ApiDependencies): ApiServer {
     throw new NotFoundError(`No ${request.method} route matches this path`);
   });
   registerRequestLogging(server);
+  configureServer?.(server);
 
   server.register(async (routeScope: ApiServer) => {
     registerAuthentication(routeScope, dependencies);

@@ -1,5 +1,5 @@
-import cors from '@fastify/cors';
 import type { InjectOptions } from 'fastify';
+import { allowBrowserRequests } from '../dev/browserAccess';
 import { dropNamedDatabase } from '../dev/databaseAdministration';
 import { createFakeDependencies } from '../dev/fakes/fakeDependencies';
 import { extractSignInCode } from '../dev/fakes/fakeMailer';
@@ -31,9 +31,10 @@ export async function startTestApi(templateUrl: string, options: TestApiOptions 
     createFakeDependencies(createDatabase(pool), TEST_SESSION_SECRET),
     options.dependencies,
   );
-  const server = createServer(dependencies);
-  server.register(cors, { methods: '*', maxAge: 600 });
-  options.configureServer?.(server);
+  const server = createServer(dependencies, (rootServer) => {
+    allowBrowserRequests(rootServer);
+    options.configureServer?.(rootServer);
+  });
   await server.ready();
 
   /** Sends a request as `user`, or anonymously for null. */
