@@ -13,7 +13,7 @@ export function OnboardingScreen() {
   if (!me) return null;
 
   const header = (
-    <View>
+    <View style={{ gap: 8 }}>
       <Text role="heading" variant="title">
         Who’s spotting?
       </Text>
