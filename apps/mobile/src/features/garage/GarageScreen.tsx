@@ -97,4 +97,4 @@ export function GarageScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.gridGap, gap: spacing.gridGap } });
+const styles = StyleSheet.create({ header: { paddingTop: 4, paddingBottom: spacing.gridGap, gap: spacing.gridGap } });

@@ -1,7 +1,7 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
-import { FULL_BOX, THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import { FULL_BOX } from '@carspotting/domain/photoEdits';
 import { classifyRarity } from '@carspotting/domain/rarity';
-import type { Spot, SpotSummary, UserSummary } from '../../api/types';
+import type { Spot, UserSummary } from '../../api/types';
 import { buildSpotBody } from '../../services/drafts/draftConversion';
 import type { DraftPhoto, SpotDraft } from '../../storage/spotDraft';
 
@@ -33,11 +33,6 @@ export function convertPublishedSpot(spot: Spot): DisplayedSpot {
     thumbHash,
   }));
   return { ...spot, photos };
-}
-
-export function convertSpotSummary(summary: SpotSummary): DisplayedSpot {
-  const { thumbnailUrl, thumbHash } = summary;
-  return { ...summary, photos: [{ aspectRatio: THUMBNAIL_ASPECT_RATIO, thumbnailUrl, thumbHash }] };
 }
 
 function convertDraftPhoto(draftPhoto: DraftPhoto): DisplayedPhoto {

@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { isNotFoundError } from '../../api/apiError';
 import type { Spot } from '../../api/types';
 import { useMe } from '../../services/session/sessionHooks';
-import { findCachedSpotSummary } from '../../services/spots/spotCache';
 import { useSpot } from '../../services/spots/useSpot';
 import { useQueuedSpot, type QueuedSpot } from '../../services/uploadQueue/useQueuedSpots';
-import { convertPublishedSpot, convertQueuedDraft, convertSpotSummary, type DisplayedSpot } from './displayedSpot';
+import { convertPublishedSpot, convertQueuedDraft, type DisplayedSpot } from './displayedSpot';
+import { findSpotPreview } from './spotPreview';
 
 export interface SpotDetail {
-  /** The queued spot, else the published one, else a list's cached summary of it. */
+  /** The queued spot, else the published one, else what a cached list knows of it. */
   spot: DisplayedSpot | undefined;
   queuedSpot: QueuedSpot | undefined;
   publishedSpot: Spot | undefined;
@@ -29,8 +29,7 @@ export function useSpotDetail(spotId: string): SpotDetail {
   const spot = useMemo(() => {
     if (draft) return convertQueuedDraft(draft, me && { ...me, handle: me.handle ?? '' });
     if (publishedSpot) return convertPublishedSpot(publishedSpot);
-    const summary = isMissing ? undefined : findCachedSpotSummary(queryClient, spotId);
-    return summary && convertSpotSummary(summary);
+    return isMissing ? undefined : findSpotPreview(queryClient, spotId);
   }, [draft, me, publishedSpot, isMissing, queryClient, spotId]);
 
   return { spot, queuedSpot, publishedSpot, error: query.error, refetch: query.refetch };

@@ -1,13 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../../ui/Badge';
 import { darkTheme, spacing } from '../../../ui/theme';
 import type { DisplayedPhoto } from '../displayedSpot';
-import { SpotPhoto } from '../SpotPhoto';
 import { PhotoViewer } from '../viewer/PhotoViewer';
-import { calculateContainedSize } from '../viewer/zoomGeometry';
-import { PhotoBackdrop } from './PhotoBackdrop';
+import { HeroPage } from './HeroPage';
 import { useHeroSize } from './useHeroSize';
 
 interface SpotHeroProps {
@@ -18,7 +15,6 @@ interface SpotHeroProps {
 
 /** The spot's photos, each shown whole. Several make a carousel; a tap opens the full-screen viewer. */
 export function SpotHero({ photos, children }: SpotHeroProps) {
-  const insets = useSafeAreaInsets();
   const size = useHeroSize(photos[0]?.aspectRatio);
   const carouselRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -59,12 +55,8 @@ export function SpotHero({ photos, children }: SpotHeroProps) {
             role="button"
             aria-label={hasCarousel ? `Open photo ${index + 1} of ${photos.length}` : 'Open photo'}
             onPress={() => openViewer(index)}
-            style={[styles.page, { width: size.width, height: size.height + insets.top, paddingTop: insets.top }]}
           >
-            <PhotoBackdrop photo={photo} />
-            {index <= photoIndex + 1 && (
-              <SpotPhoto photo={photo} size={calculateContainedSize(photo.aspectRatio, size)} />
-            )}
+            <HeroPage photo={photo} heroSize={size} isLoadDeferred={index > photoIndex + 1} />
           </Pressable>
         ))}
       </ScrollView>
@@ -85,7 +77,6 @@ export function SpotHero({ photos, children }: SpotHeroProps) {
 
 const styles = StyleSheet.create({
   hero: { backgroundColor: darkTheme.colors.background },
-  page: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   footer: {
     position: 'absolute',
     left: spacing.screenMargin,

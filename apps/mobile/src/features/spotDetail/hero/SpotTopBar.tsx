@@ -31,8 +31,9 @@ export function SpotTopBar({ title, isOverPhoto, children }: SpotTopBarProps) {
     <View style={[styles.bar, { paddingTop: insets.top }]}>
       {isFocused && isOverPhoto && <StatusBar style="light" />}
       <LinearGradient
-        colors={[fixedColors.backdrop, 'rgba(0, 0, 0, 0)']}
-        style={[styles.scrim, { height: insets.top + TOP_BAR_HEIGHT / 2 }]}
+        colors={[fixedColors.backdrop, 'rgba(0, 0, 0, 0.5)', 'rgba(0, 0, 0, 0)']}
+        locations={[0, 0.4, 1]}
+        style={[styles.scrim, { height: insets.top + TOP_BAR_HEIGHT }]}
       />
       <Animated.View style={[styles.background, FADE_TRANSITION, { opacity: isOverPhoto ? 0 : 1 }]} />
       <View style={styles.row}>

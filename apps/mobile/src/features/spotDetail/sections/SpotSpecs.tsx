@@ -23,7 +23,7 @@ function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel }: Spec
     <Panel accessible role="group" aria-label={accessibilityLabel} style={styles.panel}>
       <View style={styles.labelRow}>
         <Icon icon={icon} size={13} color="textSecondary" />
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="textSecondary" style={styles.label}>
           {label}
         </Text>
       </View>
@@ -74,6 +74,7 @@ export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }
 
 const styles = StyleSheet.create({
   specs: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  panel: { flexGrow: 1, minWidth: '30%', padding: 12 },
+  panel: { flexGrow: 1, minWidth: '31%', padding: 12, paddingRight: 4 },
+  label: { letterSpacing: 0.6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

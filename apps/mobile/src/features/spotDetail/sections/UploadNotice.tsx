@@ -11,14 +11,10 @@ import { TextButton } from '../../../ui/TextButton';
 export function UploadNotice({ queuedSpot }: { queuedSpot: QueuedSpot }) {
   const { label, description, retryUpload } = useUploadStatus(queuedSpot);
   if (queuedSpot.status === 'failed') {
+    const message = `${queuedSpot.errorMessage ?? ''} Your spot is kept on this phone.`.trim();
     return (
-      <Notice
-        icon={CloudAlert}
-        iconColor="dangerText"
-        title={description}
-        message={queuedSpot.errorMessage ?? undefined}
-      >
-        <TextButton label={label} icon={RotateCw} color="dangerText" onPress={retryUpload} />
+      <Notice icon={CloudAlert} iconColor="dangerText" title="Upload failed" message={message}>
+        <TextButton label="Retry upload" icon={RotateCw} onPress={retryUpload} />
       </Notice>
     );
   }

@@ -62,9 +62,14 @@ function ViewerContent({ photos, ...props }: ViewerContentProps) {
           )}
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.controls, fadeStyle]}>
-        <ViewerControls {...props} photoCount={photoCount} isZoomed={isZoomed} onToggleZoom={() => toggleZoom(0, 0)} />
-      </Animated.View>
+
+      <ViewerControls
+        {...props}
+        fadeStyle={fadeStyle}
+        photoCount={photoCount}
+        isZoomed={isZoomed}
+        onToggleZoom={() => toggleZoom(0, 0)}
+      />
     </View>
   );
 }
@@ -91,5 +96,4 @@ export function PhotoViewer({ isVisible, ...contentProps }: ViewerContentProps &
 const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: fixedColors.black },
-  controls: { flex: 1, pointerEvents: 'box-none' },
 });

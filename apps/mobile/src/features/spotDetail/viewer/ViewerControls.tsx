@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
@@ -13,6 +14,7 @@ interface ViewerControlsProps {
   photoIndex: number;
   photoCount: number;
   isZoomed: boolean;
+  fadeStyle: AnimatedStyle<ViewStyle>;
   onPhotoIndexChange: (photoIndex: number) => void;
   onToggleZoom: () => void;
   onClose: () => void;
@@ -20,11 +22,11 @@ interface ViewerControlsProps {
 
 /** A button for each of the viewer's gestures. */
 export function ViewerControls(props: ViewerControlsProps) {
-  const { photoIndex, photoCount, isZoomed, onPhotoIndexChange, onToggleZoom, onClose } = props;
+  const { photoIndex, photoCount, isZoomed, fadeStyle, onPhotoIndexChange, onToggleZoom, onClose } = props;
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.controls, { paddingTop: insets.top + 4, paddingBottom: insets.bottom + 12 }]}>
-      <View style={styles.topRow}>
+    <>
+      <Animated.View style={[styles.topRow, { top: insets.top + 4 }, fadeStyle]}>
         <IconButton icon={X} label="Close photo" variant="onPhoto" onPress={onClose} />
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
@@ -32,9 +34,9 @@ export function ViewerControls(props: ViewerControlsProps) {
           variant="onPhoto"
           onPress={onToggleZoom}
         />
-      </View>
+      </Animated.View>
       {photoCount > 1 && (
-        <View style={styles.pager}>
+        <Animated.View style={[styles.pager, { bottom: insets.bottom + 12 }, fadeStyle]}>
           <IconButton
             icon={ChevronLeft}
             label="Previous photo"
@@ -54,21 +56,22 @@ export function ViewerControls(props: ViewerControlsProps) {
             isDisabled={photoIndex === photoCount - 1}
             onPress={() => onPhotoIndexChange(photoIndex + 1)}
           />
-        </View>
+        </Animated.View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flex: 1,
+  topRow: {
+    position: 'absolute',
+    width: '100%',
     paddingHorizontal: spacing.screenMargin - 2,
+    flexDirection: 'row',
     justifyContent: 'space-between',
-    pointerEvents: 'box-none',
   },
-  topRow: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
   pager: {
+    position: 'absolute',
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
