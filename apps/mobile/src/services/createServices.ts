@@ -43,10 +43,10 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
     void appConfig.refresh();
   }
 
-  function handleConnectionChange(): void {
-    const isOnline = connection.getValue() === 'online';
-    onlineManager.setOnline(isOnline);
-    if (isOnline) synchronize();
+  function handleHealthChange(): void {
+    const isHealthy = connection.isHealthy.getValue();
+    onlineManager.setOnline(isHealthy);
+    if (isHealthy) synchronize();
   }
 
   function handleForegroundChange(isInForeground: boolean): void {
@@ -59,11 +59,11 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
   async function startServices(): Promise<void> {
     await Promise.all([appConfig.load(), session.restore()]);
     unsubscribeFunctions = [
-      connection.subscribe(handleConnectionChange),
+      connection.isHealthy.subscribe(handleHealthChange),
       network.subscribeToConnectivity(connection.reportConnectivity),
       device.subscribeToForeground(handleForegroundChange),
     ];
-    onlineManager.setOnline(connection.getValue() === 'online');
+    onlineManager.setOnline(connection.isHealthy.getValue());
     synchronize();
   }
 
