@@ -13,6 +13,7 @@ import { migrateDatabase } from '../src/database/migrate';
 import { startJobRunner } from '../src/jobRunner';
 import { createLogger } from '../src/logger';
 import { createServer } from '../src/server';
+import { allowBrowserRequests } from './browserAccess';
 import { DEMO_ACCOUNTS, type DemoAccount } from './demo/demoAccounts';
 import { seedDemoData } from './demo/seedDemoData';
 import { createDatabaseIfMissing, seedNewDatabase } from './developmentDatabase';
@@ -88,9 +89,8 @@ export async function startDevelopmentApi(options: DevelopmentApiOptions): Promi
     const jobRunner = await startJobRunner(pool, dependencies);
     closeCallbacks.push(() => jobRunner.stop());
 
-    const server = createServer(dependencies);
     // The browser preview has another origin. Sessions are Bearer tokens, so no other site can use one.
-    server.register(cors, { methods: '*', maxAge: 600 });
+    const server = createServer(dependencies, allowBrowserRequests);
     closeCallbacks.push(() => server.close());
     await server.listen({ host, port });
 
