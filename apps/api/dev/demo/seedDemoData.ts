@@ -4,6 +4,8 @@ import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeMailer } from '../fakes/fakeMailer';
 import { createRequestSender, type DemoContext, type DemoStep } from './demoContext';
 import { seedAccounts } from './steps/seedAccounts';
+import { seedReactions } from './steps/seedReactions';
+import { seedRelationships } from './steps/seedRelationships';
 import { seedSpots } from './steps/seedSpots';
 
 /** Run in this order. A feature adds its demo data with one file in `steps/` and one line here. */
@@ -11,6 +13,8 @@ const DEMO_STEPS: DemoStep[] = [
   // Every later step needs these two.
   seedAccounts,
   seedSpots,
+  seedRelationships,
+  seedReactions,
 ];
 
 export type DemoData = Pick<DemoContext, 'users' | 'spots'>;
