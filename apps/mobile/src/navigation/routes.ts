@@ -22,6 +22,21 @@ export type RootStackParamList = {
   SpotDetail: { spotId: string };
   /** A user's spots of one brand, or of one model of it. */
   GarageSpots: { userId: string; brandId: string; modelKey?: string; title: string };
+
+  UserProfile: { userId: string };
+  UserGarage: { userId: string; handle: string };
+  FollowList: { userId: string; handle: string; listName: 'followers' | 'following' };
+  FollowRequests: undefined;
+  FindPeople: undefined;
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  /** The target of a malformed link. */
+  NotAvailable: { subject: 'spot' | 'profile' };
 };
+
+/** Any route's name with its params. */
+export type AppRoute = {
+  [Name in keyof RootStackParamList]: { name: Name; params: RootStackParamList[Name] };
+}[keyof RootStackParamList];
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -5,6 +5,7 @@ import { createApiTransport, type TransportOptions } from '../api/apiTransport';
 import { createAppConfigCache, type AppConfigCache } from './appConfig';
 import { createQueryClient } from './cache/queryClient';
 import { createConnectionMonitor, type ConnectionMonitor } from './connectionMonitor';
+import { createLinkInbox, type LinkInbox } from './linkInbox';
 import { createSession, type Session } from './session/session';
 import { createSessionRevoker } from './session/sessionRevoker';
 import { DEFAULT_TIMING, type Timing } from './timing';
@@ -13,6 +14,7 @@ export interface Services {
   adapters: AppAdapters;
   appConfig: AppConfigCache;
   connection: ConnectionMonitor;
+  linkInbox: LinkInbox;
   session: Session;
   /** What screens use while nobody is signed in. */
   signedOut: { api: ApiClient; queryClient: QueryClient };
@@ -34,6 +36,7 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
   const appConfig = createAppConfigCache(adapters.storePersistence, api);
   const revoker = createSessionRevoker(adapters.secureStore, api, timing.queueIntervalMs);
   const session = createSession({ adapters, transportOptions, timing }, api, revoker);
+  const linkInbox = createLinkInbox(device);
   let unsubscribeFunctions: (() => void)[] = [];
   let startup: Promise<void> | undefined;
 
@@ -62,6 +65,7 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
       connection.isHealthy.subscribe(handleHealthChange),
       network.subscribeToConnectivity(connection.reportConnectivity),
       device.subscribeToForeground(handleForegroundChange),
+      linkInbox.subscribeToDevice(),
     ];
     onlineManager.setOnline(connection.isHealthy.getValue());
     synchronize();
@@ -71,6 +75,7 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
     adapters,
     appConfig,
     connection,
+    linkInbox,
     session,
     signedOut: { api, queryClient: createQueryClient() },
     start: () => (startup = startServices()),

@@ -5,6 +5,7 @@ import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
+import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
 import { RewardSheet } from '../../features/reward/RewardSheet';
 import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
 import { SpotFormScreen } from '../../features/spotForm/SpotFormScreen';
@@ -21,6 +22,7 @@ const memberScreens = (
     <Stack.Screen name="SpotForm" component={SpotFormScreen} />
     <Stack.Screen name="GarageSpots" component={GarageSpotsScreen} />
     <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+    <Stack.Screen name="NotAvailable" component={NotAvailableScreen} />
   </Stack.Group>
 );
 

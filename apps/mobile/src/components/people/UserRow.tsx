@@ -1,0 +1,76 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { sizes } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { Avatar } from '../Avatar';
+
+interface RowUser {
+  id: string;
+  handle: string;
+  avatarUrl: string | null;
+  level?: number | null;
+  isPrivate?: boolean;
+}
+
+interface UserRowProps {
+  user: RowUser;
+  /** Defaults to the user's level. */
+  subtitle?: string;
+  /** Replaces opening the profile; null makes the row inert. */
+  onPress?: (() => void) | null;
+  /** The trailing controls. */
+  children?: ReactNode;
+}
+
+function describeUser({ level, isPrivate }: RowUser): string | null {
+  if (typeof level === 'number') return `Level ${level}`;
+  return isPrivate ? 'Private account' : null;
+}
+
+export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
+  const navigation = useAppNavigation();
+  const description = subtitle ?? describeUser(user);
+  const openProfile = () => navigation.navigate('UserProfile', { userId: user.id });
+  const identity = (
+    <>
+      <Avatar user={user} size={sizes.touchTarget} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          @{user.handle}
+        </Text>
+        {description && (
+          <View style={styles.description}>
+            {user.isPrivate && <Icon icon={Lock} size={12} color="textSecondary" />}
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
+              {description}
+            </Text>
+          </View>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress === null ? (
+        <View style={styles.identity}>{identity}</View>
+      ) : (
+        <Touchable aria-label={`@${user.handle}`} onPress={() => (onPress ?? openProfile)()} style={styles.identity}>
+          {identity}
+        </Touchable>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
+  description: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

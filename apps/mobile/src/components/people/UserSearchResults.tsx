@@ -1,0 +1,61 @@
+import { LIMITS } from '@carspotting/domain/limits';
+import Share from 'lucide-react-native/icons/share';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { getData } from '../../api/apiClient';
+import { peopleQueryKeys, type ListedUser } from '../../services/people/peopleQueries';
+import { useApi } from '../../services/ServicesContext';
+import { usePagedQuery } from '../../services/usePagedQuery';
+import { EmptyState } from '../../ui/EmptyState';
+import { useDebouncedValue } from '../../ui/useDebouncedValue';
+import { PagedList } from '../PagedList';
+import { FollowButton } from './FollowButton';
+import { UserListSkeleton } from './UserListSkeleton';
+import { UserRow } from './UserRow';
+import { useShareProfile } from './useShareProfile';
+
+function renderUser(user: ListedUser): ReactElement {
+  return (
+    <UserRow user={user}>
+      <FollowButton user={user} followStatus={user.followStatus} />
+    </UserRow>
+  );
+}
+
+/** The users whose handle matches `searchText`, which is debounced here. It fills the rest of the screen. */
+export function UserSearchResults({ searchText }: { searchText: string }) {
+  const api = useApi();
+  const shareProfile = useShareProfile();
+  const query = useDebouncedValue(searchText.trim().replace(/^@/, '').toLowerCase().slice(0, LIMITS.searchQueryLength));
+  const users = usePagedQuery(
+    peopleQueryKeys.userSearch(query),
+    () => getData(api.GET('/v1/users', { params: { query: { query } } })),
+    { enabled: query !== '' },
+  );
+  const inviteAction = { label: 'Invite a friend', icon: Share, onPress: () => shareProfile() };
+
+  if (query === '') {
+    return (
+      <ScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        <EmptyState
+          icon={UsersRound}
+          title="Spot with friends"
+          message="Search by handle, or send them a link to your profile."
+          action={inviteAction}
+        />
+      </ScrollView>
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon={UserRoundSearch}
+      title="Nobody by that handle"
+      message="Check the spelling, or invite them to join you."
+      action={inviteAction}
+    />
+  );
+  return <PagedList query={users} renderItem={renderUser} skeleton={<UserListSkeleton />} emptyState={emptyState} />;
+}

@@ -1,0 +1,21 @@
+import { findNotificationTarget } from '@carspotting/domain/notifications/notificationTargets';
+import type { PushData } from '../adapters/pushNotifications';
+import type { AppRoute } from './routes';
+
+/** Returns what a tap on an Activity row or a push message opens. An unknown `type` opens Activity. */
+export function getNotificationRoute({ type, refId }: PushData): AppRoute {
+  switch (findNotificationTarget(type)) {
+    case 'spot':
+    case 'comments':
+    case 'corrections':
+      return { name: 'SpotDetail', params: { spotId: refId } };
+    case 'profile':
+    case 'followRequests':
+      return { name: 'UserProfile', params: { userId: refId } };
+    case 'account':
+      return { name: 'CommunityRules', params: undefined };
+    case 'moderation':
+    case undefined:
+      return { name: 'Tabs', params: { screen: 'Activity' } };
+  }
+}
