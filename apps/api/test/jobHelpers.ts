@@ -1,10 +1,20 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, runOnce } from 'graphile-worker';
 import type pg from 'pg';
 import type { ApiDependencies } from '../src/dependencies';
 import { createTaskList } from '../src/jobRunner';
 import { enqueueJob } from '../src/services/jobs';
 
+const POLL_INTERVAL_MS = 5;
+
 export function createJobHelpers(pool: pg.Pool, dependencies: ApiDependencies) {
+  /** `runOnce` resolves before it has stored the outcome of the last job. */
+  async function waitUntilJobsAreReleased() {
+    while ((await pool.query('select from graphile_worker.jobs where locked_at is not null')).rowCount) {
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+
   /** Runs the jobs that are due by the fake clock, and throws when one fails. */
   async function runJobs() {
     await pool.query(
@@ -13,6 +23,7 @@ export function createJobHelpers(pool: pg.Pool, dependencies: ApiDependencies) {
     );
     const logger = new Logger(() => () => {});
     await runOnce({ pgPool: pool, taskList: createTaskList(dependencies), noHandleSignals: true, logger });
+    await waitUntilJobsAreReleased();
     const { rows } = await pool.query(
       'select task_identifier, last_error from graphile_worker.jobs where last_error is not null',
     );
