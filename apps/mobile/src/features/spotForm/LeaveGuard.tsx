@@ -13,6 +13,8 @@ import { hasSameContent, useSpotForm, useSpotFormValue, type SpotFormStore } fro
 
 interface LeaveGuardProps {
   autosave: DraftAutosave;
+  /** A request that has been sent cannot be discarded, so the screen waits for its result. */
+  isSaving: boolean;
   /** True once the spot is saved, which lets the screen close without a question. */
   isSavedRef: RefObject<boolean>;
 }
@@ -30,7 +32,7 @@ function waitForPendingPhotos(form: SpotFormStore): Promise<void> {
 }
 
 /** Asks what to do with the changes on Cancel, swipe back and Android's back button. */
-export function LeaveGuard({ autosave, isSavedRef }: LeaveGuardProps) {
+export function LeaveGuard({ autosave, isSaving, isSavedRef }: LeaveGuardProps) {
   const form = useSpotForm();
   const navigation = useAppNavigation();
   const { dialogs } = useAdapters();
@@ -76,6 +78,7 @@ export function LeaveGuard({ autosave, isSavedRef }: LeaveGuardProps) {
     leaveAction.current = data.action;
     Keyboard.dismiss();
     if (isSavedRef.current) leaveScreen();
+    else if (isSaving) showToast('Still saving your spot…');
     else if (form.mode === 'draft') setIsSheetVisible(true);
     else void confirmDiscard();
   });

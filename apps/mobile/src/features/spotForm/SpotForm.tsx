@@ -66,7 +66,7 @@ function SpotFormContent() {
           <StorySection />
         </View>
       </FormLayout>
-      <LeaveGuard autosave={autosave} isSavedRef={isSavedRef} />
+      <LeaveGuard autosave={autosave} isSaving={save.isSaving} isSavedRef={isSavedRef} />
     </>
   );
 }
