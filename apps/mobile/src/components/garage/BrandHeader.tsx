@@ -33,6 +33,6 @@ export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flex: 1, marginLeft: 6 },
-  summary: { maxWidth: '45%' },
+  name: { flexShrink: 1, marginLeft: 6 },
+  summary: { flex: 1, minWidth: 72 },
 });

@@ -70,6 +70,8 @@ export function SpotHero({ photos, children }: SpotHeroProps) {
         photoIndex={viewerIndex}
         onPhotoIndexChange={followViewer}
         onClose={() => setIsViewerOpen(false)}
+        // Focus returns to the photo that opened the viewer, which scrolls that photo into view.
+        onClosed={() => followViewer(viewerIndex)}
       />
     </View>
   );

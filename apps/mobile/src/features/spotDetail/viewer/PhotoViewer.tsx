@@ -6,6 +6,7 @@ import Animated, { interpolate, useAnimatedReaction, useAnimatedStyle } from 're
 import { scheduleOnRN } from 'react-native-worklets';
 import { useModalRegistration } from '../../../ui/openModals';
 import { fixedColors } from '../../../ui/theme';
+import { useAndroidDismissal } from '../../../ui/useAndroidDismissal';
 import type { DisplayedPhoto } from '../displayedSpot';
 import { useViewerGestures } from './useViewerGestures';
 import { ViewerControls } from './ViewerControls';
@@ -74,9 +75,15 @@ function ViewerContent({ photos, ...props }: ViewerContentProps) {
   );
 }
 
+interface PhotoViewerProps extends ViewerContentProps {
+  isVisible: boolean;
+  onClosed: () => void;
+}
+
 /** The photos full screen. The content mounts on each opening, which resets the zoom. */
-export function PhotoViewer({ isVisible, ...contentProps }: ViewerContentProps & { isVisible: boolean }) {
+export function PhotoViewer({ isVisible, onClosed, ...contentProps }: PhotoViewerProps) {
   useModalRegistration(isVisible);
+  useAndroidDismissal(isVisible, onClosed);
   return (
     <Modal
       transparent
@@ -85,6 +92,7 @@ export function PhotoViewer({ isVisible, ...contentProps }: ViewerContentProps &
       animationType="fade"
       visible={isVisible}
       onRequestClose={contentProps.onClose}
+      onDismiss={onClosed}
     >
       <GestureHandlerRootView>
         <ViewerContent {...contentProps} />

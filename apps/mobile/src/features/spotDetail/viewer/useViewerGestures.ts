@@ -45,6 +45,7 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const closeDragDistance = useSharedValue(0);
+  const dragOrigin = useSharedValue({ x: 0, y: 0 });
   const dragMode = useSharedValue<'move' | 'page' | 'close'>('move');
 
   useEffect(() => {
@@ -100,8 +101,10 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
 
   const drag = Gesture.Pan()
     .maxPointers(1)
-    .onStart((event) => {
-      const isHorizontal = Math.abs(event.velocityX) > Math.abs(event.velocityY);
+    .onBegin(({ x, y }) => dragOrigin.set({ x, y }))
+    .onStart(({ x, y }) => {
+      // The translation restarts at 0 on activation, so it does not give the direction.
+      const isHorizontal = Math.abs(x - dragOrigin.get().x) > Math.abs(y - dragOrigin.get().y);
       if (scale.get() > 1) dragMode.set('move');
       else dragMode.set(isHorizontal ? 'page' : 'close');
     })
