@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatCount, joinDetails } from '../../ui/formatting';
 import { Icon } from '../../ui/Icon';
@@ -20,12 +20,14 @@ export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup
       style={styles.header}
     >
       <BrandLogo brandId={brandId} size={28} />
-      <Text variant="heading" numberOfLines={1} style={styles.name}>
-        {brandName}
-      </Text>
-      <Text variant="caption" color="textSecondary" align="right" style={styles.summary}>
-        {summary}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={1} style={styles.text}>
+          {brandName}
+        </Text>
+        <Text variant="caption" color="textSecondary" style={styles.text}>
+          {summary}
+        </Text>
+      </View>
       <Icon icon={ChevronRight} size={16} color="textSecondary" />
     </Touchable>
   );
@@ -33,6 +35,15 @@ export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flexShrink: 1, marginLeft: 6 },
-  summary: { flex: 1, minWidth: 72 },
+  texts: {
+    flex: 1,
+    marginLeft: 6,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
+  text: { maxWidth: '100%' },
 });

@@ -61,7 +61,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {queuedSpot && <UploadNotice queuedSpot={queuedSpot} />}
           <VisibilityNotice spot={spot} />
           {queuedSpot || publishedSpot ? <SpotSpecs spot={spot} /> : <PendingDetails error={error} onRetry={refetch} />}
-          {spot.owner && <OwnerRow owner={spot.owner} />}
+          {spot.owner && <OwnerRow owner={spot.owner} followStatus={publishedSpot?.ownerFollowStatus} />}
           <SpotStory spot={spot} />
           <SpotFacts spot={spot} isOwner={isOwner} />
         </View>

@@ -1,30 +1,15 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { FollowStatus } from '@carspotting/domain/follows';
 import type { UserSummary } from '../../../api/types';
-import { Avatar } from '../../../components/Avatar';
-import { Text } from '../../../ui/Text';
+import { FollowButton } from '../../../components/people/FollowButton';
+import { UserRow } from '../../../components/people/UserRow';
 
-/** `children` is the trailing control. */
-export function OwnerRow({ owner, children }: { owner: UserSummary; children?: ReactNode }) {
+/** `followStatus` is undefined until the published spot has loaded. */
+export function OwnerRow({ owner, followStatus }: { owner: UserSummary; followStatus?: FollowStatus }) {
+  // The API withholds the level of a private account.
+  const isPrivate = owner.level === null;
   return (
-    <View style={styles.row}>
-      <Avatar user={owner} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          @{owner.handle}
-        </Text>
-        {owner.level !== null && (
-          <Text variant="caption" color="textSecondary">
-            Level {owner.level}
-          </Text>
-        )}
-      </View>
-      {children}
-    </View>
+    <UserRow user={owner}>
+      {followStatus && <FollowButton user={{ ...owner, isPrivate }} followStatus={followStatus} />}
+    </UserRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  texts: { flex: 1 },
-});

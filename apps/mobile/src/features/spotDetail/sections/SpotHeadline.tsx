@@ -14,9 +14,9 @@ export function SpotHeadline({ spot }: { spot: DisplayedSpot }) {
   const locationName = spot.localityName ?? (countryCode && getCountryName(countryCode));
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.brandRow]}>
         <BrandLogo brandId={spot.brandId} size={22} />
-        <Text variant="label" color="textSecondary" style={styles.rowText}>
+        <Text variant="label" color="textSecondary" style={styles.brandName}>
           {spot.brandName}
         </Text>
         <RarityLabel rarity={spot.rarity} />
@@ -43,6 +43,8 @@ export function SpotHeadline({ spot }: { spot: DisplayedSpot }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  brandRow: { flexWrap: 'wrap' },
+  brandName: { flexGrow: 1 },
   rowText: { flex: 1 },
   names: { marginTop: 2, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   name: { maxWidth: '100%' },
