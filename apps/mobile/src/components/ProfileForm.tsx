@@ -20,6 +20,8 @@ interface ProfileFormProps {
   me: Me;
   header?: ReactNode;
   submitLabel: string;
+  /** Called on each change of the handle or the country. */
+  onEdited?: () => void;
   onSaved?: () => void;
 }
 
@@ -30,7 +32,7 @@ interface ProfileErrors {
 }
 
 /** Edits the user's avatar, handle and country. */
-export function ProfileForm({ me, header, submitLabel, onSaved }: ProfileFormProps) {
+export function ProfileForm({ me, header, submitLabel, onEdited, onSaved }: ProfileFormProps) {
   const api = useApi();
   const queryClient = useQueryClient();
   const { device } = useAdapters();
@@ -78,6 +80,7 @@ export function ProfileForm({ me, header, submitLabel, onSaved }: ProfileFormPro
         onSubmit={submitProfile}
         onChangeText={(text) => {
           setHandleText(text);
+          onEdited?.();
           setErrors({});
         }}
       />
@@ -86,6 +89,7 @@ export function ProfileForm({ me, header, submitLabel, onSaved }: ProfileFormPro
           countryCode={country}
           onChange={(countryCode) => {
             setCountry(countryCode);
+            onEdited?.();
             setErrors({});
           }}
         />

@@ -11,9 +11,7 @@ export function useShareProfile(): (user?: UserReference) => void {
   const showToast = useToast();
 
   return function shareProfile(user) {
-    const message = user
-      ? `See the garage of @${user.handle} on Car Spotting Social`
-      : 'Follow my garage on Car Spotting Social';
+    const message = user ? `See the garage of @${user.handle} on Car Spotting` : 'Follow my garage on Car Spotting';
     sharing
       .shareLink({ message, url: `${apiUrl}/users/${user?.id ?? viewerId}` })
       .catch((error: unknown) => showToast(getErrorMessage(error)));

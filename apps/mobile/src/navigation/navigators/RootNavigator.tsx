@@ -4,8 +4,15 @@ import { OnboardingScreen } from '../../features/auth/OnboardingScreen';
 import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
+import { FindPeopleScreen } from '../../features/follows/FindPeopleScreen';
+import { FollowListScreen } from '../../features/follows/FollowListScreen';
+import { FollowRequestsScreen } from '../../features/follows/FollowRequestsScreen';
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
 import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
+import { NotificationSettingsScreen } from '../../features/notificationSettings/NotificationSettingsScreen';
+import { EditProfileScreen } from '../../features/profile/EditProfileScreen';
+import { UserGarageScreen } from '../../features/profile/UserGarageScreen';
+import { UserProfileScreen } from '../../features/profile/UserProfileScreen';
 import { RewardSheet } from '../../features/reward/RewardSheet';
 import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
 import { SpotFormScreen } from '../../features/spotForm/SpotFormScreen';
@@ -22,6 +29,13 @@ const memberScreens = (
     <Stack.Screen name="SpotForm" component={SpotFormScreen} />
     <Stack.Screen name="GarageSpots" component={GarageSpotsScreen} />
     <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+    <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+    <Stack.Screen name="UserGarage" component={UserGarageScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="FollowList" component={FollowListScreen} />
+    <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
+    <Stack.Screen name="FindPeople" component={FindPeopleScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="NotAvailable" component={NotAvailableScreen} />
   </Stack.Group>
 );

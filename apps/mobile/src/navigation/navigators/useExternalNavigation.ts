@@ -1,16 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useObservable } from '../../services/useObservable';
 import { findLinkRoute } from '../linkRoutes';
-import { getNotificationRoute } from '../notificationRoutes';
 import { openRoute } from '../openRoute';
 import { useAppNavigation } from '../useAppNavigation';
+import { useNotificationOpener } from '../useNotificationOpener';
 
 /** Opens links and tapped push messages. The tabs call it, so that each target has them underneath. */
 export function useExternalNavigation(): void {
   const navigation = useAppNavigation();
-  const queryClient = useQueryClient();
+  const openNotification = useNotificationOpener();
   const { linkInbox, adapters } = useServices();
   const pendingUrl = useObservable(linkInbox);
 
@@ -20,13 +19,5 @@ export function useExternalNavigation(): void {
     if (route) openRoute(navigation, route);
   }, [pendingUrl, linkInbox, adapters, navigation]);
 
-  useEffect(
-    () =>
-      adapters.pushNotifications.subscribeToTaps((pushData) => {
-        // The message reports a change that a cached target does not have yet.
-        void queryClient.invalidateQueries({ refetchType: 'none' });
-        openRoute(navigation, getNotificationRoute(pushData));
-      }),
-    [adapters, navigation, queryClient],
-  );
+  useEffect(() => adapters.pushNotifications.subscribeToTaps(openNotification), [adapters, openNotification]);
 }

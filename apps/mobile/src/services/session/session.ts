@@ -31,7 +31,7 @@ export interface Session extends Observable<SessionState> {
 }
 
 export function createSession(environment: AccountEnvironment, api: ApiClient, revoker: SessionRevoker): Session {
-  const { secureStore, device } = environment.adapters;
+  const { secureStore, device, pushNotifications } = environment.adapters;
   const state = createObservable(SIGNED_OUT);
   const runSerially = createSerialExecutor();
 
@@ -72,6 +72,8 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     await secureStore.deleteItem(STORAGE_KEY);
     state.setValue(SIGNED_OUT);
     await Promise.all([account.close({ shouldClearCache: true }), device.clearImageCache()]);
+    // The server deletes the push token with the session. A launcher without badges does not fail the sign-out.
+    await Promise.allSettled([pushNotifications.dismissAllNotifications(), pushNotifications.setBadgeCount(0)]);
   }
 
   async function signIn(token: string): Promise<void> {

@@ -1,0 +1,28 @@
+import { LIMITS } from '@carspotting/domain/limits';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { BackHeader } from '../../components/BackHeader';
+import { UserSearchResults } from '../../components/people/UserSearchResults';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { spacing } from '../../ui/theme';
+
+export function FindPeopleScreen() {
+  const [searchText, setSearchText] = useState('');
+  return (
+    <Screen>
+      <BackHeader title="Find people" />
+      <SearchField
+        autoFocus
+        label="Search by handle"
+        maxLength={LIMITS.searchQueryLength}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.field}
+      />
+      <UserSearchResults searchText={searchText} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { marginHorizontal: spacing.screenMargin, marginBottom: 8 } });

@@ -1,0 +1,36 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import type { ReactElement } from 'react';
+import { BackHeader } from '../../components/BackHeader';
+import { PagedList } from '../../components/PagedList';
+import { FollowRequestButtons } from '../../components/people/FollowRequestButtons';
+import { UserListSkeleton } from '../../components/people/UserListSkeleton';
+import { UserRow } from '../../components/people/UserRow';
+import { Screen } from '../../components/Screen';
+import type { ListedUser } from '../../services/people/peopleQueries';
+import { useFollowRequests } from '../../services/people/useFollowRequests';
+import { EmptyState } from '../../ui/EmptyState';
+
+function renderRequest(user: ListedUser): ReactElement {
+  return (
+    <UserRow user={user}>
+      <FollowRequestButtons key={user.id} user={user} />
+    </UserRow>
+  );
+}
+
+export function FollowRequestsScreen() {
+  const requests = useFollowRequests();
+  const emptyState = (
+    <EmptyState
+      icon={UserRoundCheck}
+      title="No requests waiting"
+      message="People who ask to follow you will show up here."
+    />
+  );
+  return (
+    <Screen>
+      <BackHeader title="Follow requests" />
+      <PagedList query={requests} renderItem={renderRequest} skeleton={<UserListSkeleton />} emptyState={emptyState} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { ProfileDetails, UserReference } from '../../services/people/peopleQueries';
+import { formatCompactNumber, formatNumber } from '../../ui/formatting';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+interface ProfileStatsProps {
+  user: UserReference;
+  details: ProfileDetails;
+  onOpenGarage: () => void;
+}
+
+export function ProfileStats({ user, details, onOpenGarage }: ProfileStatsProps) {
+  const navigation = useAppNavigation();
+
+  function openFollowList(listName: 'followers' | 'following'): void {
+    navigation.navigate('FollowList', { userId: user.id, handle: user.handle, listName });
+  }
+
+  const stats = [
+    { label: 'Spots', count: details.spotCount, onPress: onOpenGarage },
+    { label: 'Brands', count: details.brandCount, onPress: onOpenGarage },
+    { label: 'Followers', count: details.followerCount, onPress: () => openFollowList('followers') },
+    { label: 'Following', count: details.followingCount, onPress: () => openFollowList('following') },
+  ];
+  return (
+    <Panel style={styles.panel}>
+      {stats.map(({ label, count, onPress }) => (
+        <Touchable key={label} aria-label={`${label}, ${formatNumber(count)}`} onPress={onPress} style={styles.stat}>
+          <Text variant="heading">{formatCompactNumber(count)}</Text>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: 2, flexDirection: 'row' },
+  stat: { flex: 1, paddingVertical: 10, alignItems: 'center' },
+});
