@@ -4,8 +4,10 @@ import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeMailer } from '../fakes/fakeMailer';
 import { createRequestSender, type DemoContext, type DemoStep } from './demoContext';
 import { seedAccounts } from './steps/seedAccounts';
+import { seedCarOfDay } from './steps/seedCarOfDay';
 import { seedReactions } from './steps/seedReactions';
 import { seedRelationships } from './steps/seedRelationships';
+import { seedPoll } from './steps/seedPoll';
 import { seedSpots } from './steps/seedSpots';
 
 /** Run in this order. A feature adds its demo data with one file in `steps/` and one line here. */
@@ -15,6 +17,8 @@ const DEMO_STEPS: DemoStep[] = [
   seedSpots,
   seedRelationships,
   seedReactions,
+  seedCarOfDay,
+  seedPoll,
 ];
 
 export type DemoData = Pick<DemoContext, 'users' | 'spots'>;
