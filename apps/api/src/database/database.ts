@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { enablePreparedStatements } from './preparedStatements';
 import type { DatabaseSchema } from './schema';
 
 export type Database = Kysely<DatabaseSchema>;
@@ -35,7 +36,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DatabaseSchema>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<DatabaseSchema>({ dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }) });
 }
 
 /** Runs `callback` in a transaction, and again after a deadlock. `callback` must have no other side effects. */

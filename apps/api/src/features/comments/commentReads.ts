@@ -1,6 +1,7 @@
 import type { InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { timestampSchema } from '../../http/schemas';
 import { createCommentNotFoundError, selectVisibleComments } from '../../services/comments/commentVisibility';
@@ -67,6 +68,7 @@ export async function fetchCommentPage(
     .orderBy('comment.createdAt', 'desc')
     .orderBy('comment.id', 'desc')
     .limit(PAGE_QUERY_LIMIT)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,

@@ -2,6 +2,7 @@
 import { HP_PER_LIKE } from '@carspotting/domain/hp';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildNotificationInsert } from '../../services/notifications/notifyUser';
 import { createSpotNotFoundError, selectVisibleSpots } from '../../services/visibility';
 
@@ -27,6 +28,7 @@ export async function likeSpot(db: Database, userId: string, spotId: string, now
     ),
     new_notification as (${buildNotificationInsert(sql`new_entry`, notification, now)})
     select id from target
+    ${PREPARED_STATEMENT}
   `.execute(db);
   if (rows.length === 0) throw createSpotNotFoundError(spotId);
 }
@@ -39,5 +41,6 @@ export async function unlikeSpot(db: Database, userId: string, spotId: string): 
       delete from "spotLike" where "userId" = ${userId} and "spotId" = (select id from target) returning "spotId"
     )
     delete from "hpEntry" where "spotId" = (select "spotId" from old_like) and reason = 'like' and "actorId" = ${userId}
+    ${PREPARED_STATEMENT}
   `.execute(db);
 }

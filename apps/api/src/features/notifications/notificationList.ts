@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, cursorTimeSchema, PAGE_QUERY_LIMIT, parseCursor, type Page } from '../../http/pagination';
 import type { Viewer } from '../../services/viewer';
 import { buildNotifications, selectNotifications, type Notification } from './notificationItems';
@@ -24,6 +25,7 @@ export async function fetchNotificationPage(
     .orderBy('notification.createdAt', 'desc')
     .orderBy('notification.sequenceNumber', 'desc')
     .limit(PAGE_QUERY_LIMIT)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   const { items: pageRows, nextCursor } = buildPage(
     rows,
@@ -40,6 +42,7 @@ export async function countUnreadNotifications(db: Database, recipientId: string
     .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
     .where('notification.isRead', '=', sql.lit(false))
     .where(buildListedNotificationFilter(recipientId))
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirstOrThrow();
   return unreadCount;
 }

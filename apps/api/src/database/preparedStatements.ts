@@ -1,0 +1,29 @@
+import { createHash } from 'node:crypto';
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+
+const MARKER_TEXT = '/* prepared */';
+
+/**
+ * At the end of a statement, makes each connection parse and plan it once instead of on every call. Use it only where
+ * the text is constant and one plan suits all parameter values, so never for a search.
+ */
+export const PREPARED_STATEMENT = sql.raw(MARKER_TEXT);
+
+function buildStatementName(text: string): string | undefined {
+  return text.trimEnd().endsWith(MARKER_TEXT) ? createHash('sha256').update(text).digest('base64url') : undefined;
+}
+
+/** Wraps `pool` for Kysely, which names no statements itself. The wrapper supports no cursors. */
+export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text: string, values: unknown[]) => client.query({ name: buildStatementName(text), text, values }),
+        release: (shouldDestroy) => client.release(shouldDestroy),
+      } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
