@@ -1,10 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { sizes } from './theme';
 import { Touchable } from './Touchable';
+
+/** With larger text, the note would leave no room for the value. Screen readers still get it. */
+const MAX_FONT_SCALE_WITH_NOTE = 1.3;
 
 interface ValueRowProps {
   label: string;
@@ -29,6 +32,7 @@ export function ValueRow({
   hasChevron = true,
   onPress,
 }: ValueRowProps) {
+  const hasRoomForNote = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_NOTE;
   const shownValue = value ?? placeholder;
   return (
     <Touchable
@@ -47,7 +51,7 @@ export function ValueRow({
         >
           {shownValue}
         </Text>
-        {note && (
+        {note && hasRoomForNote && (
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
             {note}
           </Text>

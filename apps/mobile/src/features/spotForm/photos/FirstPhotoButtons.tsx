@@ -22,7 +22,7 @@ export function FirstPhotoButtons({ onChoose }: { onChoose: (source: PhotoSource
           <View style={styles.disc}>
             <Icon icon={icon} size={24} color="accentText" />
           </View>
-          <Text variant="captionStrong" align="center">
+          <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Touchable>
@@ -36,7 +36,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   button: {
     flex: 1,
     minHeight: 116,
-    padding: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 12,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 10,
