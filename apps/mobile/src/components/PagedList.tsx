@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isNotFoundError } from '../api/apiError';
@@ -20,13 +20,17 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** False for rows that reach the edges of the screen. */
   hasScreenMargin?: boolean;
+  /** Set when a bar below the list handles the keyboard and the bottom inset. */
+  isAboveBottomBar?: boolean;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A paged one-column list with its loading, empty and error states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, renderItem, skeleton, emptyState, header, hasScreenMargin = true } = props;
+  const { query, renderItem, skeleton, emptyState, header, hasScreenMargin = true, isAboveBottomBar = false } = props;
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const ownListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = props.listRef ?? ownListRef;
   useScrollToTop(listRef);
 
   function renderPlaceholder(): ReactNode {
@@ -54,12 +58,12 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReachedThreshold={1.5}
       refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.refresh} />}
       maintainVisibleContentPosition={{ disabled: true }}
-      automaticallyAdjustKeyboardInsets
+      automaticallyAdjustKeyboardInsets={!isAboveBottomBar}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: hasScreenMargin ? spacing.screenMargin : 0,
-        paddingBottom: insets.bottom,
+        paddingBottom: isAboveBottomBar ? spacing.screenMargin : insets.bottom,
       }}
     />
   );

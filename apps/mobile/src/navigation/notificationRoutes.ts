@@ -5,8 +5,9 @@ import type { AppRoute } from './routes';
 /** Returns what a tap on an Activity row or a push message opens. An unknown `type` opens Activity. */
 export function getNotificationRoute({ type, refId }: PushData): AppRoute {
   switch (findNotificationTarget(type)) {
-    case 'spot':
     case 'comments':
+      return { name: 'Comments', params: { spotId: refId } };
+    case 'spot':
     case 'corrections':
       return { name: 'SpotDetail', params: { spotId: refId } };
     case 'profile':

@@ -22,6 +22,9 @@ export type RootStackParamList = {
   SpotDetail: { spotId: string };
   /** A user's spots of one brand, or of one model of it. */
   GarageSpots: { userId: string; brandId: string; modelKey?: string; title: string };
+  Comments: { spotId: string; shouldFocusComposer?: boolean };
+  FollowingFeed: undefined;
+  HiddenPosts: undefined;
 
   UserProfile: { userId: string };
   UserGarage: { userId: string; handle: string };

@@ -17,7 +17,10 @@ interface PhotoTileProps {
   /** Set below a heading that names the brand. */
   isBrandHidden?: boolean;
   rarity?: Rarity;
+  /** Drawn at the end of the title's line. */
+  titleAccessory?: ReactNode;
   caption?: string;
+  captionLineCount?: number;
   /** Drawn over the photo and outside the tile's button, so it can hold a button of its own. */
   overlay?: ReactNode;
   onPress: () => void;
@@ -25,7 +28,7 @@ interface PhotoTileProps {
 
 /** The base of every tile: a 3:2 photo above the car's name. It takes the width of its parent. */
 export function PhotoTile(props: PhotoTileProps) {
-  const { photo, brandName, modelName, isBrandHidden, rarity, caption, overlay, onPress } = props;
+  const { photo, brandName, modelName, isBrandHidden, rarity, caption, captionLineCount = 2, overlay, onPress } = props;
   const styles = useStyles();
   const title = modelName ?? UNKNOWN_MODEL_LABEL;
   const specialRarity = rarity && isSpecialRarity(rarity) ? rarity : null;
@@ -49,11 +52,19 @@ export function PhotoTile(props: PhotoTileProps) {
             {brandName}
           </Text>
         )}
-        <Text variant="tileTitle" color={modelName === null ? 'textSecondary' : 'text'} numberOfLines={1}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            variant="tileTitle"
+            color={modelName === null ? 'textSecondary' : 'text'}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {props.titleAccessory}
+        </View>
         {!!caption && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
             {caption}
           </Text>
         )}
@@ -71,6 +82,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
   rarity: {
     position: 'absolute',
     top: 8,

@@ -4,18 +4,21 @@ import { StyleSheet } from 'react-native';
 import type { SpotSummary } from '../../api/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Badge } from '../../ui/Badge';
+import { LikeCount } from '../likes/LikeCount';
 import { RemoteImage } from '../RemoteImage';
 import { PhotoTile } from './PhotoTile';
 
 interface SpotTileProps {
   spot: SpotSummary;
   caption?: string;
+  captionLineCount?: number;
   isBrandHidden?: boolean;
   /** Replaces opening Spot Detail. Pass a stable function: the tile is memoised. */
   onPress?: (spot: SpotSummary) => void;
 }
 
-export const SpotTile = memo(function SpotTile({ spot, caption, isBrandHidden, onPress }: SpotTileProps) {
+export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
+  const { spot, caption, captionLineCount, isBrandHidden, onPress } = props;
   const navigation = useAppNavigation();
   return (
     <PhotoTile
@@ -24,7 +27,9 @@ export const SpotTile = memo(function SpotTile({ spot, caption, isBrandHidden, o
       modelName={spot.modelName}
       isBrandHidden={isBrandHidden}
       rarity={spot.rarity}
+      titleAccessory={<LikeCount spot={spot} />}
       caption={caption}
+      captionLineCount={captionLineCount}
       overlay={spot.hidden && <Badge label="Hidden" icon={EyeOff} style={styles.hiddenBadge} />}
       onPress={() => (onPress ? onPress(spot) : navigation.navigate('SpotDetail', { spotId: spot.id }))}
     />

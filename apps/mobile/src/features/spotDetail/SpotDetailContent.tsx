@@ -4,15 +4,17 @@ import { useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { SaveButton } from '../../components/likes/SaveButton';
 import { useViewerId } from '../../services/session/sessionHooks';
 import { useRefresh } from '../../services/useRefresh';
 import { Badge } from '../../ui/Badge';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { createStylesHook, fixedColors, spacing } from '../../ui/theme';
-import type { DisplayedSpot } from './displayedSpot';
+import { hasReactionState, type DisplayedSpot } from './displayedSpot';
 import { SpotHero } from './hero/SpotHero';
 import { SpotTopBar, TOP_BAR_HEIGHT } from './hero/SpotTopBar';
 import { useHeroSize } from './hero/useHeroSize';
+import { CommentsPreview } from './sections/CommentsPreview';
 import { OwnerRow } from './sections/OwnerRow';
 import { PendingDetails } from './sections/PendingDetails';
 import { SpotFacts } from './sections/SpotFacts';
@@ -21,6 +23,7 @@ import { SpotSpecs } from './sections/SpotSpecs';
 import { SpotStory } from './sections/SpotStory';
 import { UploadNotice } from './sections/UploadNotice';
 import { VisibilityNotice } from './sections/VisibilityNotice';
+import { SpotActionBar } from './SpotActionBar';
 import { SpotMenu } from './SpotMenu';
 import type { SpotDetail } from './useSpotDetail';
 
@@ -39,6 +42,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
   const { refresh, isRefreshing } = useRefresh(async () => (queuedSpot ? undefined : refetch()));
   const [isOverPhoto, setIsOverPhoto] = useState(true);
   const isOwner = useViewerId() === spot.ownerId;
+  const reactionSpot = hasReactionState(spot) ? spot : undefined;
 
   return (
     <View style={styles.screen}>
@@ -48,9 +52,9 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
         refreshControl={
           <RefreshControl refreshing={isRefreshing} progressViewOffset={insets.top} onRefresh={refresh} />
         }
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.screenMargin }}
+        contentContainerStyle={{ paddingBottom: (reactionSpot ? 0 : insets.bottom) + spacing.screenMargin }}
       >
-        <SpotHero photos={spot.photos}>
+        <SpotHero photos={spot.photos} reactionSpot={reactionSpot}>
           {spot.isFirstAppearance && <Badge label="First appearance" icon={Sparkles} variant="accent" />}
         </SpotHero>
         <View style={styles.banner}>
@@ -64,11 +68,17 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {spot.owner && <OwnerRow owner={spot.owner} followStatus={publishedSpot?.ownerFollowStatus} />}
           <SpotStory spot={spot} />
           <SpotFacts spot={spot} isOwner={isOwner} />
+          {publishedSpot && <CommentsPreview spot={publishedSpot} />}
         </View>
       </ScrollView>
+      {reactionSpot && (
+        <SpotActionBar spot={reactionSpot} commentCount={spot.commentCount}>
+          {!isOwner && <SaveButton spot={reactionSpot} />}
+        </SpotActionBar>
+      )}
       <SpotTopBar title={`${spot.brandName} ${spot.modelName ?? UNKNOWN_MODEL_LABEL}`} isOverPhoto={isOverPhoto}>
         <SpotMenu
-          spotId={spot.id}
+          spot={spot}
           isOwner={isOwner}
           isQueued={queuedSpot !== undefined}
           isOverPhoto={isOverPhoto}

@@ -3,6 +3,7 @@ import { FULL_BOX } from '@carspotting/domain/photoEdits';
 import { classifyRarity } from '@carspotting/domain/rarity';
 import type { Spot, UserSummary } from '../../api/types';
 import { buildSpotBody } from '../../services/drafts/draftConversion';
+import type { ReactionSpot } from '../../services/reactions/spotReactions';
 import type { DraftPhoto, SpotDraft } from '../../storage/spotDraft';
 
 export interface DisplayedPhoto {
@@ -23,6 +24,11 @@ export interface DisplayedSpot extends Partial<Omit<Spot, 'photos'>> {
   brandName: string;
   rarity: Spot['rarity'];
   photos: DisplayedPhoto[];
+}
+
+/** False for a queued spot, and for one that is known only from a garage's tile. */
+export function hasReactionState(spot: DisplayedSpot): spot is DisplayedSpot & ReactionSpot {
+  return spot.isLiked !== undefined;
 }
 
 export function convertPublishedSpot(spot: Spot): DisplayedSpot {

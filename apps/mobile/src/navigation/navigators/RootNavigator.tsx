@@ -3,12 +3,15 @@ import { AccountLoadingScreen } from '../../features/auth/AccountLoadingScreen';
 import { OnboardingScreen } from '../../features/auth/OnboardingScreen';
 import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
+import { CommentsScreen } from '../../features/comments/CommentsScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
+import { FollowingFeedScreen } from '../../features/feed/FollowingFeedScreen';
 import { FindPeopleScreen } from '../../features/follows/FindPeopleScreen';
 import { FollowListScreen } from '../../features/follows/FollowListScreen';
 import { FollowRequestsScreen } from '../../features/follows/FollowRequestsScreen';
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
 import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
+import { HiddenPostsScreen } from '../../features/hiddenPosts/HiddenPostsScreen';
 import { NotificationSettingsScreen } from '../../features/notificationSettings/NotificationSettingsScreen';
 import { EditProfileScreen } from '../../features/profile/EditProfileScreen';
 import { UserGarageScreen } from '../../features/profile/UserGarageScreen';
@@ -29,6 +32,9 @@ const memberScreens = (
     <Stack.Screen name="SpotForm" component={SpotFormScreen} />
     <Stack.Screen name="GarageSpots" component={GarageSpotsScreen} />
     <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+    <Stack.Screen name="Comments" component={CommentsScreen} />
+    <Stack.Screen name="FollowingFeed" component={FollowingFeedScreen} />
+    <Stack.Screen name="HiddenPosts" component={HiddenPostsScreen} />
     <Stack.Screen name="UserProfile" component={UserProfileScreen} />
     <Stack.Screen name="UserGarage" component={UserGarageScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -1,5 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { LikeablePhoto } from '../../../components/likes/LikeablePhoto';
+import type { ReactionSpot } from '../../../services/reactions/spotReactions';
 import { Badge } from '../../../ui/Badge';
 import { darkTheme, spacing } from '../../../ui/theme';
 import type { DisplayedPhoto } from '../displayedSpot';
@@ -9,12 +11,14 @@ import { useHeroSize } from './useHeroSize';
 
 interface SpotHeroProps {
   photos: DisplayedPhoto[];
+  /** The spot that a double tap likes. */
+  reactionSpot: ReactionSpot | undefined;
   /** `Badge`s for the bottom left corner. */
   children?: ReactNode;
 }
 
 /** The spot's photos, each shown whole. Several make a carousel; a tap opens the full-screen viewer. */
-export function SpotHero({ photos, children }: SpotHeroProps) {
+export function SpotHero({ photos, reactionSpot, children }: SpotHeroProps) {
   const size = useHeroSize(photos[0]?.aspectRatio);
   const carouselRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -50,14 +54,14 @@ export function SpotHero({ photos, children }: SpotHeroProps) {
         onScroll={(event) => trackPhotoIndex(event.nativeEvent)}
       >
         {photos.map((photo, index) => (
-          <Pressable
+          <LikeablePhoto
             key={index}
-            role="button"
-            aria-label={hasCarousel ? `Open photo ${index + 1} of ${photos.length}` : 'Open photo'}
+            spot={reactionSpot}
+            label={hasCarousel ? `Open photo ${index + 1} of ${photos.length}` : 'Open photo'}
             onPress={() => openViewer(index)}
           >
             <HeroPage photo={photo} heroSize={size} isLoadDeferred={index > photoIndex + 1} />
-          </Pressable>
+          </LikeablePhoto>
         ))}
       </ScrollView>
       <View style={styles.footer}>

@@ -1,0 +1,70 @@
+import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SpotSummary } from '../api/types';
+import { SkeletonBlock } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { RemoteImage } from './RemoteImage';
+
+const THUMBNAIL_WIDTH = 96;
+const THUMBNAIL_RADIUS = 10;
+
+interface SpotRowProps {
+  spot: SpotSummary;
+  caption: string;
+  onPress: () => void;
+  /** The trailing control. */
+  children?: ReactNode;
+}
+
+/** A spot as one row of a list. */
+export function SpotRow({ spot, caption, onPress, children }: SpotRowProps) {
+  const title = spot.modelName ?? UNKNOWN_MODEL_LABEL;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${spot.brandName} ${title}`}
+        accessibilityHint={caption}
+        onPress={() => onPress()}
+        style={styles.button}
+      >
+        <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {spot.brandName}
+          </Text>
+          <Text variant="tileTitle" color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+/** The blocks of one loading row, for a `Skeleton`. */
+export function SpotRowBlocks() {
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock width={THUMBNAIL_WIDTH} aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={THUMBNAIL_RADIUS} />
+      <View style={styles.textBlocks}>
+        <SkeletonBlock width="30%" height={10} />
+        <SkeletonBlock width="55%" height={16} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: THUMBNAIL_RADIUS },
+  texts: { flex: 1 },
+  textBlocks: { flex: 1, gap: 8 },
+});

@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ALPHABET_INDEX_WIDTH } from '../../../components/AlphabetIndex';
+import { BrandLogo } from '../../../components/BrandLogo';
+import { formatNumber } from '../../../ui/formatting';
+import { Text } from '../../../ui/Text';
+import { sizes, spacing } from '../../../ui/theme';
+import type { SavedBrand, SavedRow } from './savedRows';
+import { SavedTileRow } from './SavedTileRow';
+
+function SavedBrandHeader({ brand }: { brand: SavedBrand }) {
+  return (
+    <View style={styles.header}>
+      <BrandLogo brandId={brand.brandId} size={28} />
+      <Text role="heading" variant="heading" numberOfLines={1} style={styles.name}>
+        {brand.brandName}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatNumber(brand.spotCount)} saved
+      </Text>
+    </View>
+  );
+}
+
+export const SavedListRow = memo(function SavedListRow({ row }: { row: SavedRow }) {
+  return (
+    <View style={styles.row}>
+      {row.type === 'savedBrand' ? (
+        <SavedBrandHeader brand={row.brand} />
+      ) : (
+        <SavedTileRow brand={row.brand} firstSpotIndex={row.firstSpotIndex} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingRight: ALPHABET_INDEX_WIDTH - spacing.screenMargin },
+  header: { minHeight: sizes.touchTarget, marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { getData } from '../../../api/apiClient';
+import { SpotTile } from '../../../components/tiles/SpotTile';
+import { TILE_COLUMN_COUNT, TileRow } from '../../../components/tiles/TileRow';
+import { savedQueryKeys } from '../../../services/reactions/savedSpots';
+import { useApi } from '../../../services/ServicesContext';
+import { usePagedQuery } from '../../../services/usePagedQuery';
+import { Text } from '../../../ui/Text';
+import { TextButton } from '../../../ui/TextButton';
+import { createStylesHook, radii } from '../../../ui/theme';
+import type { SavedBrand } from './savedRows';
+
+/** Has the height of a loaded tile, so that rows keep their offsets while spots arrive. */
+function PendingTile({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () => void }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.frame}>
+        {hasFailed && <TextButton label="Retry" icon={RotateCw} variant="captionStrong" onPress={onRetry} />}
+      </View>
+      <Text variant="tileTitle" color="textSecondary" numberOfLines={1}>
+        {hasFailed ? 'Couldn’t load' : '\u00a0'}
+      </Text>
+      <Text variant="caption">{'\u00a0'}</Text>
+    </View>
+  );
+}
+
+/** One row of a brand's saved spots. The rows of a brand share a query, and each requests the pages that it needs. */
+export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; firstSpotIndex: number }) {
+  const { brandId, spotCount } = brand;
+  const api = useApi();
+  const spots = usePagedQuery(savedQueryKeys.brandSpots(brandId), (cursor) =>
+    getData(api.GET('/v1/me/saved', { params: { query: { brandId, cursor } } })),
+  );
+  const loadedCount = spots.items?.length ?? 0;
+  const isBeyondLoadedPages = spots.hasNextPage && loadedCount < firstSpotIndex + TILE_COLUMN_COUNT;
+  const shouldFetchPage = isBeyondLoadedPages && !spots.isFetchingNextPage && !spots.error;
+  const fetchNextPage = useEffectEvent(spots.fetchNextPage);
+
+  useEffect(() => {
+    if (shouldFetchPage) fetchNextPage();
+  }, [shouldFetchPage, brandId, loadedCount]);
+
+  function renderTile(spotIndex: number): ReactNode {
+    const spot = spots.items?.[spotIndex];
+    if (spot) return <SpotTile isBrandHidden spot={spot} caption={`@${spot.ownerHandle}`} captionLineCount={1} />;
+    const isListComplete = spots.items !== undefined && !spots.hasNextPage && !spots.error;
+    if (spotIndex >= spotCount || isListComplete) return null;
+    return (
+      <PendingTile hasFailed={spots.error !== null} onRetry={spots.hasNextPage ? spots.fetchNextPage : spots.refresh} />
+    );
+  }
+
+  return (
+    <TileRow>
+      {renderTile(firstSpotIndex)}
+      {renderTile(firstSpotIndex + 1)}
+    </TileRow>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    aspectRatio: THUMBNAIL_ASPECT_RATIO,
+    marginBottom: 7,
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));
