@@ -1,19 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { GarageList, type GarageListProps } from './GarageList';
 import { GarageListRow } from './GarageListRow';
-import { buildGarageRows, type BrandSection, type GarageRow } from './garageRows';
+import type { BrandSection, GarageRow } from './garageRows';
+import { useGarageRows } from './useGarageRows';
 
 interface BrandGroupListProps extends Omit<GarageListProps<GarageRow>, 'listRef' | 'rows' | 'renderRow'> {
   /** The garage's owner. */
   userId: string;
   sections: BrandSection[];
+  searchText?: string;
 }
 
 /** A garage's brand and model groups as one virtualised list. */
-export function BrandGroupList({ userId, sections, ...listProps }: BrandGroupListProps) {
-  const rows = useMemo(() => buildGarageRows(sections), [sections]);
+export function BrandGroupList({ userId, sections, searchText = '', ...listProps }: BrandGroupListProps) {
   const listRef = useRef<FlashListRef<GarageRow>>(null);
+  const rows = useGarageRows(sections, searchText, listRef);
   return (
     <GarageList
       {...listProps}

@@ -31,8 +31,9 @@ export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'
   const listRef = useRef<FlashListRef<Comment>>(null);
 
   function openSpot(): void {
-    const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute?.name === 'SpotDetail') navigation.popTo('SpotDetail', { spotId });
+    const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
+    const wasOpenedFromSpot = name === 'SpotDetail' && 'spotId' in params && params.spotId === spotId;
+    if (wasOpenedFromSpot) navigation.goBack();
     else navigation.navigate('SpotDetail', { spotId });
   }
 

@@ -3,15 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlphabetIndex } from '../../components/AlphabetIndex';
 import { GarageLevelPanel } from '../../components/garage/GarageLevelPanel';
 import { GarageList } from '../../components/garage/GarageList';
 import { GarageListRow } from '../../components/garage/GarageListRow';
-import { buildBrandSections, buildGarageRows, type GarageRow } from '../../components/garage/garageRows';
-import { searchBrandSections } from '../../components/garage/garageSearch';
+import { buildBrandSections, type GarageRow } from '../../components/garage/garageRows';
 import { GarageSkeleton } from '../../components/garage/GarageSkeleton';
+import { useGarageRows } from '../../components/garage/useGarageRows';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -49,20 +49,13 @@ export function GarageScreen() {
   const deferredSearchText = useDeferredValue(searchText ?? '');
   const brandGroups = garage.data?.brandGroups;
   const sections = useMemo(() => buildBrandSections(brandGroups ?? [], queuedSpots), [brandGroups, queuedSpots]);
-  const ownRows = useMemo(
-    () => buildGarageRows(searchBrandSections(sections, deferredSearchText)),
-    [sections, deferredSearchText],
-  );
   const [view, setView] = useState<'own' | 'saved'>('own');
   const isOwnView = view === 'own';
   const saved = useSavedGarage({ enabled: !isOwnView });
   const listRef = useRef<FlashListRef<GarageRow | SavedRow>>(null);
+  const ownRows = useGarageRows(sections, deferredSearchText, listRef);
   const isSearching = searchText !== null;
   const isEmpty = garage.data !== undefined && sections.length === 0;
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [deferredSearchText]);
 
   function scrollToLetter(letter: string): void {
     void listRef.current?.scrollToIndex({ index: saved.rows.findIndex(({ brand }) => brand.letter === letter) });
