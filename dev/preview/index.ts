@@ -1,3 +1,5 @@
+// Installs Expo's runtime, which loads the bundle of a dynamic import.
+import 'expo';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { needsPhoneFrame, showPhoneFrame } from './src/phoneFrame';
 

@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 import { PREVIEW_DIRECTORY, runExpoCli } from '../../dev/expoCli';
 import { writePreviewVendorFiles } from '../../dev/previewVendorFiles';
-import { tmpdir } from 'node:os';
 
 /** Exports the preview and serves it on a free loopback port. */
 export async function startPreviewServer() {
