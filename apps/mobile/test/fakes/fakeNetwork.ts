@@ -1,5 +1,6 @@
 import type { Network } from '../../src/adapters/network';
 import { createObservable } from '../../src/storage/observable';
+import { registerCleanup } from '../cleanups';
 
 type Interceptor = (request: Request, forwardRequest: () => Promise<Response>) => Promise<Response>;
 
@@ -18,6 +19,9 @@ export function createFakeNetwork({ isOnline = true } = {}) {
   const interceptions: { route: string; interceptor: Interceptor; remainingCount: number }[] = [];
   const sentRequests: { line: string; authorization: string | null; body: unknown }[] = [];
   let isReachable = isOnline;
+  // Fails the requests that are still held when the test ends, so that their timeouts do not keep Jest running.
+  const testEnd = new AbortController();
+  registerCleanup(() => testEnd.abort());
 
   async function sendRequest(request: Request) {
     if (!isReachable || request.signal.aborted) throw new TypeError('Network request failed');
@@ -29,7 +33,8 @@ export function createFakeNetwork({ isOnline = true } = {}) {
     const interception = interceptions.find(({ route, remainingCount }) => remainingCount > 0 && line.includes(route));
     if (!interception) return fetch(request);
     interception.remainingCount -= 1;
-    return Promise.race([interception.interceptor(request, () => fetch(request)), rejectOnAbort(request.signal)]);
+    const response = interception.interceptor(request, () => fetch(request));
+    return Promise.race([response, rejectOnAbort(request.signal), rejectOnAbort(testEnd.signal)]);
   }
 
   /** Returns a function that ends the interception. */

@@ -20,17 +20,19 @@ describe('the saved cache', () => {
     const { account } = await startSignedInServices();
     const { queryClient } = account;
     const largeText = 'x'.repeat(MAX_CACHED_CHARACTERS * 0.4);
-    async function useLater(use: () => void) {
+    async function runLaterAndSave(action: () => void) {
       jest.advanceTimersByTime(1000);
-      use();
+      action();
       await account.saveCache();
     }
     jest.useFakeTimers();
-    await useLater(() => queryClient.setQueryData(['first'], largeText));
-    await useLater(() => queryClient.setQueryData(['second'], largeText));
-    await useLater(() => new QueryObserver(queryClient, { queryKey: ['first'], enabled: false }).subscribe(() => {})());
+    await runLaterAndSave(() => queryClient.setQueryData(['first'], largeText));
+    await runLaterAndSave(() => queryClient.setQueryData(['second'], largeText));
+    await runLaterAndSave(() =>
+      new QueryObserver(queryClient, { queryKey: ['first'], enabled: false }).subscribe(() => {})(),
+    );
 
-    await useLater(() => queryClient.setQueryData(['third'], largeText));
+    await runLaterAndSave(() => queryClient.setQueryData(['third'], largeText));
 
     expect(
       queryClient

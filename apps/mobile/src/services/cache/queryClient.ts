@@ -3,6 +3,7 @@ import { isNotFoundError } from '../../api/apiError';
 import { removeSpotFromCache } from './cacheRemoval';
 
 const STALE_TIME_MS = 30_000;
+const MUTATION_GC_TIME_MS = 500;
 
 /**
  * Requests are sent whatever the connectivity flag says (`networkMode`), so they fail instead of pausing. Failed
@@ -18,7 +19,7 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
     queryCache: new QueryCache({
       onError(error, query) {

@@ -10,7 +10,15 @@ const { modelName, trim, year, colour, plate, powerCombustionKw, powerElectricKw
 const enteredFieldsSchema = z.object({
   photos: z.array(z.unknown()).min(1, 'Add at least one photo'),
   brandId: z.string('Choose a brand'),
-  ...{ modelName, trim, year, colour, plate, powerCombustionKw, powerElectricKw, caption, tags },
+  modelName,
+  trim,
+  year,
+  colour,
+  plate,
+  powerCombustionKw,
+  powerElectricKw,
+  caption,
+  tags,
 });
 
 /** The first problem of each invalid field, in the user's words. */

@@ -10,6 +10,8 @@ import { persistQueries } from '../cache/queryPersistence';
 import { queryKeys } from '../cache/sharedQueries';
 import { createDrafts, type Drafts } from '../drafts/drafts';
 import { createPhotoFileCleaner, type PhotoFileCleaner } from '../drafts/photoFileCleaner';
+import { createReactionRows } from '../reactions/reactionRows';
+import { createSpotReactions, type SpotReactions } from '../reactions/spotReactions';
 import { createRequestQueue, type RequestQueue } from '../requestQueue';
 import type { Timing } from '../timing';
 import { createUploadQueue, type UploadQueue } from '../uploadQueue/uploadQueue';
@@ -26,6 +28,7 @@ export interface Account {
   drafts: Drafts;
   uploadQueue: UploadQueue;
   requestQueue: RequestQueue;
+  reactions: SpotReactions;
   drainQueues(): Promise<void>;
   saveCache(): Promise<void>;
   /** Stops the queues and closes the stores. Drafts and queued writes stay on disk. */
@@ -79,6 +82,7 @@ export async function openAccount(
     ...resources,
     uploadQueue,
     drafts: createDrafts(store, photoFileCleaner),
+    reactions: createSpotReactions(createReactionRows(queryClient, cache), store, requestQueue),
     getToken: credentials.getToken,
     saveCache: queryPersistence.flush,
     async drainQueues() {
@@ -89,6 +93,7 @@ export async function openAccount(
       uploadQueue.stop();
       requestQueue.stop();
       queryPersistence.stop();
+      await queryClient.cancelQueries();
       if (shouldClearCache) {
         cache.store.delTables();
         await cache.save();

@@ -167,6 +167,7 @@ describe('retries', () => {
     await enqueueDraft(account);
     await account.drainQueues();
 
+    // One attempt for Save, and at most one for the explicit drain.
     expect(network.listRequests(PUBLICATION_ROUTE).length).toBeLessThanOrEqual(2);
   });
 

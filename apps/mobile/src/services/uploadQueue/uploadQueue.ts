@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { QueuedRequest } from '../../storage/durableRecords';
 import type { SpotDraft } from '../../storage/spotDraft';
 import { removeSpotFromCache } from '../cache/cacheRemoval';
-import { buildSpotBody } from '../drafts/draftConversion';
+import { validateDraft } from '../drafts/draftConversion';
 import type { RequestQueue } from '../requestQueue';
 import { refreshAfterOwnSpotChange } from '../spots/spotCache';
 import type { Timing } from '../timing';
@@ -48,7 +48,8 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
   }
 
   async function enqueueSpot(draft: SpotDraft): Promise<void> {
-    buildSpotBody(draft);
+    const invalidFields = Object.keys(validateDraft(draft));
+    if (invalidFields.length > 0) throw new Error(`spotId=${draft.id} has invalidFields=${invalidFields.join()}`);
     const previousPhotos = listStoredPhotos(draft.id);
     await store.write(() => {
       const previousRecord = queuedSpots.getRow(draft.id);
