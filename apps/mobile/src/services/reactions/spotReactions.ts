@@ -1,4 +1,6 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { DurableStore } from '../../storage/durableStore';
+import { removeSpotFromCache } from '../cache/cacheRemoval';
 import type { RequestQueue } from '../requestQueue';
 import type { ReactionRows, ReactionState } from './reactionRows';
 
@@ -17,22 +19,27 @@ export interface SpotReactions {
   confirmSaved(spot: ReactionSpot, isSaved: boolean): void;
 }
 
+interface ReactionResources {
+  store: DurableStore;
+  requestQueue: RequestQueue;
+  queryClient: QueryClient;
+}
+
 function applyLike(state: ReactionState, isLiked: boolean): ReactionState {
   return { isLiked, likeCount: state.likeCount + Number(isLiked) - Number(state.isLiked), isSaved: state.isSaved };
 }
 
-export function createSpotReactions(
-  rows: ReactionRows,
-  store: DurableStore,
-  requestQueue: RequestQueue,
-): SpotReactions {
+export function createSpotReactions(rows: ReactionRows, resources: ReactionResources): SpotReactions {
+  const { store, requestQueue, queryClient } = resources;
   const getConfirmedState = (spot: ReactionSpot) => rows.getRow(spot.id) ?? spot;
 
   requestQueue.subscribeToSettlements(({ key, method }, isAccepted) => {
-    if (!isAccepted || !key.startsWith(LIKE_KEY_PREFIX)) return;
+    if (!key.startsWith(LIKE_KEY_PREFIX)) return;
     const spotId = key.slice(LIKE_KEY_PREFIX.length);
     const row = rows.getRow(spotId);
-    if (row) rows.setRow(spotId, applyLike(row, method === 'PUT'));
+    // The API refuses a like only when the viewer may not see the spot.
+    if (!isAccepted) removeSpotFromCache(queryClient, spotId);
+    else if (row) rows.setRow(spotId, applyLike(row, method === 'PUT'));
   });
 
   return {

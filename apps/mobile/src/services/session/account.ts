@@ -11,6 +11,7 @@ import { queryKeys } from '../cache/sharedQueries';
 import { createDrafts, type Drafts } from '../drafts/drafts';
 import { createPhotoFileCleaner, type PhotoFileCleaner } from '../drafts/photoFileCleaner';
 import { createReactionRows } from '../reactions/reactionRows';
+import { createReadMarks, type ReadMarks } from '../reactions/readMarks';
 import { createSpotReactions, type SpotReactions } from '../reactions/spotReactions';
 import { createRequestQueue, type RequestQueue } from '../requestQueue';
 import type { Timing } from '../timing';
@@ -29,6 +30,7 @@ export interface Account {
   uploadQueue: UploadQueue;
   requestQueue: RequestQueue;
   reactions: SpotReactions;
+  readMarks: ReadMarks;
   drainQueues(): Promise<void>;
   saveCache(): Promise<void>;
   /** Stops the queues and closes the stores. Drafts and queued writes stay on disk. */
@@ -82,7 +84,8 @@ export async function openAccount(
     ...resources,
     uploadQueue,
     drafts: createDrafts(store, photoFileCleaner),
-    reactions: createSpotReactions(createReactionRows(queryClient, cache), store, requestQueue),
+    reactions: createSpotReactions(createReactionRows(queryClient, cache), resources),
+    readMarks: createReadMarks(cache, store, requestQueue),
     getToken: credentials.getToken,
     saveCache: queryPersistence.flush,
     async drainQueues() {
