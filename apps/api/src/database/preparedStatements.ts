@@ -21,7 +21,7 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       return {
         query: (text: string, values: unknown[]) => client.query({ name: buildStatementName(text), text, values }),
-        release: (shouldDestroy) => client.release(shouldDestroy),
+        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
       } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
