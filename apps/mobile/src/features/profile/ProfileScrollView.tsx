@@ -39,4 +39,6 @@ export function ProfileScrollView({ query }: { query: UseQueryResult<Profile> })
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, gap: 14 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: 8, paddingHorizontal: spacing.screenMargin, gap: 14 },
+});
