@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isNotFoundError } from '../api/apiError';
 import type { PagedQuery } from '../services/usePagedQuery';
@@ -46,7 +46,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={<View>{header}</View>}
-      ListEmptyComponent={<View>{renderPlaceholder()}</View>}
+      ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
       ListFooterComponent={
         <NextPageFooter
           isFetching={query.isFetchingNextPage}
@@ -62,9 +62,12 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        flexGrow: query.items?.length ? 0 : 1,
         paddingHorizontal: hasScreenMargin ? spacing.screenMargin : 0,
         paddingBottom: isAboveBottomBar ? spacing.screenMargin : insets.bottom,
       }}
     />
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

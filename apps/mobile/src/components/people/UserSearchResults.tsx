@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { getData } from '../../api/apiClient';
 import { peopleQueryKeys, type ListedUser } from '../../services/people/peopleQueries';
 import { useApi } from '../../services/ServicesContext';
@@ -49,13 +49,17 @@ export function UserSearchResults({ searchText }: { searchText: string }) {
     );
   }
 
+  // The wrapper keeps it at the top, above the keyboard.
   const emptyState = (
-    <EmptyState
-      icon={UserRoundSearch}
-      title="Nobody by that handle"
-      message="Check the spelling, or invite them to join you."
-      action={inviteAction}
-    />
+    <View>
+      {' '}
+      <EmptyState
+        icon={UserRoundSearch}
+        title="Nobody by that handle"
+        message="Check the spelling, or invite them to join."
+        action={inviteAction}
+      />
+    </View>
   );
   return <PagedList query={users} renderItem={renderUser} skeleton={<UserListSkeleton />} emptyState={emptyState} />;
 }
