@@ -15,6 +15,7 @@ export default defineConfig(
     '**/dist/',
     '**/.expo/',
     '.data/',
+    'dev/preview/public/vendor/',
     '**/test-results/',
     'apps/mobile/{ios,android}/',
     '**/schema.d.ts',

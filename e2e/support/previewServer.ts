@@ -15,7 +15,7 @@ export async function startPreviewServer() {
   await writePreviewVendorFiles();
   await runExpoCli(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
     cwd: PREVIEW_DIRECTORY,
-    env: { EXPO_PUBLIC_PREVIEW_MAP_STYLE_URL: '' },
+    env: { EXPO_PUBLIC_PREVIEW_MAP_STYLE_URL: '', EXPO_NO_BUNDLE_SPLITTING: '1' },
   });
 
   const server = createServer(sirv(outputDirectory, { single: true, etag: true })).listen(0, '127.0.0.1');

@@ -22,3 +22,10 @@ body {
 #root {
   display: flex;
 }
+
+#root:empty::before {
+  content: 'Starting… The first load bundles the app.';
+  margin: auto;
+  color: var(--preview-text-secondary);
+  font: 15px system-ui;
+}
