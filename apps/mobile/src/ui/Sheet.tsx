@@ -68,10 +68,10 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
       onDismiss={onClosed}
     >
       <GestureHandlerRootView>
-        <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-          <Pressable role="button" aria-label="Close" onPress={onRequestClose} style={styles.backdrop} />
-        </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+            <Pressable role="button" aria-label="Close" onPress={onRequestClose} style={styles.backdrop} />
+          </Animated.View>
           <Animated.View
             onAccessibilityEscape={onRequestClose}
             style={[styles.sheet, { marginTop: insets.top + 24 }, sheetStyle]}
@@ -102,7 +102,7 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
 
 const useStyles = createStylesHook(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

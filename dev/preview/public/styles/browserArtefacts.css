@@ -24,3 +24,8 @@ img {
 body {
   -webkit-font-smoothing: antialiased;
 }
+
+/* A multiline field grows with its text, as it does on the phone. */
+textarea {
+  field-sizing: content;
+}
