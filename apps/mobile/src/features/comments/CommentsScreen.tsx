@@ -65,11 +65,7 @@ export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'
             renderItem={(comment) => <CommentRow comment={comment} onOpenMenu={openMenu} />}
             skeleton={<CommentListSkeleton rowCount={6} />}
             emptyState={
-              <EmptyState
-                icon={MessageCircle}
-                title="No comments yet"
-                message="Be the first to say something about this car."
-              />
+              <EmptyState icon={MessageCircle} title="No comments yet" message="Be the first to say something." />
             }
           />
           <CommentComposer

@@ -1,0 +1,74 @@
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { renderRoute } from './renderRoute';
+import { createSpotScenario } from './socialSteps';
+import { pressButton } from './spotFormActions';
+
+describe('Following feed', () => {
+  test('shows a like that was given on Spot Detail', async () => {
+    const { api, viewer, owner } = await createSpotScenario();
+    await api.followUser({ follower: viewer, followee: owner });
+    await renderRoute(api, viewer, 'FollowingFeed');
+    await pressButton('Porsche 911');
+
+    await pressButton('Like, 0 likes');
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Photo of Porsche 911')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Unlike, 1 like')).toBeOnTheScreen();
+  });
+
+  test('leads to Find people when it is empty', async () => {
+    const { api, viewer } = await createSpotScenario();
+    await renderRoute(api, viewer, 'FollowingFeed');
+    await screen.findByText('See what friends spot');
+
+    await pressButton('Find people');
+
+    expect(await screen.findByRole('heading', { name: 'Find people' })).toBeOnTheScreen();
+  });
+});
+
+describe('Hidden posts', () => {
+  test('drops a spot that is unhidden', async () => {
+    const { api, owner, spot } = await createSpotScenario();
+    await api.fetchJson(owner, `/v1/spots/${spot.id}`, { method: 'PATCH', payload: { hidden: true } });
+    await renderRoute(api, owner, 'HiddenPosts');
+
+    await pressButton('Unhide Porsche 911');
+
+    expect(await screen.findByText('Nothing hidden')).toBeOnTheScreen();
+    expect(await api.queryRows('select hidden from spot')).toEqual([{ hidden: false }]);
+  });
+});
+
+describe('Saved view', () => {
+  /** Saves the scenario's Porsche 911 and a spot for each of `otherBrandIds`. */
+  async function renderSavedView(otherBrandIds: string[] = []) {
+    const { api, viewer, owner, spot } = await createSpotScenario();
+    const otherSpots = await Promise.all(otherBrandIds.map((brandId) => api.createSpot(owner, { brandId })));
+    for (const { id } of [spot, ...otherSpots]) await api.fetchJson(viewer, `/v1/spots/${id}/save`, { method: 'PUT' });
+    await renderRoute(api, viewer, 'Tabs');
+    fireEvent.press(await screen.findByText('Saved'));
+    await screen.findByLabelText('Porsche 911');
+  }
+
+  test('drops a spot that is no longer saved', async () => {
+    await renderSavedView();
+    await pressButton('Porsche 911');
+
+    await pressButton('Saved, remove from your garage');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  test('steps a screen reader to the next letter that has a brand', async () => {
+    await renderSavedView(['bmw']);
+    const index = screen.getByLabelText('A to Z index');
+    expect(index).toHaveAccessibilityValue({ text: 'B' });
+
+    await fireEventAsync(index, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(index).toHaveAccessibilityValue({ text: 'P' });
+  });
+});
