@@ -32,7 +32,10 @@ export type RootStackParamList = {
   FollowRequests: undefined;
   FindPeople: undefined;
   EditProfile: undefined;
+  Settings: undefined;
   NotificationSettings: undefined;
+  BlockedUsers: undefined;
+  Licences: undefined;
   /** The target of a malformed link. */
   NotAvailable: { subject: 'spot' | 'profile' };
 };

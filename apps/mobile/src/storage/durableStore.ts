@@ -22,6 +22,8 @@ export interface DurableStore {
   takeNextRevision(): number;
   /** Applies `change` and resolves once it is on disk. When the save fails, undoes `change` and rejects. */
   write(change: () => void): Promise<void>;
+  /** Deletes every row, also from saved content that cannot be read. */
+  clear(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -66,6 +68,11 @@ export async function openDurableStore(persistence: StorePersistence, userId: st
     }
   }
 
+  async function clearAndSave(): Promise<void> {
+    loadedPersister ??= await persistence.openPersister(store, storeName);
+    await applyAndSave(() => store.delTables());
+  }
+
   loadedPersister = await loadStore().catch(() => null);
 
   return {
@@ -81,6 +88,7 @@ export async function openDurableStore(persistence: StorePersistence, userId: st
       return revision;
     },
     write: (change) => runSerially(() => applyAndSave(change)),
+    clear: () => runSerially(clearAndSave),
     close: () =>
       runSerially(async () => {
         isClosed = true;

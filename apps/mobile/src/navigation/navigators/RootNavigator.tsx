@@ -12,11 +12,14 @@ import { FollowRequestsScreen } from '../../features/follows/FollowRequestsScree
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
 import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
 import { HiddenPostsScreen } from '../../features/hiddenPosts/HiddenPostsScreen';
+import { LicencesScreen } from '../../features/licences/LicencesScreen';
 import { NotificationSettingsScreen } from '../../features/notificationSettings/NotificationSettingsScreen';
 import { EditProfileScreen } from '../../features/profile/EditProfileScreen';
 import { UserGarageScreen } from '../../features/profile/UserGarageScreen';
 import { UserProfileScreen } from '../../features/profile/UserProfileScreen';
 import { RewardSheet } from '../../features/reward/RewardSheet';
+import { BlockedUsersScreen } from '../../features/settings/BlockedUsersScreen';
+import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
 import { SpotFormScreen } from '../../features/spotForm/SpotFormScreen';
 import { useAccountStage } from '../../services/useAccountStage';
@@ -41,6 +44,9 @@ const memberScreens = (
     <Stack.Screen name="FollowList" component={FollowListScreen} />
     <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
     <Stack.Screen name="FindPeople" component={FindPeopleScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="Licences" component={LicencesScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="NotAvailable" component={NotAvailableScreen} />
   </Stack.Group>

@@ -33,6 +33,8 @@ export interface Account {
   readMarks: ReadMarks;
   drainQueues(): Promise<void>;
   saveCache(): Promise<void>;
+  /** Stops the queues and deletes the drafts, queued writes and photo files. */
+  eraseDurableData(): Promise<void>;
   /** Stops the queues and closes the stores. Drafts and queued writes stay on disk. */
   close(options: { shouldClearCache: boolean }): Promise<void>;
 }
@@ -80,6 +82,12 @@ export async function openAccount(
   const resources = { userId, api, queryClient, store, photoFiles, photoFileCleaner, requestQueue };
   const uploadQueue = createUploadQueue({ ...resources, canSend, timing });
 
+  function stopQueues(): void {
+    isClosed = true;
+    uploadQueue.stop();
+    requestQueue.stop();
+  }
+
   return {
     ...resources,
     uploadQueue,
@@ -91,10 +99,13 @@ export async function openAccount(
     async drainQueues() {
       await Promise.all([uploadQueue.drain(), requestQueue.drain()]);
     },
+    async eraseDurableData() {
+      stopQueues();
+      await store.clear();
+      await photoFileCleaner.sweepFiles();
+    },
     async close({ shouldClearCache }) {
-      isClosed = true;
-      uploadQueue.stop();
-      requestQueue.stop();
+      stopQueues();
       queryPersistence.stop();
       await queryClient.cancelQueries();
       if (shouldClearCache) {

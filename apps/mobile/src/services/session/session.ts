@@ -26,6 +26,8 @@ export interface Session extends Observable<SessionState> {
   /** Renews the open account when `token` is that user's, and otherwise replaces it. */
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
+  /** Signs out of a deleted account, and also deletes its drafts, queued writes and photo files. */
+  eraseAccount(): Promise<void>;
   /** Closes the account's stores and keeps the saved session. */
   close(): Promise<void>;
 }
@@ -76,6 +78,14 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     await Promise.allSettled([pushNotifications.dismissAllNotifications(), pushNotifications.setBadgeCount(0)]);
   }
 
+  async function eraseAccount(): Promise<void> {
+    try {
+      await state.getValue().account?.eraseDurableData();
+    } finally {
+      await signOut();
+    }
+  }
+
   async function signIn(token: string): Promise<void> {
     const me = await getData(api.GET('/v1/me', { headers: buildAuthHeaders(token) }));
     const savedSession = { token, userId: me.id };
@@ -102,6 +112,7 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     restore: () => runSerially(restore),
     signIn: (token) => runSerially(() => signIn(token)),
     signOut: () => runSerially(signOut),
+    eraseAccount: () => runSerially(eraseAccount),
     close: () => runSerially(close),
   };
 }

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStylesHook, radii } from '../../ui/theme';
+
+export interface Explanation {
+  icon: LucideIcon;
+  title: string;
+  text: string;
+}
+
+/** The points to know before an action in a sheet. */
+export function ExplanationList({ explanations }: { explanations: Explanation[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {explanations.map(({ icon, title, text }) => (
+        <View key={title} accessible style={styles.row}>
+          <View style={styles.iconDisc}>
+            <Icon icon={icon} />
+          </View>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" color="textSecondary">
+              {text}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  list: { paddingTop: 4, paddingBottom: 12, gap: 16 },
+  row: { flexDirection: 'row', gap: 12 },
+  iconDisc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+  texts: { flex: 1 },
+}));

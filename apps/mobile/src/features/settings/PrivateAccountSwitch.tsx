@@ -1,0 +1,52 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ConfirmationOptions } from '../../adapters/dialogs';
+import { getData } from '../../api/apiClient';
+import { getErrorMessage } from '../../api/apiError';
+import { queryKeys } from '../../services/cache/sharedQueries';
+import { useAdapters, useApi } from '../../services/ServicesContext';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useToast } from '../../ui/Toast';
+
+const PRIVATE_CONFIRMATION: ConfirmationOptions = {
+  title: 'Make your account private?',
+  message:
+    'Only your followers will see your spots, and new followers need your approval. Your current followers stay. Your spots won’t be featured in Discover or earn first appearances.',
+  confirmLabel: 'Make private',
+};
+
+const PUBLIC_CONFIRMATION: ConfirmationOptions = {
+  title: 'Make your account public?',
+  message: 'Anyone will see your public spots and can follow you. Follow requests that are waiting will be accepted.',
+  confirmLabel: 'Make public',
+};
+
+/** Moves while the confirmation is open, and back again when it is declined or the change cannot be saved. */
+export function PrivateAccountSwitch({ isPrivate }: { isPrivate: boolean }) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { dialogs } = useAdapters();
+  const showToast = useToast();
+
+  const change = useMutation({
+    async mutationFn(newIsPrivate: boolean) {
+      if (!(await dialogs.requestConfirmation(newIsPrivate ? PRIVATE_CONFIRMATION : PUBLIC_CONFIRMATION))) return;
+      const savedMe = await getData(api.PATCH('/v1/me', { body: { isPrivate: newIsPrivate } }));
+      await queryClient.cancelQueries({ queryKey: queryKeys.me });
+      queryClient.setQueryData(queryKeys.me, savedMe);
+      void queryClient.invalidateQueries();
+    },
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+
+  return (
+    <SwitchRow
+      icon={Lock}
+      title="Private account"
+      subtitle="Only followers you approve see your spots"
+      value={change.isPending ? change.variables : isPrivate}
+      isDisabled={change.isPending}
+      onChange={(newIsPrivate) => change.mutate(newIsPrivate)}
+    />
+  );
+}
