@@ -1,3 +1,4 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
 import type { ApiSettings } from './dependencies';
 import { DEFAULT_MAP_STYLE_URLS } from '@carspotting/domain/mapStyles';
@@ -31,6 +32,21 @@ const addressRangeListSchema = z
     'expected comma-separated IP addresses or CIDR ranges',
   );
 
+/** Also accepts PEM text on one line, with `\n` for each line break. */
+function parseP256PrivateKey(pem: string): KeyObject | null {
+  try {
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    return key.asymmetricKeyDetails?.namedCurve === 'prime256v1' ? key : null;
+  } catch {
+    return null;
+  }
+}
+
+const applePrivateKeySchema = z
+  .string()
+  .transform(parseP256PrivateKey)
+  .refine((key) => key !== null, 'expected the content of a .p8 file: a P-256 private key in PEM format');
+
 const portMessage = 'expected a port number from 0 to 65535';
 
 const configurationSchema = z.object({
@@ -52,6 +68,10 @@ const configurationSchema = z.object({
   VEHICLE_REGISTRY_APP_TOKEN: z.string().optional(),
   PUSH_SERVICE_URL: originSchema.default('https://exp.host'),
   PUSH_ACCESS_TOKEN: z.string().optional(),
+  APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),
   CONTACT_EMAIL: z.email('expected an email address').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });

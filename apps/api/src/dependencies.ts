@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
+import type { AppleIdentityProvider } from './adapters/appleIdentityProvider';
 import type { CarDetector } from './adapters/carDetector';
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
@@ -32,4 +33,6 @@ export interface ApiDependencies {
   pushSender: PushSender;
   carDetector: CarDetector;
   vehicleRegistry: VehicleRegistry;
+  /** Null when the Apple keys are not configured. */
+  appleIdentityProvider: AppleIdentityProvider | null;
 }

@@ -1,9 +1,12 @@
+import { accountDeletionFeature } from './features/accountDeletion/accountDeletionFeature';
+import { appleAuthFeature } from './features/auth/appleAuthFeature';
 import { authFeature } from './features/auth/authFeature';
 import { avatarsFeature } from './features/avatars/avatarsFeature';
 import { brandsFeature } from './features/brands/brandsFeature';
 import { commentsFeature } from './features/comments/commentsFeature';
 import { feedFeature } from './features/feed/feedFeature';
 import { carOfDayFeature } from './features/carOfDay/carOfDayFeature';
+import { dataExportFeature } from './features/dataExport/dataExportFeature';
 import { discoverFeature } from './features/discover/discoverFeature';
 import { garageFeature } from './features/garage/garageFeature';
 import { likesFeature } from './features/likes/likesFeature';
@@ -26,7 +29,10 @@ import type { ApiFeature } from './http/apiServer';
 export const apiFeatures: ApiFeature[] = [
   systemFeature,
   authFeature,
+  appleAuthFeature,
   meFeature,
+  dataExportFeature,
+  accountDeletionFeature,
   spotsFeature,
   garageFeature,
   uploadsFeature,

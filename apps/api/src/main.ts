@@ -1,6 +1,8 @@
 // The production entry point.
 import { access, constants, mkdir } from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
+import type { AppleIdentityProvider } from './adapters/appleIdentityProvider';
+import { createAppleIdClient } from './adapters/production/appleIdClient';
 import { createCarDetector } from './adapters/production/carDetector/carDetector';
 import { createDiskMediaStore } from './adapters/production/diskMediaStore';
 import { createExpoPushSender } from './adapters/production/expoPushSender';
@@ -38,6 +40,13 @@ async function prepareWritableDirectory(directory: string): Promise<void> {
   await access(directory, constants.W_OK);
 }
 
+function createAppleIdentityProvider(configuration: Configuration): AppleIdentityProvider | null {
+  const { APPLE_BUNDLE_ID: clientId, APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId } = configuration;
+  const privateKey = configuration.APPLE_PRIVATE_KEY;
+  if (!clientId || !teamId || !keyId || !privateKey) return null;
+  return createAppleIdClient({ clientId, teamId, keyId, privateKey });
+}
+
 async function startApi(configuration: Configuration): Promise<void> {
   const logger = createLogger(configuration.LOG_LEVEL);
   const pool = createPool(configuration.DATABASE_URL, logger);
@@ -60,6 +69,7 @@ async function startApi(configuration: Configuration): Promise<void> {
       logger,
     }),
     carDetector,
+    appleIdentityProvider: createAppleIdentityProvider(configuration),
     vehicleRegistry: createOpenDataVehicleRegistry({
       origin: configuration.VEHICLE_REGISTRY_URL,
       appToken: configuration.VEHICLE_REGISTRY_APP_TOKEN,

@@ -12,6 +12,8 @@ const PUBLIC_ROUTES = [
   'GET /v1/brands/:brandId/logo.png',
   'POST /v1/auth/email/code',
   'POST /v1/auth/email/verify',
+  'POST /v1/auth/apple/nonce',
+  'POST /v1/auth/apple/verify',
   // The URL holds a signed token.
   'PUT /v1/uploads/photos/:spotId/:photoId.jpg',
   // These apply the visibility rules to an anonymous viewer.

@@ -2,6 +2,7 @@ import type { Database } from '../../src/database/database';
 import type { ApiDependencies, ApiSettings } from '../../src/dependencies';
 import { createLogger } from '../../src/logger';
 import { DEFAULT_MAP_STYLE_URLS } from '@carspotting/domain/mapStyles';
+import { createFakeAppleIdentityProvider } from './fakeAppleIdentityProvider';
 import { createFakeClock } from './fakeClock';
 import { createFakeMailer } from './fakeMailer';
 import { createFakePushSender } from './fakePushSender';
@@ -29,5 +30,6 @@ export function createFakeDependencies(db: Database, sessionSecret: string) {
     pushSender: createFakePushSender(),
     carDetector: { detectCar: async () => null },
     vehicleRegistry: createFakeVehicleRegistry(),
+    appleIdentityProvider: createFakeAppleIdentityProvider(),
   } satisfies ApiDependencies;
 }

@@ -2,6 +2,7 @@ import { accountsMigration } from './migrations/0001-accounts';
 import { spotsMigration } from './migrations/0002-spots';
 import { socialMigration } from './migrations/0003-social';
 import { discoverMigration } from './migrations/0004-discover';
+import { appleMigration } from './migrations/0005-apple';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -9,4 +10,5 @@ export const migrationScripts: Record<string, string> = {
   '0002-spots': spotsMigration,
   '0003-social': socialMigration,
   '0004-discover': discoverMigration,
+  '0005-apple': appleMigration,
 };

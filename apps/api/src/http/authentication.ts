@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { ApiDependencies } from '../dependencies';
-import { findSession, type Session } from '../services/sessions';
+import { findSession, isTokenOfDeletedAccount, type Session } from '../services/sessions';
 import { ANONYMOUS_VIEWER_ID } from '../services/visibility';
 import type { ApiServer } from './apiServer';
 import { ApiError } from './errors';
@@ -45,7 +45,10 @@ async function authenticateRequest(request: FastifyRequest, dependencies: ApiDep
 
   const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   const session = token ? await findSession(dependencies, token) : undefined;
-  if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+  if (!session) {
+    const isAccountDeleted = token !== undefined && (await isTokenOfDeletedAccount(dependencies, token));
+    throw new ApiError(401, 'unauthenticated', 'Sign in to continue.', isAccountDeleted ? { isAccountDeleted } : {});
+  }
   assertAccess(session, access);
   request.viewerId = session.userId;
   request.sessionId = session.id;

@@ -33,3 +33,16 @@ export async function findSession(dependencies: ApiDependencies, token: string):
     .where('user.deletedAt', 'is', null)
     .executeTakeFirst();
 }
+
+/** Whether `token` was issued to an account that has since been deleted. */
+export async function isTokenOfDeletedAccount(dependencies: ApiDependencies, token: string): Promise<boolean> {
+  const payload = await verifyToken<{ sub: string }>(dependencies, SESSION_AUDIENCE, token);
+  if (!payload) return false;
+  const user = await dependencies.db
+    .selectFrom('user')
+    .select('id')
+    .where('id', '=', payload.sub)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return !user;
+}

@@ -34,6 +34,20 @@ export interface SignInCodeTable {
   createdAt: Date;
 }
 
+export interface AppleAccountTable {
+  /** The `sub` of Apple's identity tokens. */
+  subject: string;
+  userId: string;
+  /** Null until an authorization code has been exchanged. */
+  refreshToken: string | null;
+  createdAt: Date;
+}
+
+export interface AppleNonceTable {
+  nonce: string;
+  expiresAt: Date;
+}
+
 export interface FollowTable {
   followerId: string;
   followeeId: string;
@@ -51,6 +65,8 @@ export interface AccountTables {
   user: UserTable;
   session: SessionTable;
   signInCode: SignInCodeTable;
+  appleAccount: AppleAccountTable;
+  appleNonce: AppleNonceTable;
   follow: FollowTable;
   block: BlockTable;
 }

@@ -11,7 +11,7 @@ const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_CODES_PER_HOUR_AND_CLIENT = 5;
 const MAX_CODES_PER_DAY = 20;
 
-function calculateKeyedHash({ settings }: ApiDependencies, values: string[]): string {
+export function calculateKeyedHash({ settings }: ApiDependencies, values: string[]): string {
   return createHmac('sha256', settings.sessionSecret).update(JSON.stringify(values)).digest('base64url');
 }
 
