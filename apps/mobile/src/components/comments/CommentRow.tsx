@@ -39,7 +39,7 @@ export const CommentRow = memo(function CommentRow({ comment, maxLineCount, onOp
             @{author.handle}
           </Text>
         </Touchable>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.time}>
           {formatRelativeTime(parseISO(comment.createdAt))}
         </Text>
         <IconButton
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   },
   avatar: { position: 'absolute', left: 0, top: 15 },
   handle: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   menuButton: { marginLeft: 'auto', alignItems: 'flex-end' },
   body: { marginTop: -12, paddingLeft: AVATAR_SIZE + AVATAR_GAP, pointerEvents: 'none' },
   skeletonRow: { paddingTop: 15, paddingBottom: 9, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },

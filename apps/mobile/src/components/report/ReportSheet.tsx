@@ -76,7 +76,7 @@ function ReportSteps(props: { target: ReportTarget; isVisible: boolean; onReques
     if (!reason) {
       return (
         <>
-          <Text color="textSecondary">What’s wrong? Only moderators see who reported it.</Text>
+          <Text color="textSecondary">What’s wrong? They won’t know it was you.</Text>
           {REPORT_REASONS_BY_TARGET_TYPE[target.type].map((option) => (
             <ListRow key={option} title={REPORT_REASON_LABELS[option]} onPress={() => setReason(option)} />
           ))}

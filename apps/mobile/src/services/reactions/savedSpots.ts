@@ -3,7 +3,7 @@ import type { ReactionSpot } from './spotReactions';
 
 export const savedQueryKeys = {
   all: ['saved'] as const,
-  brands: ['saved', 'brands'] as const,
+  overview: ['saved', 'overview'] as const,
   brandSpots: (brandId: string) => ['saved', 'spots', brandId] as const,
 };
 

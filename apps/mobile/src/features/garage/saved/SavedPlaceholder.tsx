@@ -14,7 +14,7 @@ export function SavedPlaceholder({ saved }: { saved: SavedGarage }) {
       <EmptyState
         icon={Bookmark}
         title="Nothing saved yet"
-        message="Tap Save on someone else’s spot to park it here."
+        message={'Tap Save on someone else’s spot\nto keep it here.'}
         action={{
           label: 'Discover spots',
           icon: Compass,

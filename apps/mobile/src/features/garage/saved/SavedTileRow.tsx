@@ -33,11 +33,13 @@ function PendingTile({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () =
 export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; firstSpotIndex: number }) {
   const { brandId, spotCount } = brand;
   const api = useApi();
-  const spots = usePagedQuery(savedQueryKeys.brandSpots(brandId), (cursor) =>
-    getData(api.GET('/v1/me/saved', { params: { query: { brandId, cursor } } })),
+  const spots = usePagedQuery(
+    savedQueryKeys.brandSpots(brandId),
+    (cursor) => getData(api.GET('/v1/me/saved', { params: { query: { brandId, cursor } } })),
+    { enabled: brand.spots === undefined },
   );
   const loadedCount = spots.items?.length ?? 0;
-  const isBeyondLoadedPages = spots.hasNextPage && loadedCount < firstSpotIndex + TILE_COLUMN_COUNT;
+  const isBeyondLoadedPages = !brand.spots && spots.hasNextPage && loadedCount < firstSpotIndex + TILE_COLUMN_COUNT;
   const shouldFetchPage = isBeyondLoadedPages && !spots.isFetchingNextPage && !spots.error;
   const fetchNextPage = useEffectEvent(spots.fetchNextPage);
 
@@ -46,7 +48,7 @@ export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; fir
   }, [shouldFetchPage, brandId, loadedCount]);
 
   function renderTile(spotIndex: number): ReactNode {
-    const spot = spots.items?.[spotIndex];
+    const spot = (brand.spots ?? spots.items)?.[spotIndex];
     if (spot) return <SpotTile isBrandHidden spot={spot} caption={`@${spot.ownerHandle}`} captionLineCount={1} />;
     const isListComplete = spots.items !== undefined && !spots.hasNextPage && !spots.error;
     if (spotIndex >= spotCount || isListComplete) return null;
