@@ -1,14 +1,17 @@
 import { OTHER_BRAND_ID, resolveModel } from '@carspotting/domain/catalog/catalog';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import type { Page } from '../../http/pagination';
+import { buildTimeCursorFilter, PAGE_SIZE, type Page } from '../../http/pagination';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
-import { fetchSpotPage, selectSpotSummaries } from '../../services/spots/spotSummaries';
+import { fetchSpotPage, selectSpotSummaries, type SpotSummaryQuery } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
 import { buildTextQuery, listSimilarWords, splitSearchWords } from './searchTerms';
 
 /** A lone `#` is the start of a tag that is still being typed. */
 const BLANK_QUERY_PATTERN = /^[\s#]*$/;
+
+/** Leaves room for matches that the viewer may not see. */
+const CANDIDATE_COUNT = PAGE_SIZE * 2;
 
 export interface SearchParameters {
   query?: string;
@@ -26,6 +29,27 @@ function selectFilteredSpots(db: Database, viewerId: string, { brandId, modelNam
   return spots;
 }
 
+/**
+ * The text index returns all matches unordered, and joining thousands of them before the sort is slow. So the newest
+ * matches are selected first, and all of them are read only when those do not fill the page.
+ */
+async function fetchMatches(
+  viewer: Viewer,
+  spots: SpotSummaryQuery,
+  textQuery: string,
+  cursor?: string,
+): Promise<Page<SpotSummary>> {
+  const isMatch = sql<SqlBool>`spot."searchVector" @@ ${textQuery}::tsquery`;
+  const isNewestMatch = sql<SqlBool>`spot.id = any(array(
+    select id from spot
+    where ${isMatch} and visibility = 'public' and not hidden and "removedAt" is null
+      and ${buildTimeCursorFilter(cursor, 'spot.createdAt', 'spot.id')}
+    order by "createdAt" desc, id desc limit ${sql.lit(CANDIDATE_COUNT)}
+  ))`;
+  const page = await fetchSpotPage(viewer, spots.where(isNewestMatch), cursor);
+  return page.nextCursor === null ? fetchSpotPage(viewer, spots.where(isMatch), cursor) : page;
+}
+
 /** Finds listed spots, newest first. Misspellings are corrected only when the text as typed finds nothing. */
 export async function searchSpots(
   db: Database,
@@ -38,13 +62,11 @@ export async function searchSpots(
 
   const words = splitSearchWords(query);
   if (words.length === 0) return { items: [], nextCursor: null };
-  const fetchMatches = (textQuery: string) =>
-    fetchSpotPage(viewer, spots.where(sql<SqlBool>`spot."searchVector" @@ ${textQuery}::tsquery`), cursor);
 
   const literalQuery = buildTextQuery(words);
-  const literalPage = await fetchMatches(literalQuery);
+  const literalPage = await fetchMatches(viewer, spots, literalQuery, cursor);
   if (literalPage.items.length > 0) return literalPage;
 
   const correctedQuery = buildTextQuery(words, await listSimilarWords(db, words));
-  return correctedQuery === literalQuery ? literalPage : fetchMatches(correctedQuery);
+  return correctedQuery === literalQuery ? literalPage : fetchMatches(viewer, spots, correctedQuery, cursor);
 }
