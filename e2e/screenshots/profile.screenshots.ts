@@ -66,7 +66,7 @@ test('profiles of other users', async ({ app, page, api, demo, captureScreenshot
 
   await getButton(page, 'More actions').click();
   await captureScreenshot('profile.menu');
-  await page.keyboard.press('Escape');
+  await getButton(page, 'Close').click({ position: { x: 20, y: 20 } });
 
   await app.emitSystemEvent('preview:url', `carspotting://users/${demo.getUser('night_shift').id}`);
   await expect(getHeading(page, 'This garage is private')).toBeVisible();

@@ -69,6 +69,7 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
     >
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable role="button" aria-label="Close" onPress={onRequestClose} style={StyleSheet.absoluteFill} />
           <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
             <Pressable role="button" aria-label="Close" onPress={onRequestClose} style={styles.backdrop} />
           </Animated.View>
@@ -101,7 +102,7 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,

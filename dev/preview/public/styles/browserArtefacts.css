@@ -29,3 +29,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* React Native Web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

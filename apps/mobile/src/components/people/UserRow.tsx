@@ -6,7 +6,11 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { Avatar } from '../Avatar';
+
+/** Below this text-scaled width, the controls move under the handle. */
+const MIN_INLINE_WIDTH = 290;
 
 interface RowUser {
   id: string;
@@ -33,8 +37,10 @@ function describeUser({ level, isPrivate }: RowUser): string | null {
 
 export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
   const navigation = useAppNavigation();
+  const isStacked = useTextScaledWidth() < MIN_INLINE_WIDTH;
   const description = subtitle ?? describeUser(user);
   const openProfile = () => navigation.navigate('UserProfile', { userId: user.id });
+  const identityStyle = [styles.identity, isStacked && styles.stackedIdentity];
   const identity = (
     <>
       <Avatar user={user} size={sizes.touchTarget} />
@@ -55,11 +61,11 @@ export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       {onPress === null ? (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       ) : (
-        <Touchable aria-label={`@${user.handle}`} onPress={() => (onPress ?? openProfile)()} style={styles.identity}>
+        <Touchable aria-label={`@${user.handle}`} onPress={() => (onPress ?? openProfile)()} style={identityStyle}>
           {identity}
         </Touchable>
       )}
@@ -70,7 +76,9 @@ export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  stackedIdentity: { flexBasis: '100%' },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1 },
   description: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -9,7 +9,11 @@ import { formatRelativeTime } from '../../ui/formatting';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { NotificationIcon } from './NotificationIcon';
+
+/** Below this text-scaled width, the buttons of a follow request move under the text. */
+const MIN_INLINE_WIDTH = 375;
 
 interface NotificationRowProps {
   notification: Notification;
@@ -20,15 +24,17 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isHighlighted, onPress }: NotificationRowProps) {
   const styles = useStyles();
   const { type, segments, actor, spot, createdAt } = notification;
+  const requester = type === 'followRequest' ? actor : null;
+  const isStacked = useTextScaledWidth() < MIN_INLINE_WIDTH && requester !== null;
   const time = formatRelativeTime(parseISO(createdAt));
   return (
-    <View style={[styles.row, isHighlighted && styles.highlightedRow]}>
-      {isHighlighted && <View style={styles.unreadDot} />}
+    <View style={[styles.row, isStacked && styles.stackedRow, isHighlighted && styles.highlightedRow]}>
       <Touchable
         aria-label={`${isHighlighted ? 'New: ' : ''}${joinSegments(segments)} ${time}`}
         onPress={onPress}
-        style={styles.content}
+        style={[styles.content, isStacked && styles.stackedContent]}
       >
+        {isHighlighted && <View style={styles.unreadDot} />}
         <NotificationIcon notification={notification} />
         <Text style={styles.text}>
           {segments.map(({ text, isStrong }, index) => (
@@ -42,24 +48,34 @@ export function NotificationRow({ notification, isHighlighted, onPress }: Notifi
         </Text>
         {spot && <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={styles.thumbnail} />}
       </Touchable>
-      {type === 'followRequest' && actor && <FollowRequestButtons key={actor.id} user={actor} />}
+      {requester && <FollowRequestButtons key={requester.id} user={requester} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { paddingHorizontal: spacing.screenMargin, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stackedRow: { paddingBottom: 10, flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0 },
   highlightedRow: { backgroundColor: colors.surface },
   unreadDot: {
     position: 'absolute',
-    left: 5,
+    left: -11,
     width: 6,
     height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.accentText,
   },
-  content: { flex: 1, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
+  stackedContent: { flexBasis: '100%' },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  text: { flex: 1, minWidth: 0 },
   thumbnail: {
     width: sizes.touchTarget * THUMBNAIL_ASPECT_RATIO,
     height: sizes.touchTarget,

@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 export function FollowRequestPanel({ user }: { user: UserReference }) {
   return (
     <Panel style={styles.panel}>
-      <Text variant="bodyStrong" style={styles.text}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.text}>
         Wants to follow you
       </Text>
       <FollowRequestButtons user={user} />

@@ -29,7 +29,7 @@ export function ProfileIdentity({ profile }: { profile: Profile }) {
         {details && (
           <View style={styles.origin}>
             {details.country && <CountryFlag countryCode={details.country} />}
-            <Text color="textSecondary" style={styles.texts}>
+            <Text color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.texts}>
               {joinDetails([details.country && getCountryName(details.country), `${formatNumber(details.hp)}\u00A0HP`])}
             </Text>
           </View>
