@@ -1,3 +1,5 @@
+import type { Coordinates } from '@carspotting/domain/coordinates';
+import type { Bounds } from '@carspotting/domain/maps/mapBounds';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -25,6 +27,11 @@ export type RootStackParamList = {
   Comments: { spotId: string; shouldFocusComposer?: boolean };
   FollowingFeed: undefined;
   HiddenPosts: undefined;
+
+  /** `focus` starts the map at one spot, and selects its pin. */
+  GarageMap: { focus: { spotId: string; coordinates: Coordinates } } | undefined;
+  /** `countryCode` limits the pins to that country. `focus` starts the map at one place, and lists its spots. */
+  DiscoverMap: { bounds?: Bounds; countryCode?: string; focus?: Coordinates } | undefined;
 
   UserProfile: { userId: string };
   UserGarage: { userId: string; handle: string };

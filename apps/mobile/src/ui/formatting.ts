@@ -22,6 +22,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats as `1 spot`, or as `99+ spots` when the API stopped counting. */
+export function formatSpotCount({ spotCount, isCountCapped }: { spotCount: number; isCountCapped: boolean }): string {
+  return isCountCapped ? `${formatNumber(spotCount)}+ spots` : formatCount(spotCount, 'spot');
+}
+
 /** Formats as `8 Jan`, or `8 Jan 2025` in another year. */
 export function formatDate(date: Date, now = new Date()): string {
   return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');

@@ -5,6 +5,7 @@ import { spotSummarySchema } from '../spots/spotSchemas';
 export const mapSpotSchema = spotSummarySchema
   .pick({
     id: true,
+    ownerId: true,
     brandName: true,
     modelName: true,
     trim: true,

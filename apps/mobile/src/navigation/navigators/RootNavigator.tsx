@@ -10,6 +10,8 @@ import { FindPeopleScreen } from '../../features/follows/FindPeopleScreen';
 import { FollowListScreen } from '../../features/follows/FollowListScreen';
 import { FollowRequestsScreen } from '../../features/follows/FollowRequestsScreen';
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
+import { DiscoverMapScreen } from '../../features/maps/DiscoverMapScreen';
+import { GarageMapScreen } from '../../features/maps/GarageMapScreen';
 import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
 import { HiddenPostsScreen } from '../../features/hiddenPosts/HiddenPostsScreen';
 import { LicencesScreen } from '../../features/licences/LicencesScreen';
@@ -29,6 +31,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** For screens with a horizontal gesture of their own: from iOS 26, a swipe anywhere goes back by default. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 const memberScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -38,6 +43,8 @@ const memberScreens = (
     <Stack.Screen name="Comments" component={CommentsScreen} />
     <Stack.Screen name="FollowingFeed" component={FollowingFeedScreen} />
     <Stack.Screen name="HiddenPosts" component={HiddenPostsScreen} />
+    <Stack.Screen name="GarageMap" component={GarageMapScreen} options={EDGE_SWIPE_OPTIONS} />
+    <Stack.Screen name="DiscoverMap" component={DiscoverMapScreen} options={EDGE_SWIPE_OPTIONS} />
     <Stack.Screen name="UserProfile" component={UserProfileScreen} />
     <Stack.Screen name="UserGarage" component={UserGarageScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />

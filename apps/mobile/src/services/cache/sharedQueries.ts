@@ -4,6 +4,7 @@ import { getData, type ApiClient } from '../../api/apiClient';
 export const queryKeys = {
   me: ['me'] as const,
   garage: (userId: string) => ['garage', userId] as const,
+  garageMap: ['garageMap'] as const,
   spot: (spotId: string) => ['spot', spotId] as const,
 };
 

@@ -1,0 +1,130 @@
+import type { Coordinates } from '@carspotting/domain/coordinates';
+import { useMutation } from '@tanstack/react-query';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapCamera, MapMarker, MapViewHandle, MapViewport } from '../../adapters/mapView';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { AppMap } from '../../components/map/AppMap';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAdapters } from '../../services/ServicesContext';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { createStylesHook, fixedColors, radii, sizes, spacing } from '../../ui/theme';
+import { LocationNotice } from './LocationNotice';
+import { useCollapsedPanelHeight } from './MapPanel';
+import { buildPositionMarker } from './positionMarker';
+
+export const PIN_DIAMETER = 46;
+export const WORLD_CAMERA: MapCamera = { center: { lat: 40, lng: 5 }, zoom: 1 };
+/** Keeps the outermost pins clear of the top controls. */
+export const CAMERA_PADDING = 72;
+
+const POSITION_ZOOM = 11;
+const TOP_BAR_HEIGHT = 52;
+
+export function buildSpotCamera(center: Coordinates): MapCamera {
+  return { center, zoom: 13 };
+}
+
+interface FullScreenMapProps {
+  caption: string;
+  /** Null while the region to show is unknown. */
+  initialCamera: MapCamera | null;
+  markers: MapMarker[];
+  onViewportChange: (viewport: MapViewport) => void;
+  onMapPress: () => void;
+  /** The `MapPanel`. */
+  children: ReactNode;
+}
+
+export function FullScreenMap(props: FullScreenMapProps) {
+  const { caption, initialCamera, markers, onViewportChange, onMapPress, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const panelHeight = useCollapsedPanelHeight();
+  const { locationProvider } = useAdapters();
+  const mapRef = useRef<MapViewHandle>(null);
+  const locating = useMutation({
+    mutationFn: () => locationProvider.getCurrentPosition(),
+    onSuccess(result) {
+      if (result.status === 'located') mapRef.current?.moveCamera({ center: result.coordinates, zoom: POSITION_ZOOM });
+    },
+  });
+  const position = locating.data;
+  const allMarkers = useMemo(
+    () => (position?.status === 'located' ? [buildPositionMarker(position.coordinates), ...markers] : markers),
+    [position, markers],
+  );
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.map, { marginBottom: panelHeight - radii.sheet }]}>
+        {initialCamera && (
+          <AppMap
+            ref={mapRef}
+            isInteractive
+            initialCamera={initialCamera}
+            markers={allMarkers}
+            bottomInset={radii.sheet}
+            onViewportChange={onViewportChange}
+            onPress={onMapPress}
+            unavailableMessage="The spots are still in the list below."
+          />
+        )}
+      </View>
+      <View style={[styles.overlay, { top: insets.top }]}>
+        <View style={styles.topBar}>
+          <IconButton icon={ChevronLeft} label="Back" variant="onPhoto" onPress={() => navigation.goBack()} />
+          <View style={styles.caption}>
+            <Text variant="captionStrong" color="onPhoto" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {caption}
+            </Text>
+          </View>
+          {locating.isPending ? (
+            <ActivityIndicator aria-label="Finding your location" color={fixedColors.onPhoto} style={styles.progress} />
+          ) : (
+            <IconButton icon={LocateFixed} label="Show my location" variant="onPhoto" onPress={locating.mutate} />
+          )}
+        </View>
+        <ConnectionBanner />
+        {position && position.status !== 'located' && (
+          <LocationNotice status={position.status} onRetry={locating.mutate} onDismiss={locating.reset} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  map: { flex: 1 },
+  overlay: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },
+  topBar: {
+    height: TOP_BAR_HEIGHT,
+    paddingHorizontal: spacing.screenMargin - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  caption: {
+    flexShrink: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoScrim,
+    pointerEvents: 'none',
+  },
+  progress: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoScrim,
+  },
+}));
