@@ -69,7 +69,6 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
     >
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <Pressable role="button" aria-label="Close" onPress={onRequestClose} style={StyleSheet.absoluteFill} />
           <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
             <Pressable role="button" aria-label="Close" onPress={onRequestClose} style={styles.backdrop} />
           </Animated.View>
@@ -102,7 +101,7 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
