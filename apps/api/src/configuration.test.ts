@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { parseConfiguration } from './configuration';
 
@@ -25,6 +26,7 @@ test('names missing and invalid variables together', () => {
 test.each([
   ['DATABASE_URL', 'mysql://database.example/carspotting'],
   ['SESSION_SECRET', 'too-short'],
+  ['APPLE_PRIVATE_KEY', 'AuthKey.p8'],
   ['PUBLIC_URL', 'api.example.org'],
   ['PUBLIC_URL', 'https://example.com/api'],
   ['SMTP_URL', 'https://api:secret@mail.example'],
@@ -57,4 +59,13 @@ test('splits TRUSTED_PROXIES into addresses and ranges', () => {
   const configuration = parseConfiguration({ ...requiredVariables, TRUSTED_PROXIES: '10.0.0.0/8, ::1' });
 
   expect(configuration.TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
+});
+
+test.each(['\n', '\\n'])('reads an Apple key whose line breaks are %j', (lineBreak) => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const pem = String(privateKey.export({ type: 'pkcs8', format: 'pem' })).replaceAll('\n', lineBreak);
+
+  const configuration = parseConfiguration({ ...requiredVariables, APPLE_PRIVATE_KEY: pem });
+
+  expect(configuration.APPLE_PRIVATE_KEY.equals(privateKey)).toBe(true);
 });

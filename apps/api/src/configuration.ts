@@ -68,7 +68,7 @@ const configurationSchema = z.object({
   VEHICLE_REGISTRY_APP_TOKEN: z.string().optional(),
   PUSH_SERVICE_URL: originSchema.default('https://exp.host'),
   PUSH_ACCESS_TOKEN: z.string().optional(),
-  APPLE_BUNDLE_ID: z.string().optional(),
+  IOS_BUNDLE_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),

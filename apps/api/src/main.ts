@@ -41,7 +41,7 @@ async function prepareWritableDirectory(directory: string): Promise<void> {
 }
 
 function createAppleIdentityProvider(configuration: Configuration): AppleIdentityProvider | null {
-  const { APPLE_BUNDLE_ID: clientId, APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId } = configuration;
+  const { IOS_BUNDLE_ID: clientId, APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId } = configuration;
   const privateKey = configuration.APPLE_PRIVATE_KEY;
   if (!clientId || !teamId || !keyId || !privateKey) return null;
   return createAppleIdClient({ clientId, teamId, keyId, privateKey });

@@ -53,7 +53,7 @@ export function getScenario(): PreviewScenario {
     isStorageFailing: false,
     recognizedLines: [],
     isAppleSignInAvailable: false,
-    appleCredential: null,
+    appleCredential: { identityToken: 'preview-identity-token', authorizationCode: 'preview-authorization-code' },
     pushPermission: 'undetermined',
     pushPromptAnswer: 'granted',
     ...window.previewScenario,

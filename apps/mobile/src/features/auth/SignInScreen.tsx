@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { createStylesHook, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { AppleSignInButton } from './AppleSignInButton';
 import { CardFanIllustration } from './CardFanIllustration';
 import { useSendSignInCode } from './useSendSignInCode';
 
@@ -37,6 +38,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const footer = (
     <>
       <Button label="Send me a code" isBusy={sendCode.isPending} onPress={submitEmail} />
+      <AppleSignInButton />
       <Touchable role="link" onPress={() => navigation.navigate('CommunityRules')} style={styles.rulesLink}>
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
           By continuing you accept the{' '}
