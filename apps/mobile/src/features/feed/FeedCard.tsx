@@ -93,7 +93,7 @@ export const FeedCard = memo(function FeedCard({ spot }: { spot: Spot }) {
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { marginBottom: 14, overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
+  card: { marginVertical: 7, overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
   owner: { paddingHorizontal: CARD_PADDING, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 10 },
   photo: { backgroundColor: colors.surfaceRaised },
   photoCount: { position: 'absolute', top: 10, right: 10 },

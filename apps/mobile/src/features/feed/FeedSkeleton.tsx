@@ -28,7 +28,7 @@ export function FeedSkeleton() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { marginBottom: 14, borderRadius: radii.panel, backgroundColor: colors.surface },
+  card: { marginVertical: 7, borderRadius: radii.panel, backgroundColor: colors.surface },
   owner: { paddingHorizontal: 14, paddingVertical: 11, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { padding: 14, paddingBottom: 24, gap: 10 },
 }));
