@@ -47,6 +47,19 @@ const applePrivateKeySchema = z
   .transform(parseP256PrivateKey)
   .refine((key) => key !== null, 'expected the content of a .p8 file: a P-256 private key in PEM format');
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) =>
+    list
+      .toUpperCase()
+      .split(/[\s,]+/)
+      .filter((fingerprint) => fingerprint !== ''),
+  )
+  .refine(
+    (fingerprints) => fingerprints.every((fingerprint) => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(fingerprint)),
+    'expected comma-separated SHA-256 fingerprints, each 32 hexadecimal bytes joined by colons',
+  );
+
 const portMessage = 'expected a port number from 0 to 65535';
 
 const configurationSchema = z.object({
@@ -72,6 +85,8 @@ const configurationSchema = z.object({
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
   CONTACT_EMAIL: z.email('expected an email address').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
@@ -91,6 +106,15 @@ export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuratio
   throw new Error(`Invalid configuration (see docs/configuration.md). ${problems.join('; ')}.`);
 }
 
+function buildAppLinks(configuration: Configuration): ApiSettings['appLinks'] {
+  const { APPLE_TEAM_ID: teamId, APPLE_BUNDLE_ID: bundleId } = configuration;
+  const { ANDROID_PACKAGE: packageName, ANDROID_CERTIFICATE_FINGERPRINTS: certificateFingerprints } = configuration;
+  return {
+    ios: teamId && bundleId ? { appId: `${teamId}.${bundleId}` } : null,
+    android: packageName && certificateFingerprints ? { packageName, certificateFingerprints } : null,
+  };
+}
+
 export function buildApiSettings(configuration: Configuration): ApiSettings {
   return {
     sessionSecret: configuration.SESSION_SECRET,
@@ -98,6 +122,7 @@ export function buildApiSettings(configuration: Configuration): ApiSettings {
     trustedProxies: configuration.TRUSTED_PROXIES,
     timeZone: configuration.TIME_ZONE,
     contactEmail: configuration.CONTACT_EMAIL ?? null,
+    appLinks: buildAppLinks(configuration),
     mapStyleUrls: { dark: configuration.MAP_STYLE_URL_DARK, light: configuration.MAP_STYLE_URL_LIGHT },
   };
 }

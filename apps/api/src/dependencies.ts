@@ -20,6 +20,11 @@ export interface ApiSettings {
   /** The address at which users reach the operator. */
   contactEmail: string | null;
   mapStyleUrls: { dark: string; light: string };
+  /** The apps that may open this host's links. Null for a platform that is not configured. */
+  appLinks: {
+    ios: { appId: string } | null;
+    android: { packageName: string; certificateFingerprints: string[] } | null;
+  };
 }
 
 /** Everything that an entry point passes to the server and the job runner. */

@@ -3,6 +3,7 @@ import { appleAuthFeature } from './features/auth/appleAuthFeature';
 import { authFeature } from './features/auth/authFeature';
 import { avatarsFeature } from './features/avatars/avatarsFeature';
 import { brandsFeature } from './features/brands/brandsFeature';
+import { cardsFeature } from './features/cards/cardsFeature';
 import { commentsFeature } from './features/comments/commentsFeature';
 import { feedFeature } from './features/feed/feedFeature';
 import { carOfDayFeature } from './features/carOfDay/carOfDayFeature';
@@ -24,6 +25,7 @@ import { searchFeature } from './features/search/searchFeature';
 import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
 import { uploadsFeature } from './features/uploads/uploadsFeature';
+import { webPagesFeature } from './features/webPages/webPagesFeature';
 import type { ApiFeature } from './http/apiServer';
 
 export const apiFeatures: ApiFeature[] = [
@@ -53,4 +55,6 @@ export const apiFeatures: ApiFeature[] = [
   feedFeature,
   notificationsFeature,
   reportsFeature,
+  cardsFeature,
+  webPagesFeature,
 ];

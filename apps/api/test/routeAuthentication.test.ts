@@ -14,9 +14,14 @@ const PUBLIC_ROUTES = [
   'POST /v1/auth/email/verify',
   'POST /v1/auth/apple/nonce',
   'POST /v1/auth/apple/verify',
+  'GET /assets/:fileName',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   // The URL holds a signed token.
   'PUT /v1/uploads/photos/:spotId/:photoId.jpg',
   // These apply the visibility rules to an anonymous viewer.
+  'GET /spots/*',
+  'GET /users/*',
   'GET /v1/spots/:spotId',
   'GET /v1/photos/:spotId/:photoId/:renditionKey/:renditionName.jpg',
   'GET /v1/photos/:spotId/:photoId/original.jpg',

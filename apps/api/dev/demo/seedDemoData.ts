@@ -4,6 +4,7 @@ import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeMailer } from '../fakes/fakeMailer';
 import { createRequestSender, type DemoContext, type DemoStep } from './demoContext';
 import { seedAccounts } from './steps/seedAccounts';
+import { seedCards } from './steps/seedCards';
 import { seedCarOfDay } from './steps/seedCarOfDay';
 import { seedReactions } from './steps/seedReactions';
 import { seedRelationships } from './steps/seedRelationships';
@@ -19,6 +20,7 @@ const DEMO_STEPS: DemoStep[] = [
   seedReactions,
   seedCarOfDay,
   seedPoll,
+  seedCards,
 ];
 
 export type DemoData = Pick<DemoContext, 'users' | 'spots'>;

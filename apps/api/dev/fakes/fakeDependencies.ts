@@ -19,6 +19,7 @@ export function createFakeDependencies(db: Database, sessionSecret: string) {
     timeZone: 'Europe/Amsterdam',
     contactEmail: 'support@example.com',
     mapStyleUrls: DEFAULT_MAP_STYLE_URLS,
+    appLinks: { ios: null, android: null },
   };
   return {
     settings,

@@ -3,6 +3,7 @@ import { spotsMigration } from './migrations/0002-spots';
 import { socialMigration } from './migrations/0003-social';
 import { discoverMigration } from './migrations/0004-discover';
 import { appleMigration } from './migrations/0005-apple';
+import { cardsMigration } from './migrations/0006-cards';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrationScripts: Record<string, string> = {
   '0003-social': socialMigration,
   '0004-discover': discoverMigration,
   '0005-apple': appleMigration,
+  '0006-cards': cardsMigration,
 };

@@ -2,8 +2,8 @@ import { listBrands, type CatalogBrand } from '@carspotting/domain/catalog/catal
 import { z } from 'zod';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { NotFoundError } from '../../http/errors';
+import { buildLogoUrl, findLogoSource, LOGO_STYLES } from '../../services/brands/logoSources';
 import { getLogoImage } from './logoImages';
-import { findLogoSource, LOGO_STYLES } from './logoSources';
 
 const LOGO_MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
 
@@ -23,7 +23,7 @@ const logoRouteSchema = { params: z.object({ brandId: z.string() }) };
 
 function buildBrandResponse({ id, name, letter }: CatalogBrand, publicUrl: string): z.infer<typeof brandSchema> {
   const source = findLogoSource(id);
-  const logoUrl = source ? `${publicUrl}/v1/brands/${id}/logo.png` : null;
+  const logoUrl = source ? buildLogoUrl(publicUrl, id) : null;
   return { id, name, letter, logoUrl, logoStyle: source?.style ?? null };
 }
 

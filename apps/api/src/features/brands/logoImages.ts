@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { LogoSource } from './logoSources';
+import type { LogoSource } from '../../services/brands/logoSources';
 
 const LOGO_SIZE_PX = 144;
 /** Logos are rasterised larger first, so that one with wide margins is still sharp once they are trimmed. */

@@ -1,6 +1,7 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
+import { countCards } from '../../services/cards/cardCollection';
 import { buildRenditionUrl } from '../../services/photos/photoUrls';
 import { buildUserSummary, USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';
 import type { Viewer } from '../../services/viewer';
@@ -108,6 +109,7 @@ export async function getGarage(db: Database, { viewerId, publicUrl }: Viewer, o
     hp: isHpVisible ? owner.hp : null,
     spotCount: sumSpotCounts(brandGroups),
     brandCount: brandGroups.length,
+    cardCount: await countCards(db, viewerId, ownerId),
     brandGroups,
   };
 }

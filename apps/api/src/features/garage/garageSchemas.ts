@@ -34,6 +34,7 @@ export const garageSchema = z
     hp: z.int().nullable().describe('Null for a private account that the viewer does not follow.'),
     spotCount: z.int(),
     brandCount: z.int(),
+    cardCount: z.int(),
     brandGroups: z.array(brandGroupSchema),
   })
   .meta({ id: 'Garage' });

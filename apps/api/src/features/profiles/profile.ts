@@ -2,6 +2,8 @@ import { calculateLevel } from '@carspotting/domain/hp';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { countCards, fetchCardPage } from '../../services/cards/cardCollection';
+import { cardSummarySchema } from '../../services/cards/cardSchemas';
 import { spotSummarySchema, type SpotSummary } from '../../services/spots/spotSchemas';
 import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';
 import { buildFollowStatus, followStatusSchema } from '../../services/users/followStatus';
@@ -15,6 +17,7 @@ import type { Viewer } from '../../services/viewer';
 import { buildUserVisibilityFilter, createUserNotFoundError, selectVisibleSpots } from '../../services/visibility';
 
 const RECENT_SPOT_COUNT = 6;
+const TOP_CARD_COUNT = 6;
 
 const profileDetailsSchema = z
   .object({
@@ -23,9 +26,11 @@ const profileDetailsSchema = z
     hp: z.int(),
     spotCount: z.int(),
     brandCount: z.int(),
+    cardCount: z.int(),
     followerCount: z.int(),
     followingCount: z.int(),
     recentSpots: z.array(spotSummarySchema),
+    topCards: z.array(cardSummarySchema).describe('The start of the card collection.'),
   })
   .meta({ id: 'ProfileDetails', description: 'Each count includes only what the viewer may see.' });
 
@@ -85,6 +90,11 @@ export async function getProfile(db: Database, viewer: Viewer, userId: string): 
 
   const counts = await selectCounts(db, viewerId, userId).executeTakeFirstOrThrow();
   const recentSpots = await listRecentSpots(db, viewer, userId);
+  const cardCount = await countCards(db, viewerId, userId);
+  const topCards = cardCount > 0 ? (await fetchCardPage(db, viewer, userId, { pageSize: TOP_CARD_COUNT })).items : [];
   const { country, hp } = user;
-  return { ...header, details: { country, hp, level: calculateLevel(hp), ...counts, recentSpots } };
+  return {
+    ...header,
+    details: { country, hp, level: calculateLevel(hp), ...counts, cardCount, recentSpots, topCards },
+  };
 }

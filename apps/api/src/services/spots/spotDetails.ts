@@ -37,6 +37,7 @@ export function selectSpots(db: Database, viewerId: string, scope: SpotScope = '
     buildCommentCount(viewerId).as('commentCount'),
     sql<boolean>`${buildSpotVisibilityFilter(ANONYMOUS_VIEWER_ID, 'featured')}`.as('isPublic'),
     sql<boolean>`exists (select from "firstAppearance" where "spotId" = spot.id)`.as('isFirstAppearance'),
+    sql<boolean>`exists (select from card where "spotId" = spot.id)`.as('hasCard'),
     sql<string | null>`(select date from "carOfDay" where "spotId" = spot.id)`.as('carOfDayDate'),
     jsonArrayFrom(
       eb.selectFrom('photo').selectAll('photo').whereRef('photo.spotId', '=', 'spot.id').orderBy('photo.sortIndex'),
@@ -101,6 +102,7 @@ export function buildSpot(viewer: Viewer, row: SpotRow): Spot {
     isPublic: row.isPublic,
     isRemoved: row.removedAt !== null,
     isFirstAppearance: row.isFirstAppearance,
+    hasCard: row.hasCard,
     carOfDayDate: row.carOfDayDate,
     photos: row.photos.map((photo) => buildPhoto(viewer.publicUrl, photo, isOwner)),
   };

@@ -36,7 +36,7 @@ export const spotSummarySchema = z
   .meta({ id: 'SpotSummary' });
 export type SpotSummary = z.infer<typeof spotSummarySchema>;
 
-const boxResponseSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
+export const boxResponseSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
 
 export const photoSchema = z
   .object({
@@ -77,6 +77,7 @@ export const spotSchema = spotSummarySchema
     isPublic: z.boolean().describe('Whether anyone can see the spot, also without an account.'),
     isRemoved: z.boolean(),
     isFirstAppearance: z.boolean(),
+    hasCard: z.boolean(),
     carOfDayDate: z.string().nullable().describe('The day on which the spot won Car of the Day.'),
     carOfDayVote: z
       .enum(['unavailable', 'available', 'cast'])

@@ -1,5 +1,6 @@
-// Every write locks in the same order: the spot's claim, the spot, its owner, its models.
+// Every write locks in the same order: the spot's claim, the spot, its owner, its models, a card serial counter.
 import type { DatabaseTransaction } from '../../database/database';
+import { syncCardSerialNumber } from '../cards/serialNumbers';
 import { lockModels, settleFirstAppearances } from '../hp/firstAppearances';
 import { syncSpotHpEntries } from '../hp/hpLedger';
 import { enqueueSpotFileDeletion, replaceSpotPhotos, type PreparedPhoto } from '../photos/spotPhotos';
@@ -51,8 +52,9 @@ export async function insertSpot(transaction: DatabaseTransaction, spot: NewSpot
 }
 
 /**
- * Applies field changes and recomputes model, rarity, public location, HP and first appearance. The caller checks
- * access, and holds the lock of the spot's claim when it passes `photos`. Throws 404 for a missing spot.
+ * Applies field changes and recomputes model, rarity, public location, HP, first appearance and the card's serial
+ * number. The caller checks access, and holds the lock of the spot's claim when it passes `photos`. Throws 404 for a
+ * missing spot.
  */
 export async function applySpotChanges(
   transaction: DatabaseTransaction,
@@ -76,6 +78,7 @@ export async function applySpotChanges(
     await syncSpotHpEntries(transaction, { id: spotId, ownerId, photoCount }, now);
   }
   await settleFirstAppearances(transaction, [previousModelId, columns.modelId], now);
+  await syncCardSerialNumber(transaction, spotId, columns);
 }
 
 /**

@@ -46,3 +46,7 @@ const logoSourcesByBrandId = new Map([
 export function findLogoSource(brandId: string): LogoSource | undefined {
   return logoSourcesByBrandId.get(brandId);
 }
+
+export function buildLogoUrl(publicUrl: string, brandId: string): string {
+  return `${publicUrl}/v1/brands/${brandId}/logo.png`;
+}
