@@ -33,6 +33,15 @@ export type RootStackParamList = {
   /** `countryCode` limits the pins to that country. `focus` starts the map at one place, and lists its spots. */
   DiscoverMap: { bounds?: Bounds; countryCode?: string; focus?: Coordinates } | undefined;
 
+  PopularSpots: undefined;
+  PublicGarages: undefined;
+  FirstAppearances: undefined;
+  UpClose: undefined;
+  /** Plays the stories of `spotIds` in order, from `initialSpotId`. */
+  UpCloseStory: { spotIds: string[]; initialSpotId: string };
+  CarOfDayBallot: undefined;
+  CarOfDayWinners: undefined;
+
   UserProfile: { userId: string };
   UserGarage: { userId: string; handle: string };
   FollowList: { userId: string; handle: string; listName: 'followers' | 'following' };

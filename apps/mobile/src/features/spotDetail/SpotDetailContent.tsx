@@ -1,5 +1,7 @@
 import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import { parseISO } from 'date-fns/parseISO';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +10,14 @@ import { SaveButton } from '../../components/likes/SaveButton';
 import { useViewerId } from '../../services/session/sessionHooks';
 import { useRefresh } from '../../services/useRefresh';
 import { Badge } from '../../ui/Badge';
+import { formatDate } from '../../ui/formatting';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { createStylesHook, fixedColors, spacing } from '../../ui/theme';
 import { hasReactionState, type DisplayedSpot } from './displayedSpot';
 import { SpotHero } from './hero/SpotHero';
 import { SpotTopBar, TOP_BAR_HEIGHT } from './hero/SpotTopBar';
 import { useHeroSize } from './hero/useHeroSize';
+import { CarOfDayVote } from './sections/CarOfDayVote';
 import { CommentsPreview } from './sections/CommentsPreview';
 import { OwnerRow } from './sections/OwnerRow';
 import { PendingDetails } from './sections/PendingDetails';
@@ -55,6 +59,13 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
         contentContainerStyle={{ paddingBottom: (reactionSpot ? 0 : insets.bottom) + spacing.screenMargin }}
       >
         <SpotHero photos={spot.photos} reactionSpot={reactionSpot}>
+          {spot.carOfDayDate && (
+            <Badge
+              label={`Car of the Day · ${formatDate(parseISO(spot.carOfDayDate))}`}
+              icon={Trophy}
+              variant="accent"
+            />
+          )}
           {spot.isFirstAppearance && <Badge label="First appearance" icon={Sparkles} variant="accent" />}
         </SpotHero>
         <View style={styles.banner}>
@@ -67,6 +78,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {queuedSpot || publishedSpot ? <SpotSpecs spot={spot} /> : <PendingDetails error={error} onRetry={refetch} />}
           {spot.owner && <OwnerRow owner={spot.owner} followStatus={publishedSpot?.ownerFollowStatus} />}
           <SpotStory spot={spot} />
+          {publishedSpot && <CarOfDayVote spot={publishedSpot} />}
           <SpotFacts spot={spot} isOwner={isOwner} />
           {publishedSpot && <CommentsPreview spot={publishedSpot} />}
         </View>

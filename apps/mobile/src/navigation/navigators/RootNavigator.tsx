@@ -5,6 +5,13 @@ import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { CommentsScreen } from '../../features/comments/CommentsScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
+import { BallotScreen } from '../../features/discover/carOfDay/BallotScreen';
+import { WinnersScreen } from '../../features/discover/carOfDay/WinnersScreen';
+import { FirstAppearancesScreen } from '../../features/discover/lists/FirstAppearancesScreen';
+import { PopularSpotsScreen } from '../../features/discover/lists/PopularSpotsScreen';
+import { PublicGaragesScreen } from '../../features/discover/lists/PublicGaragesScreen';
+import { UpCloseScreen } from '../../features/discover/lists/UpCloseScreen';
+import { StoryScreen } from '../../features/discover/upClose/StoryScreen';
 import { FollowingFeedScreen } from '../../features/feed/FollowingFeedScreen';
 import { FindPeopleScreen } from '../../features/follows/FindPeopleScreen';
 import { FollowListScreen } from '../../features/follows/FollowListScreen';
@@ -45,6 +52,13 @@ const memberScreens = (
     <Stack.Screen name="HiddenPosts" component={HiddenPostsScreen} />
     <Stack.Screen name="GarageMap" component={GarageMapScreen} options={EDGE_SWIPE_OPTIONS} />
     <Stack.Screen name="DiscoverMap" component={DiscoverMapScreen} options={EDGE_SWIPE_OPTIONS} />
+    <Stack.Screen name="CarOfDayBallot" component={BallotScreen} />
+    <Stack.Screen name="CarOfDayWinners" component={WinnersScreen} />
+    <Stack.Screen name="FirstAppearances" component={FirstAppearancesScreen} />
+    <Stack.Screen name="PopularSpots" component={PopularSpotsScreen} />
+    <Stack.Screen name="PublicGarages" component={PublicGaragesScreen} />
+    <Stack.Screen name="UpClose" component={UpCloseScreen} />
+    <Stack.Screen name="UpCloseStory" component={StoryScreen} options={{ animation: 'fade' }} />
     <Stack.Screen name="UserProfile" component={UserProfileScreen} />
     <Stack.Screen name="UserGarage" component={UserGarageScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />

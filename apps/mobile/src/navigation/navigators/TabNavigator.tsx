@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ActivityScreen } from '../../features/activity/ActivityScreen';
+import { DiscoverScreen } from '../../features/discover/DiscoverScreen';
 import { GarageScreen } from '../../features/garage/GarageScreen';
 import { OwnProfileScreen } from '../../features/profile/OwnProfileScreen';
 import { usePushRegistration } from '../../services/notifications/usePushRegistration';
@@ -24,6 +25,7 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Garage" component={GarageScreen} />
+      <Tabs.Screen name="Discover" component={DiscoverScreen} />
       <Tabs.Screen name="Activity" component={ActivityScreen} options={{ tabBarBadge: formatBadge(unreadCount) }} />
       <Tabs.Screen name="Profile" component={OwnProfileScreen} />
     </Tabs.Navigator>

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { calculateZoomedOffset, clampOffset, projectTranslation } from './zoomGeometry';
+import { projectTranslation } from '../../../ui/projectTranslation';
+import { calculateZoomedOffset, clampOffset } from './zoomGeometry';
 
 const MIN_PINCH_SCALE = 0.7;
 const MAX_SCALE = 5;

@@ -1,7 +1,5 @@
 import type { Size } from '@carspotting/domain/photoEdits';
 
-const SWIPE_PROJECTION_SECONDS = 0.2;
-
 /** Returns the largest size of `aspectRatio` (width / height) that fits in `bounds`. */
 export function calculateContainedSize(aspectRatio: number, bounds: Size): Size {
   const width = Math.min(bounds.width, bounds.height * aspectRatio);
@@ -19,10 +17,4 @@ export function clampOffset(offset: number, scaledLength: number, viewportLength
 export function calculateZoomedOffset(offset: number, focus: number, scaleChange: number): number {
   'worklet';
   return focus - (focus - offset) * scaleChange;
-}
-
-/** Returns where a drag would come to rest, so that a short quick swipe counts like a long slow one. */
-export function projectTranslation(translation: number, velocity: number): number {
-  'worklet';
-  return translation + velocity * SWIPE_PROJECTION_SECONDS;
 }

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import type { SpotSummary } from '../../api/types';
+import { formatModelName } from '../../components/formatCarName';
+import { Text } from '../../ui/Text';
+
+const MAX_FONT_SCALE_ON_PHOTO = 1.3;
+
+interface CarTitleProps {
+  spot: SpotSummary;
+  variant: 'tileTitle' | 'heading' | 'figure';
+  isOnPhoto?: boolean;
+}
+
+/** The brand above the model, one line each. */
+export function CarTitle({ spot, variant, isOnPhoto = false }: CarTitleProps) {
+  const textProps = isOnPhoto && ({ color: 'onPhoto', maxFontSizeMultiplier: MAX_FONT_SCALE_ON_PHOTO } as const);
+  return (
+    <View style={styles.title}>
+      <Text variant="label" color="textSecondary" numberOfLines={1} {...textProps}>
+        {spot.brandName}
+      </Text>
+      <Text variant={variant} color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={1} {...textProps}>
+        {formatModelName(spot)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

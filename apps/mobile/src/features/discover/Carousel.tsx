@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../ui/theme';
+
+interface CarouselProps<Item> {
+  items: Item[];
+  /** An item's share of the width between the screen margins. */
+  widthFraction: number;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+}
+
+/** A row that scrolls past the screen margins and snaps to its items. */
+export function Carousel<Item>({ items, widthFraction, getKey, renderItem }: CarouselProps<Item>) {
+  const width = Math.round((useWindowDimensions().width - 2 * spacing.screenMargin) * widthFraction);
+  return (
+    <FlatList
+      horizontal
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => <View style={{ width }}>{renderItem(item, index)}</View>}
+      initialNumToRender={3}
+      windowSize={3}
+      snapToInterval={width + spacing.gridGap}
+      decelerationRate="fast"
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.screenMargin, flexGrow: 0 },
+  content: { paddingHorizontal: spacing.screenMargin, gap: spacing.gridGap },
+});

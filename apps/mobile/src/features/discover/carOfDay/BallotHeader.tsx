@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../../api/types';
+import { SpotRow } from '../../../components/SpotRow';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Badge } from '../../../ui/Badge';
+import { RowPanel } from '../../../ui/Panel';
+import { SectionHeading } from '../../../ui/SectionHeading';
+import { Text } from '../../../ui/Text';
+import { useCountdown } from '../useCountdown';
+
+export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Schemas['CarOfDayBallot'] }) {
+  const navigation = useAppNavigation();
+  const countdown = useCountdown(closesAt);
+  return (
+    <View style={styles.header}>
+      <View>
+        <SectionHeading title="Today’s ballot" note={countdown.label} />
+        <Text variant="caption" color="textSecondary">
+          You have one vote and can move it until the ballot closes. The count stays secret until then.
+        </Text>
+      </View>
+      {votedSpot && (
+        <RowPanel>
+          <SpotRow
+            spot={votedSpot}
+            caption={`@${votedSpot.ownerHandle}`}
+            onPress={() => navigation.navigate('SpotDetail', { spotId: votedSpot.id })}
+          >
+            <Badge label="Your vote" variant="accent" />
+          </SpotRow>
+        </RowPanel>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: 16, gap: 12 } });

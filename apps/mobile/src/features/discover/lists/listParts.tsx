@@ -1,0 +1,43 @@
+import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import type { LucideIcon } from 'lucide-react-native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
+import { Text } from '../../../ui/Text';
+import { radii } from '../../../ui/theme';
+
+const CARD_GAP = 14;
+
+/** One sentence above a list, on how a spot gets into it. */
+export function ListIntroduction({ text }: { text: string }) {
+  return (
+    <Text variant="caption" color="textSecondary" align="center" style={styles.cell}>
+      {text}
+    </Text>
+  );
+}
+
+export function CardCell({ children }: { children: ReactNode }) {
+  return <View style={styles.cell}>{children}</View>;
+}
+
+export function CardListSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {[0, 1, 2].map((index) => (
+        <SkeletonBlock key={index} aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.panel} />
+      ))}
+    </Skeleton>
+  );
+}
+
+export function AddSpotEmptyState(props: { icon: LucideIcon; title: string; message: string }) {
+  const navigation = useAppNavigation();
+  const action = { label: 'Add a spot', icon: Plus, onPress: () => navigation.navigate('SpotForm') };
+  return <EmptyState {...props} action={action} />;
+}
+
+const styles = StyleSheet.create({ cell: { paddingBottom: CARD_GAP }, skeleton: { gap: CARD_GAP } });

@@ -1,0 +1,104 @@
+import { isSpecialRarity } from '@carspotting/domain/rarityTiers';
+import { parseISO } from 'date-fns/parseISO';
+import Check from 'lucide-react-native/icons/check';
+import Images from 'lucide-react-native/icons/images';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import type { SpotSummary } from '../../../api/types';
+import { formatCarName } from '../../../components/formatCarName';
+import { LikeablePhoto } from '../../../components/likes/LikeablePhoto';
+import { LikeButton } from '../../../components/likes/LikeButton';
+import { RarityDiamonds } from '../../../components/RarityDiamonds';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Badge } from '../../../ui/Badge';
+import { formatCount, formatRelativeTime, joinDetails } from '../../../ui/formatting';
+import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
+import { createStylesHook, radii } from '../../../ui/theme';
+import { CarTitle } from '../CarTitle';
+import { Thumbnail } from '../Thumbnail';
+import { useCardMotion } from './useCardMotion';
+
+interface StackCardProps {
+  spot: SpotSummary;
+  /** 0 is the top card, and -1 is the card that was read last. */
+  depth: number;
+  onRead: () => void;
+}
+
+export function StackCard({ spot, depth, onRead }: StackCardProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { gesture, cardStyle, readHintStyle, hasDragged } = useCardMotion(depth, onRead);
+  const isTopCard = depth === 0;
+
+  function openSpot(): void {
+    // The card follows the finger, so a drag ends on the photo as a tap does.
+    if (!hasDragged.get()) navigation.navigate('SpotDetail', { spotId: spot.id });
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Animated.View
+        aria-hidden={!isTopCard}
+        style={[styles.card, isTopCard ? styles.topCard : styles.inactiveCard, cardStyle]}
+      >
+        <LikeablePhoto
+          spot={spot}
+          label={`New spot: ${formatCarName(spot)}, ${formatCount(spot.photoCount, 'photo')}`}
+          onPress={openSpot}
+        >
+          <Thumbnail source={spot}>
+            <Badge label={String(spot.photoCount)} icon={Images} style={styles.photoCount} />
+            {isSpecialRarity(spot.rarity) && (
+              <View style={styles.rarity}>
+                <RarityDiamonds rarity={spot.rarity} isOnPhoto />
+              </View>
+            )}
+            <Animated.View aria-hidden style={[styles.readHint, readHintStyle]}>
+              <Badge label="Read" icon={Check} variant="accent" style={styles.readBadge} />
+            </Animated.View>
+          </Thumbnail>
+        </LikeablePhoto>
+        <View style={styles.footer}>
+          <View style={styles.texts}>
+            <CarTitle spot={spot} variant="figure" />
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {joinDetails([`@${spot.ownerHandle}`, formatRelativeTime(parseISO(spot.createdAt)), spot.localityName])}
+            </Text>
+          </View>
+          <IconButton icon={Check} label="Mark read" variant="raised" diameter={48} onPress={onRead} />
+          <LikeButton spot={spot} variant="accent" />
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    overflow: 'hidden',
+    transformOrigin: 'bottom',
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  topCard: { pointerEvents: 'auto' },
+  inactiveCard: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  photoCount: { position: 'absolute', top: 12, right: 12 },
+  rarity: {
+    position: 'absolute',
+    left: 12,
+    bottom: 12,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoScrim,
+  },
+  readHint: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  readBadge: { transform: [{ scale: 1.6 }] },
+  footer: { padding: 14, paddingTop: 12, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  texts: { flex: 1 },
+}));
