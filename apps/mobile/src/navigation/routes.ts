@@ -2,6 +2,7 @@ import type { Coordinates } from '@carspotting/domain/coordinates';
 import type { Bounds } from '@carspotting/domain/maps/mapBounds';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SearchFilters } from '../services/search/useSpotSearch';
 
 export type TabParamList = {
   Garage: undefined;
@@ -28,6 +29,13 @@ export type RootStackParamList = {
   FollowingFeed: undefined;
   HiddenPosts: undefined;
 
+  /** Spot Detail, starting at `spotId`, for each result of the search with `filters`. */
+  SpotPager: { spotId: string; filters: SearchFilters };
+  Tag: { tag: string };
+  Countries: undefined;
+  Country: { countryCode: string };
+  Brands: undefined;
+  Brand: { brandId: string };
   /** `focus` starts the map at one spot, and selects its pin. */
   GarageMap: { focus: { spotId: string; coordinates: Coordinates } } | undefined;
   /** `countryCode` limits the pins to that country. `focus` starts the map at one place, and lists its spots. */

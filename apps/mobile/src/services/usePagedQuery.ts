@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Page } from '../api/types';
 import { keepFirstPages } from './cache/infiniteData';
@@ -7,6 +7,9 @@ import { useRefresh, type Refresh } from './useRefresh';
 export interface PagedQueryOptions {
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
+  /** After a change of the key, returns the earlier items until the new ones arrive. */
+  keepsPreviousItems?: boolean;
 }
 
 export interface PagedQuery<Item> extends Refresh {
@@ -23,13 +26,14 @@ export interface PagedQuery<Item> extends Refresh {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  options: PagedQueryOptions = {},
+  { keepsPreviousItems, ...options }: PagedQueryOptions = {},
 ): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const { data, error, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery({
       ...options,
       queryKey,
+      placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
       queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
       initialPageParam: null as string | null,
       getNextPageParam: (page) => page.nextCursor,

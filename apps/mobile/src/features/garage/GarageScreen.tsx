@@ -16,6 +16,7 @@ import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { buildGarageQuery } from '../../services/cache/sharedQueries';
+import { useGarageMap } from '../../services/maps/useGarageMap';
 import { useApi } from '../../services/ServicesContext';
 import { useViewerId } from '../../services/session/sessionHooks';
 import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
@@ -27,6 +28,7 @@ import { spacing } from '../../ui/theme';
 import { TitleHeader } from '../../ui/TitleHeader';
 import { ADD_SPOT_BUTTON_CLEARANCE, AddSpotButton } from './AddSpotButton';
 import { DraftList } from './DraftList';
+import { GarageMapPreview } from './GarageMapPreview';
 import { GarageSearchBar } from './GarageSearchBar';
 import { SavedListRow } from './saved/SavedListRow';
 import { SavedPlaceholder } from './saved/SavedPlaceholder';
@@ -44,7 +46,8 @@ export function GarageScreen() {
   const viewerId = useViewerId();
   const garage = useQuery(buildGarageQuery(useApi(), viewerId));
   const queuedSpots = useQueuedSpots();
-  const { refresh, isRefreshing } = useRefresh(garage.refetch);
+  const { spotPins, bounds, refetch: refetchMap } = useGarageMap();
+  const { refresh, isRefreshing } = useRefresh(() => Promise.all([garage.refetch(), refetchMap()]));
   const [searchText, setSearchText] = useState<string | null>(null);
   const deferredSearchText = useDeferredValue(searchText ?? '');
   const brandGroups = garage.data?.brandGroups;
@@ -94,6 +97,7 @@ export function GarageScreen() {
   const header = (
     <View style={styles.header}>
       {garage.data && <GarageLevelPanel garage={garage.data} />}
+      {spotPins && bounds && <GarageMapPreview spotPins={spotPins} bounds={bounds} />}
       <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />
       {isOwnView && <DraftList />}
     </View>

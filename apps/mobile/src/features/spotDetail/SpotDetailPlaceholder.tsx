@@ -1,5 +1,5 @@
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { isNotFoundError } from '../../api/apiError';
 import { BackHeader } from '../../components/BackHeader';
@@ -8,10 +8,13 @@ import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { radii, spacing } from '../../ui/theme';
+import { PageRoleContext } from './pager/pageRole';
 import { DetailBlocks } from './sections/PendingDetails';
 
 /** The screen while the phone knows nothing of the spot: loading, failed or not available. */
 export function SpotDetailPlaceholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const isStandalone = use(PageRoleContext) === 'standalone';
+
   function renderState(): ReactNode {
     if (isNotFoundError(error)) return <NotAvailableState />;
     if (error) return <RetryState title="Couldn’t load this spot" error={error} onRetry={onRetry} />;
@@ -27,7 +30,7 @@ export function SpotDetailPlaceholder({ error, onRetry }: { error: unknown; onRe
 
   return (
     <Screen>
-      <BackHeader title="Spot" />
+      <BackHeader title={isStandalone ? 'Spot' : ''} />
       <ScrollView contentContainerStyle={styles.content}>{renderState()}</ScrollView>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SpotDetailContent } from './SpotDetailContent';
 import { SpotDetailPlaceholder } from './SpotDetailPlaceholder';
@@ -5,7 +6,10 @@ import { useSpotDeletion } from './useSpotDeletion';
 import { useSpotDetail } from './useSpotDetail';
 
 export function SpotDetailScreen({ route }: RootScreenProps<'SpotDetail'>) {
-  const { spotId } = route.params;
+  return <SpotDetailPage spotId={route.params.spotId} />;
+}
+
+export const SpotDetailPage = memo(function SpotDetailPage({ spotId }: { spotId: string }) {
   const currentDetail = useSpotDetail(spotId);
   const { deletedDetail, requestDeletion } = useSpotDeletion(spotId, currentDetail);
   const detail = deletedDetail ?? currentDetail;
@@ -20,4 +24,4 @@ export function SpotDetailScreen({ route }: RootScreenProps<'SpotDetail'>) {
       onDelete={requestDeletion}
     />
   );
-}
+});

@@ -3,6 +3,10 @@ import { AccountLoadingScreen } from '../../features/auth/AccountLoadingScreen';
 import { OnboardingScreen } from '../../features/auth/OnboardingScreen';
 import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
+import { BrandScreen } from '../../features/categories/BrandScreen';
+import { BrandsScreen } from '../../features/categories/BrandsScreen';
+import { CountriesScreen } from '../../features/categories/CountriesScreen';
+import { CountryScreen } from '../../features/categories/CountryScreen';
 import { CommentsScreen } from '../../features/comments/CommentsScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
 import { BallotScreen } from '../../features/discover/carOfDay/BallotScreen';
@@ -29,6 +33,8 @@ import { UserProfileScreen } from '../../features/profile/UserProfileScreen';
 import { RewardSheet } from '../../features/reward/RewardSheet';
 import { BlockedUsersScreen } from '../../features/settings/BlockedUsersScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
+import { TagScreen } from '../../features/search/TagScreen';
+import { SpotPagerScreen } from '../../features/spotDetail/pager/SpotPagerScreen';
 import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
 import { SpotFormScreen } from '../../features/spotForm/SpotFormScreen';
 import { useAccountStage } from '../../services/useAccountStage';
@@ -50,6 +56,12 @@ const memberScreens = (
     <Stack.Screen name="Comments" component={CommentsScreen} />
     <Stack.Screen name="FollowingFeed" component={FollowingFeedScreen} />
     <Stack.Screen name="HiddenPosts" component={HiddenPostsScreen} />
+    <Stack.Screen name="SpotPager" component={SpotPagerScreen} options={EDGE_SWIPE_OPTIONS} />
+    <Stack.Screen name="Tag" component={TagScreen} />
+    <Stack.Screen name="Countries" component={CountriesScreen} />
+    <Stack.Screen name="Country" component={CountryScreen} />
+    <Stack.Screen name="Brands" component={BrandsScreen} />
+    <Stack.Screen name="Brand" component={BrandScreen} />
     <Stack.Screen name="GarageMap" component={GarageMapScreen} options={EDGE_SWIPE_OPTIONS} />
     <Stack.Screen name="DiscoverMap" component={DiscoverMapScreen} options={EDGE_SWIPE_OPTIONS} />
     <Stack.Screen name="CarOfDayBallot" component={BallotScreen} />

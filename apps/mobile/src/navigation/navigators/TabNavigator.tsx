@@ -3,6 +3,7 @@ import { ActivityScreen } from '../../features/activity/ActivityScreen';
 import { DiscoverScreen } from '../../features/discover/DiscoverScreen';
 import { GarageScreen } from '../../features/garage/GarageScreen';
 import { OwnProfileScreen } from '../../features/profile/OwnProfileScreen';
+import { SearchScreen } from '../../features/search/SearchScreen';
 import { usePushRegistration } from '../../services/notifications/usePushRegistration';
 import { useUnreadCount } from '../../services/notifications/useUnreadCount';
 import type { TabParamList } from '../routes';
@@ -26,6 +27,7 @@ export function TabNavigator() {
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Garage" component={GarageScreen} />
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
       <Tabs.Screen name="Activity" component={ActivityScreen} options={{ tabBarBadge: formatBadge(unreadCount) }} />
       <Tabs.Screen name="Profile" component={OwnProfileScreen} />
     </Tabs.Navigator>

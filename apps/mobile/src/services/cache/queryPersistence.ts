@@ -20,7 +20,7 @@ export interface QueryPersistence {
 
 interface QueryPersistenceOptions {
   saveDelayMs: number;
-  /** Hashes of the queries that are never evicted. */
+  /** Hashes of the queries that are never evicted. They grow with the garage, so the size limit excludes them. */
   pinnedQueryHashes: string[];
 }
 
@@ -64,7 +64,9 @@ export function persistQueries(
   function evictQueries(): void {
     const queries = queryCache.getAll();
     let queryCount = queries.length;
-    let characterCount = queries.reduce((sum, query) => sum + getJson(query.queryHash).length, 0);
+    let characterCount = queries
+      .filter((query) => !pinnedQueryHashes.includes(query.queryHash))
+      .reduce((sum, query) => sum + getJson(query.queryHash).length, 0);
     for (const query of queries.filter(isEvictable).sort((first, second) => getUseTime(first) - getUseTime(second))) {
       if (queryCount <= MAX_CACHED_QUERIES && characterCount <= MAX_CACHED_CHARACTERS) return;
       queryCount -= 1;

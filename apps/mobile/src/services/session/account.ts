@@ -68,7 +68,7 @@ export async function openAccount(
   const queryClient = createQueryClient();
   const queryPersistence = persistQueries(queryClient, cache, {
     saveDelayMs: timing.cacheSaveDelayMs,
-    pinnedQueryHashes: [hashKey(queryKeys.me), hashKey(queryKeys.garage(userId))],
+    pinnedQueryHashes: [hashKey(queryKeys.me), hashKey(queryKeys.garage(userId)), hashKey(queryKeys.garageMap)],
   });
 
   let isClosed = false;

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, fixedColors, spacing } from '../../../ui/theme';
+import { PageRoleContext } from '../pager/pageRole';
 
 export const TOP_BAR_HEIGHT = 52;
 const FADE_TRANSITION = { transitionProperty: 'opacity', transitionDuration: 160 } as const;
@@ -27,9 +28,10 @@ export function SpotTopBar({ title, isOverPhoto, children }: SpotTopBarProps) {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const pageRole = use(PageRoleContext);
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
-      {isFocused && isOverPhoto && <StatusBar style="light" />}
+      {isFocused && isOverPhoto && pageRole !== 'adjacent' && <StatusBar style="light" />}
       <LinearGradient
         colors={[fixedColors.backdrop, 'rgba(0, 0, 0, 0.5)', 'rgba(0, 0, 0, 0)']}
         locations={[0, 0.4, 1]}
@@ -44,7 +46,7 @@ export function SpotTopBar({ title, isOverPhoto, children }: SpotTopBarProps) {
           onPress={() => navigation.goBack()}
         />
         <Text variant="navigationTitle" numberOfLines={1} align="center" style={styles.title}>
-          {!isOverPhoto && title}
+          {!isOverPhoto && pageRole === 'standalone' && title}
         </Text>
         {children}
       </View>

@@ -1,17 +1,15 @@
-import { getCountryName } from '@carspotting/domain/countries';
 import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 import { BrandLogo } from '../../../components/BrandLogo';
-import { CountryFlag } from '../../../components/CountryFlag';
 import { RarityLabel } from '../../../components/RarityLabel';
 import { formatDate, joinDetails } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import type { DisplayedSpot } from '../displayedSpot';
+import { LocationLink } from './LocationLink';
 
 export function SpotHeadline({ spot }: { spot: DisplayedSpot }) {
-  const { modelName, trim, countryCode, spottedAt } = spot;
-  const locationName = spot.localityName ?? (countryCode && getCountryName(countryCode));
+  const { modelName, trim, spottedAt } = spot;
   return (
     <View>
       <View style={[styles.row, styles.brandRow]}>
@@ -31,12 +29,7 @@ export function SpotHeadline({ spot }: { spot: DisplayedSpot }) {
           </Text>
         )}
       </View>
-      <View style={styles.row}>
-        {countryCode && <CountryFlag countryCode={countryCode} />}
-        <Text color="textSecondary" style={styles.rowText}>
-          {joinDetails([locationName, spottedAt && formatDate(parseISO(spottedAt)), spot.colour])}
-        </Text>
-      </View>
+      <LocationLink spot={spot} details={joinDetails([spottedAt && formatDate(parseISO(spottedAt)), spot.colour])} />
     </View>
   );
 }
@@ -45,7 +38,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   brandRow: { flexWrap: 'wrap' },
   brandName: { flexGrow: 1 },
-  rowText: { flex: 1 },
   names: { marginTop: 2, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   name: { maxWidth: '100%' },
 });
