@@ -5,6 +5,7 @@ import { avatarsFeature } from './features/avatars/avatarsFeature';
 import { brandsFeature } from './features/brands/brandsFeature';
 import { cardsFeature } from './features/cards/cardsFeature';
 import { commentsFeature } from './features/comments/commentsFeature';
+import { correctionsFeature } from './features/corrections/correctionsFeature';
 import { feedFeature } from './features/feed/feedFeature';
 import { carOfDayFeature } from './features/carOfDay/carOfDayFeature';
 import { dataExportFeature } from './features/dataExport/dataExportFeature';
@@ -55,6 +56,7 @@ export const apiFeatures: ApiFeature[] = [
   feedFeature,
   notificationsFeature,
   reportsFeature,
+  correctionsFeature,
   cardsFeature,
   webPagesFeature,
 ];

@@ -4,6 +4,7 @@ import { socialMigration } from './migrations/0003-social';
 import { discoverMigration } from './migrations/0004-discover';
 import { appleMigration } from './migrations/0005-apple';
 import { cardsMigration } from './migrations/0006-cards';
+import { correctionsMigration } from './migrations/0007-corrections';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -13,4 +14,5 @@ export const migrationScripts: Record<string, string> = {
   '0004-discover': discoverMigration,
   '0005-apple': appleMigration,
   '0006-cards': cardsMigration,
+  '0007-corrections': correctionsMigration,
 };

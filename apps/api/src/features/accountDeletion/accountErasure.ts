@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { runTransaction, type Database, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
+import { eraseDecisionReasons } from '../../services/moderation/decisionLog';
 import { buildAvatarKeyPrefix } from '../../services/photos/mediaKeys';
 import { deleteSpot } from '../../services/spots/spotWrites';
 import { listAppleAuthorizations, revokeAppleAuthorization } from './appleRevocation';
@@ -64,6 +65,7 @@ async function deleteUserRow(transaction: DatabaseTransaction, userId: string, n
   // A request that was authenticated before the deletion can have added a spot since.
   for (const spotId of await listSpotIds(transaction, userId)) await eraseSpot(transaction, spotId, now);
   await transaction.updateTable('report').set({ text: null }).where('reporterId', '=', userId).execute();
+  await eraseDecisionReasons(transaction, userId);
   await transaction.deleteFrom('rateLimitEvent').where('key', 'like', `%:${userId}`).execute();
   await transaction.deleteFrom('user').where('id', '=', userId).execute();
 }

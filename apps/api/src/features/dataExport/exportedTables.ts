@@ -35,6 +35,9 @@ export const EXPORTED_TABLES: { [Table in TableName]?: TableExport<ColumnName<Ta
   pollVote: { userColumns: ['userId'] },
   carOfDay: { spotColumn: 'spotId' },
   carOfDayVote: { userColumns: ['userId'] },
+  correction: { userColumns: ['proposerId'], omittedColumns: ['reviewedBy', 'hasReachedModerators'] },
+  correctionVote: { userColumns: ['userId'] },
+  moderationDecision: { userColumns: ['targetUserId'], omittedColumns: ['moderatorId'] },
 };
 
 /** The tables that reference `user` and are not exported, with the reason. */

@@ -41,7 +41,10 @@ export type SpotColumns = Omit<
 >;
 
 /** A new brand clears a catalog model of the old brand, unless it has that model too (Fiat 500 and Abarth 500). */
-function mergeModelName(current: SpotFields, changes: SpotChanges): string | null {
+export function mergeModelName(
+  current: Pick<SpotFields, 'brandId' | 'modelName'>,
+  changes: SpotChanges,
+): string | null {
   if (changes.modelName !== undefined) return changes.modelName;
   if (current.modelName === null || changes.brandId === undefined) return current.modelName;
   const belongsToOldBrandOnly =

@@ -4,6 +4,7 @@ import type { Database } from '../../database/database';
 import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { PhotoTable } from '../../database/tables/spotTables';
 import { buildCommentCount } from '../comments/commentVisibility';
+import { buildCorrectionCredits } from '../corrections/correctionCredits';
 import { buildOriginalUrl, buildRenditionUrl } from '../photos/photoUrls';
 import { buildFollowStatus } from '../users/followStatus';
 import { buildUserSummary } from '../users/userSummary';
@@ -35,6 +36,7 @@ export function selectSpots(db: Database, viewerId: string, scope: SpotScope = '
     'owner.hp as ownerHp',
     buildFollowStatus(viewerId, eb.ref('spot.ownerId')).as('ownerFollowStatus'),
     buildCommentCount(viewerId).as('commentCount'),
+    buildCorrectionCredits(db, viewerId).as('correctionCredits'),
     sql<boolean>`${buildSpotVisibilityFilter(ANONYMOUS_VIEWER_ID, 'featured')}`.as('isPublic'),
     sql<boolean>`exists (select from "firstAppearance" where "spotId" = spot.id)`.as('isFirstAppearance'),
     sql<boolean>`exists (select from card where "spotId" = spot.id)`.as('hasCard'),
@@ -104,6 +106,7 @@ export function buildSpot(viewer: Viewer, row: SpotRow): Spot {
     isFirstAppearance: row.isFirstAppearance,
     hasCard: row.hasCard,
     carOfDayDate: row.carOfDayDate,
+    correctionCredits: row.correctionCredits,
     photos: row.photos.map((photo) => buildPhoto(viewer.publicUrl, photo, isOwner)),
   };
 }

@@ -4,6 +4,7 @@ import { RARITY_TIERS } from '@carspotting/domain/rarityTiers';
 import { LOCATION_SOURCES, SPOT_VISIBILITIES } from '@carspotting/domain/spotFields';
 import { z } from 'zod';
 import { timestampSchema } from '../../http/schemas';
+import { correctionCreditSchema } from '../corrections/correctionCredits';
 import { followStatusSchema } from '../users/followStatus';
 import { userSummarySchema } from '../users/userSummary';
 
@@ -83,6 +84,7 @@ export const spotSchema = spotSummarySchema
       .enum(['unavailable', 'available', 'cast'])
       .optional()
       .describe("The viewer's vote today. Only `GET /v1/spots/{spotId}` sends it."),
+    correctionCredits: z.array(correctionCreditSchema).describe('Who corrected the current values.'),
     photos: z.array(photoSchema),
   })
   .meta({ id: 'Spot' });

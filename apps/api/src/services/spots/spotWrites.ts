@@ -1,6 +1,7 @@
 // Every write locks in the same order: the spot's claim, the spot, its owner, its models, a card serial counter.
 import type { DatabaseTransaction } from '../../database/database';
 import { syncCardSerialNumber } from '../cards/serialNumbers';
+import { supersedeCorrections } from '../corrections/superseding';
 import { lockModels, settleFirstAppearances } from '../hp/firstAppearances';
 import { syncSpotHpEntries } from '../hp/hpLedger';
 import { enqueueSpotFileDeletion, replaceSpotPhotos, type PreparedPhoto } from '../photos/spotPhotos';
@@ -77,6 +78,7 @@ export async function applySpotChanges(
     await replaceSpotPhotos(transaction, spotId, photos);
     await syncSpotHpEntries(transaction, { id: spotId, ownerId, photoCount }, now);
   }
+  await supersedeCorrections(transaction, { spotId, previous: currentFields, current: columns }, now);
   await settleFirstAppearances(transaction, [previousModelId, columns.modelId], now);
   await syncCardSerialNumber(transaction, spotId, columns);
 }

@@ -1,3 +1,4 @@
+import { applyCarChanges } from '@carspotting/domain/catalog/carChanges';
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { POPULAR_BRAND_IDS } from '@carspotting/domain/catalog/typeAhead';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import { Chip } from '../../../ui/Chip';
 import { ErrorText } from '../../../ui/ErrorText';
 import { ValueRow } from '../../../ui/ValueRow';
 import { useSpotField, useSpotForm, useSpotFormValue } from '../spotFormStore';
-import { applyCarChanges } from './carChanges';
 import { ChipRow } from './ChipRow';
 
 /** Until a brand is chosen, recent and popular brands are one tap away. */

@@ -1,10 +1,10 @@
+import { applyCarChanges } from '@carspotting/domain/catalog/carChanges';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { BrandPicker } from '../../../components/pickers/BrandPicker';
 import { ModelPicker } from '../../../components/pickers/ModelPicker';
 import { ValueRow } from '../../../ui/ValueRow';
 import { useSpotField, useSpotForm } from '../spotFormStore';
-import { applyCarChanges } from './carChanges';
 
 /** Without a brand, it asks for the brand first. */
 export function ModelRow() {

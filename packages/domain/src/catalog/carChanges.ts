@@ -1,8 +1,12 @@
-import { findModel } from '@carspotting/domain/catalog/catalog';
-import { listTrims } from '@carspotting/domain/catalog/typeAhead';
-import type { SpotDraftFields } from '../../../storage/spotDraft';
+import { findModel } from './catalog';
+import { listTrims } from './typeAhead';
 
-type CarFields = Pick<SpotDraftFields, 'brandId' | 'modelName' | 'trim'>;
+/** An unknown model or trim is empty text. */
+interface CarFields {
+  brandId: string | null;
+  modelName: string;
+  trim: string;
+}
 
 function hasCatalogModel({ brandId, modelName }: CarFields): boolean {
   return findModel(brandId ?? '', modelName) !== undefined;

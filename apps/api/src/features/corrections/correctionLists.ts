@@ -1,0 +1,78 @@
+import { CORRECTION_QUORUM } from '@carspotting/domain/corrections';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import {
+  buildPage,
+  buildTimeCursorFilter,
+  PAGE_QUERY_LIMIT,
+  parseCursor,
+  timeSortKeySchema,
+  type Page,
+} from '../../http/pagination';
+import type { SpotSummary } from '../../services/spots/spotSchemas';
+import { fetchSpotPage, selectSpotSummaries } from '../../services/spots/spotSummaries';
+import type { Viewer } from '../../services/viewer';
+import { buildCorrection, selectCorrections, type Correction, type CorrectionQuery } from './correctionItems';
+
+const IS_OPEN = sql<boolean>`correction.status = 'open'`;
+
+async function fetchPage(viewer: Viewer, query: CorrectionQuery, order: 'asc' | 'desc'): Promise<Page<Correction>> {
+  const rows = await query
+    .orderBy('correction.createdAt', order)
+    .orderBy('correction.id', order)
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  return buildPage(
+    rows,
+    (row) => [row.proposedAt, row.correctionId],
+    (row) => buildCorrection(viewer, row),
+  );
+}
+
+function fetchNewestFirst(viewer: Viewer, query: CorrectionQuery, cursor?: string): Promise<Page<Correction>> {
+  return fetchPage(viewer, query.where(buildTimeCursorFilter(cursor, 'correction.createdAt', 'correction.id')), 'desc');
+}
+
+/** Lists other users' open corrections. Those with the viewer's vote stay, so that it can be changed. */
+export function listVotableCorrections(db: Database, viewer: Viewer, cursor?: string): Promise<Page<Correction>> {
+  const query = selectCorrections(db, viewer.viewerId)
+    .where(IS_OPEN)
+    .where('correction.proposerId', '!=', viewer.viewerId);
+  return fetchNewestFirst(viewer, query, cursor);
+}
+
+/** Lists the open corrections of `spotId`. There is at most one per field, so they fit on one page. */
+export function listSpotCorrections(db: Database, viewer: Viewer, spotId: string): Promise<Page<Correction>> {
+  return fetchNewestFirst(viewer, selectCorrections(db, viewer.viewerId).where(IS_OPEN).where('spot.id', '=', spotId));
+}
+
+export function listOwnCorrections(db: Database, viewer: Viewer, cursor?: string): Promise<Page<Correction>> {
+  const query = selectCorrections(db, viewer.viewerId).where('correction.proposerId', '=', viewer.viewerId);
+  return fetchNewestFirst(viewer, query, cursor);
+}
+
+/** Lists the open corrections that `evaluateVotes` calls supported, oldest first. */
+export function listModerationQueue(db: Database, moderator: Viewer, cursor?: string): Promise<Page<Correction>> {
+  let query = selectCorrections(db, moderator.viewerId)
+    .where(IS_OPEN)
+    .where(sql<boolean>`correction."yesVoteCount" + correction."noVoteCount" >= ${CORRECTION_QUORUM}`)
+    .whereRef('correction.yesVoteCount', '>', 'correction.noVoteCount');
+  if (cursor) {
+    const [time, id] = parseCursor(cursor, timeSortKeySchema);
+    query = query.where(sql<boolean>`(correction."createdAt", correction.id) > (${time}::timestamptz, ${id}::uuid)`);
+  }
+  return fetchPage(moderator, query, 'asc');
+}
+
+/** Lists other users' featured spots that have no model and no open correction that proposes one. */
+export function listSpotsWithoutModel(db: Database, viewer: Viewer, cursor?: string): Promise<Page<SpotSummary>> {
+  const hasProposedModel = sql<boolean>`exists (
+    select from correction
+    where "spotId" = spot.id and ${IS_OPEN} and (field = 'modelName' or "newModelName" is not null)
+  )`;
+  const query = selectSpotSummaries(db, viewer.viewerId, 'featured')
+    .where('spot.modelName', 'is', null)
+    .where('spot.ownerId', '!=', viewer.viewerId)
+    .where((eb) => eb.not(hasProposedModel));
+  return fetchSpotPage(viewer, query, cursor);
+}
