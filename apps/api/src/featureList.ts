@@ -23,6 +23,7 @@ import { reportsFeature } from './features/reports/reportsFeature';
 import { savesFeature } from './features/saves/savesFeature';
 import { pollsFeature } from './features/polls/pollsFeature';
 import { searchFeature } from './features/search/searchFeature';
+import { seenBeforeFeature } from './features/seenBefore/seenBeforeFeature';
 import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
 import { uploadsFeature } from './features/uploads/uploadsFeature';
@@ -43,6 +44,7 @@ export const apiFeatures: ApiFeature[] = [
   avatarsFeature,
   brandsFeature,
   platesFeature,
+  seenBeforeFeature,
   searchFeature,
   mapsFeature,
   discoverFeature,

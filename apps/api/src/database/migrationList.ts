@@ -5,6 +5,7 @@ import { discoverMigration } from './migrations/0004-discover';
 import { appleMigration } from './migrations/0005-apple';
 import { cardsMigration } from './migrations/0006-cards';
 import { correctionsMigration } from './migrations/0007-corrections';
+import { seenBeforeMigration } from './migrations/0008-seen-before';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -15,4 +16,5 @@ export const migrationScripts: Record<string, string> = {
   '0005-apple': appleMigration,
   '0006-cards': cardsMigration,
   '0007-corrections': correctionsMigration,
+  '0008-seen-before': seenBeforeMigration,
 };

@@ -10,6 +10,8 @@ export interface UserTable {
   /** Identifies the current avatar file; changes with its pixels. */
   avatarKey: string | null;
   isPrivate: Generated<boolean>;
+  /** Whether the app covers the plates in each new photo. */
+  isPlateCoverEnabled: Generated<boolean>;
   role: Generated<UserRole>;
   /** Sum of the user's `hpEntry` rows, maintained by a trigger. */
   hp: GeneratedAlways<number>;

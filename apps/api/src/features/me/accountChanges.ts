@@ -8,7 +8,12 @@ import { settleFirstAppearancesOfUser } from '../../services/hp/firstAppearances
 import { acceptFollowRequests } from '../../services/users/followRequests';
 
 export const accountChangesSchema = z
-  .object({ handle: handleSchema, country: countryCodeSchema, isPrivate: z.boolean() })
+  .object({
+    handle: handleSchema,
+    country: countryCodeSchema,
+    isPrivate: z.boolean(),
+    isPlateCoverEnabled: z.boolean(),
+  })
   .partial();
 type AccountChanges = z.infer<typeof accountChangesSchema>;
 

@@ -14,6 +14,7 @@ export const meSchema = z
     country: z.string().nullable(),
     avatarUrl: z.string().nullable(),
     isPrivate: z.boolean(),
+    isPlateCoverEnabled: z.boolean().describe('Whether the app covers the plates in each new photo.'),
     role: z.enum(USER_ROLES),
     hp: z.int(),
     level: z.int(),
@@ -27,7 +28,19 @@ export type Me = z.infer<typeof meSchema>;
 export async function getMe(db: Database, { viewerId, publicUrl }: Viewer): Promise<Me> {
   const { avatarKey, suspendedAt, createdAt, ...user } = await db
     .selectFrom('user')
-    .select(['id', 'email', 'handle', 'country', 'avatarKey', 'isPrivate', 'role', 'hp', 'suspendedAt', 'createdAt'])
+    .select([
+      'id',
+      'email',
+      'handle',
+      'country',
+      'avatarKey',
+      'isPrivate',
+      'isPlateCoverEnabled',
+      'role',
+      'hp',
+      'suspendedAt',
+      'createdAt',
+    ])
     .where('id', '=', viewerId)
     .executeTakeFirstOrThrow();
   return {
