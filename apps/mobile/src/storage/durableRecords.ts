@@ -7,6 +7,8 @@ export const DURABLE_FORMAT_VERSION = 1;
 export interface QueuedSpotRecord {
   draft: SpotDraft;
   revision: number;
+  /** True for an edit of a spot that the queue has already published. */
+  isPublished?: boolean;
   uploadedPhotoIds: string[];
   /** Failed attempts since the last Save or Retry. */
   failureCount: number;

@@ -11,6 +11,8 @@ export interface DraftPhoto extends PhotoEdits {
   coordinates: Coordinates | null;
   /** Camera-local time without a zone. */
   capturedAt: string | null;
+  /** Absent unless the plate cover setting was on when the photo was added. */
+  plateRecognition?: 'succeeded' | 'failed';
 }
 
 export interface DraftLocation {

@@ -11,6 +11,11 @@ export const fixedColors = {
   photoScrim: 'rgba(12, 13, 16, 0.72)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   black: '#000000',
+  plateBand: '#17409E',
+  plateBorder: '#C99A00',
+  platePlaceholder: '#80630D',
+  /** The grey that the API paints over a plate. */
+  plateMask: '#202020',
 };
 
 const darkColors = {

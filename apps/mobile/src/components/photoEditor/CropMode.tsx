@@ -14,10 +14,11 @@ import { PhotoStage } from './PhotoStage';
 interface CropModeProps {
   photo: EditablePhoto;
   crop: Crop | null;
+  plateMasks: Box[];
   onChange: (crop: Crop | null) => void;
 }
 
-export function CropMode({ photo, crop, onChange }: CropModeProps) {
+export function CropMode({ photo, crop, plateMasks, onChange }: CropModeProps) {
   const box = useSharedValue<Box>(crop ?? FULL_BOX);
   const aspect = crop?.aspect ?? 'free';
 
@@ -28,7 +29,7 @@ export function CropMode({ photo, crop, onChange }: CropModeProps) {
 
   return (
     <>
-      <PhotoStage photo={photo} highlightedBox={box}>
+      <PhotoStage photo={photo} plateMasks={plateMasks} highlightedBox={box}>
         {(displaySize) => (
           <DraggableBox
             label="Crop area"

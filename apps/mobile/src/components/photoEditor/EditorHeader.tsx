@@ -3,16 +3,18 @@ import { TextButton } from '../../ui/TextButton';
 
 interface EditorHeaderProps {
   title: string;
+  /** Disables Done. */
+  isBusy?: boolean;
   onCancel: () => void;
   onDone: () => void;
 }
 
-export function EditorHeader({ title, onCancel, onDone }: EditorHeaderProps) {
+export function EditorHeader({ title, isBusy, onCancel, onDone }: EditorHeaderProps) {
   return (
     <HeaderBar
       title={title}
       leading={<TextButton label="Cancel" variant="body" color="text" onPress={onCancel} />}
-      trailing={<TextButton label="Done" onPress={onDone} />}
+      trailing={<TextButton label="Done" isDisabled={isBusy} onPress={onDone} />}
     />
   );
 }

@@ -19,10 +19,11 @@ interface FocusModeProps {
   photo: EditablePhoto;
   crop: Box | null;
   focusBox: Box | null;
+  plateMasks: Box[];
   onChange: (focusBox: Box | null) => void;
 }
 
-export function FocusMode({ photo, crop, focusBox, onChange }: FocusModeProps) {
+export function FocusMode({ photo, crop, focusBox, plateMasks, onChange }: FocusModeProps) {
   const bounds = crop ?? FULL_BOX;
   const coverBox = calculateCoverBox({ photoSize: photo, crop, focusBox: null }, THUMBNAIL_ASPECT_RATIO);
   const defaultBox = scaleBox(coverBox, DEFAULT_BOX_SCALE, { bounds, minW: 0, minH: 0, ratio: null });
@@ -37,7 +38,7 @@ export function FocusMode({ photo, crop, focusBox, onChange }: FocusModeProps) {
 
   return (
     <>
-      <PhotoStage photo={photo} highlightedBox={cropBox}>
+      <PhotoStage photo={photo} plateMasks={plateMasks} highlightedBox={cropBox}>
         {(displaySize) => (
           <DraggableBox
             label="Preview frame area"
@@ -51,7 +52,7 @@ export function FocusMode({ photo, crop, focusBox, onChange }: FocusModeProps) {
         )}
       </PhotoStage>
       <View style={styles.row}>
-        <ThumbnailPreview photo={photo} crop={crop} focusBox={box} />
+        <ThumbnailPreview photo={photo} crop={crop} focusBox={box} plateMasks={plateMasks} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{focusBox ? 'Preview' : 'Automatic'}</Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { darkTheme, fixedColors } from '../../ui/theme';
+import { PlateMasks } from '../photos/PlateMasks';
 import { HANDLE_RADIUS } from './DraggableBox';
 import type { EditablePhoto } from './editablePhoto';
 
@@ -14,6 +15,7 @@ const SCRIM_SIDES = ['above', 'below', 'left', 'right'] as const;
 
 interface PhotoStageProps {
   photo: EditablePhoto;
+  plateMasks?: Box[];
   /** The photo is dimmed outside this box. */
   highlightedBox: SharedValue<Box>;
   /** Renders the `DraggableBox`es for the photo's size on screen. */
@@ -21,7 +23,7 @@ interface PhotoStageProps {
 }
 
 /** Shows the whole photo as large as the free space allows. */
-export function PhotoStage({ photo, highlightedBox, children }: PhotoStageProps) {
+export function PhotoStage({ photo, plateMasks = [], highlightedBox, children }: PhotoStageProps) {
   const [area, setArea] = useState<Size | null>(null);
   const displaySize =
     area && fitSize(photo, { width: area.width - 2 * STAGE_MARGIN, height: area.height - 2 * STAGE_MARGIN });
@@ -32,6 +34,7 @@ export function PhotoStage({ photo, highlightedBox, children }: PhotoStageProps)
         <View>
           <View style={[styles.photo, displaySize]}>
             <Image source={{ uri: photo.uri }} contentFit="fill" style={StyleSheet.absoluteFill} />
+            <PlateMasks masks={plateMasks} />
             {SCRIM_SIDES.map((side) => (
               <Scrim key={side} side={side} box={highlightedBox} displaySize={displaySize} />
             ))}

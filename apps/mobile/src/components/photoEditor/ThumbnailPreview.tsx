@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { radii } from '../../ui/theme';
+import { PlateMasks } from '../photos/PlateMasks';
 import type { EditablePhoto } from './editablePhoto';
 
 const WIDTH = 138;
@@ -14,10 +15,11 @@ interface ThumbnailPreviewProps {
   photo: EditablePhoto;
   crop: Box | null;
   focusBox: SharedValue<Box>;
+  plateMasks: Box[];
 }
 
 /** The 3:2 thumbnail as the API will frame it, following `focusBox` during a drag. */
-export function ThumbnailPreview({ photo, crop, focusBox }: ThumbnailPreviewProps) {
+export function ThumbnailPreview({ photo, crop, focusBox, plateMasks }: ThumbnailPreviewProps) {
   const { width, height } = photo;
   const frame = useDerivedValue(() =>
     calculateThumbnailFrame({ photoSize: { width, height }, crop, focusBox: focusBox.get() }),
@@ -43,6 +45,7 @@ export function ThumbnailPreview({ photo, crop, focusBox }: ThumbnailPreviewProp
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}
           />
+          <PlateMasks masks={plateMasks} />
         </Animated.View>
       </Animated.View>
     </View>

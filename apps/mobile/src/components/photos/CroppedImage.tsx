@@ -1,12 +1,8 @@
 import type { Box } from '@carspotting/domain/photoEdits';
 import { Image } from 'expo-image';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { fixedColors } from '../../ui/theme';
-
-/** Positions a view at `box`, in fractions of its parent. */
-export function buildBoxStyle({ x, y, w, h }: Box): ViewStyle {
-  return { position: 'absolute', left: `${x * 100}%`, top: `${y * 100}%`, width: `${w * 100}%`, height: `${h * 100}%` };
-}
+import { StyleSheet, View } from 'react-native';
+import { buildBoxStyle } from './boxStyle';
+import { PlateMasks } from './PlateMasks';
 
 interface CroppedImageProps {
   uri: string;
@@ -22,9 +18,7 @@ export function CroppedImage({ uri, box, plateMasks = [], blurRadius }: CroppedI
     <View aria-hidden style={styles.frame}>
       <View style={buildBoxStyle(imageBox)}>
         <Image source={{ uri }} contentFit="fill" blurRadius={blurRadius} style={StyleSheet.absoluteFill} />
-        {plateMasks.map((mask, index) => (
-          <View key={index} style={[buildBoxStyle(mask), styles.mask]} />
-        ))}
+        <PlateMasks masks={plateMasks} />
       </View>
     </View>
   );
@@ -32,5 +26,4 @@ export function CroppedImage({ uri, box, plateMasks = [], blurRadius }: CroppedI
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  mask: { backgroundColor: fixedColors.black },
 });

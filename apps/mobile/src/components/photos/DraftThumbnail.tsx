@@ -3,7 +3,8 @@ import { calculateCoverBox, calculateThumbnailFrame } from '@carspotting/domain/
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../services/ServicesContext';
 import type { DraftPhoto } from '../../storage/spotDraft';
-import { buildBoxStyle, CroppedImage } from './CroppedImage';
+import { buildBoxStyle } from './boxStyle';
+import { CroppedImage } from './CroppedImage';
 
 const FILL_BLUR_RADIUS = 30;
 

@@ -19,6 +19,7 @@ import { ListRow } from '../../ui/ListRow';
 import { RowSection } from '../../ui/RowSection';
 import { spacing } from '../../ui/theme';
 import { AccountCard } from './AccountCard';
+import { PlateCoverSwitch } from './PlateCoverSwitch';
 import { PrivateAccountSwitch } from './PrivateAccountSwitch';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               onPress={() => navigation.navigate('FollowRequests')}
             />
           )}
+          <PlateCoverSwitch isEnabled={me.isPlateCoverEnabled} />
           <ListRow icon={EyeOff} title="Hidden posts" onPress={() => navigation.navigate('HiddenPosts')} />
           <ListRow icon={Ban} title="Blocked accounts" onPress={() => navigation.navigate('BlockedUsers')} />
         </RowSection>

@@ -7,6 +7,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { SaveButton } from '../../components/likes/SaveButton';
+import { SeenBeforeLink } from '../../components/SeenBeforeLink';
 import { useViewerId } from '../../services/session/sessionHooks';
 import { useRefresh } from '../../services/useRefresh';
 import { Badge } from '../../ui/Badge';
@@ -80,6 +81,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           <SpotStory spot={spot} />
           {publishedSpot && <CarOfDayVote spot={publishedSpot} />}
           <SpotFacts spot={spot} isOwner={isOwner} />
+          {spot.plate && <SeenBeforeLink spotId={spot.id} plate={spot.plate} />}
           {publishedSpot && <CommentsPreview spot={publishedSpot} />}
         </View>
       </ScrollView>
@@ -93,6 +95,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           spot={spot}
           isOwner={isOwner}
           isQueued={queuedSpot !== undefined}
+          isPublished={queuedSpot?.isPublished ?? true}
           isOverPhoto={isOverPhoto}
           onDelete={onDelete}
         />

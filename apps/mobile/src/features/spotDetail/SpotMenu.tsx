@@ -18,12 +18,14 @@ interface SpotMenuProps {
   spot: DisplayedSpot;
   isOwner: boolean;
   isQueued: boolean;
+  /** Also true while an edit of the published spot is queued. */
+  isPublished: boolean;
   isOverPhoto: boolean;
   onDelete: () => void;
 }
 
 /** The top bar's menu. */
-export function SpotMenu({ spot, isOwner, isQueued, isOverPhoto, onDelete }: SpotMenuProps) {
+export function SpotMenu({ spot, isOwner, isQueued, isPublished, isOverPhoto, onDelete }: SpotMenuProps) {
   const { id: spotId, ownerId, ownerHandle, hidden } = spot;
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -45,7 +47,7 @@ export function SpotMenu({ spot, isOwner, isQueued, isOverPhoto, onDelete }: Spo
     !isOwner && { title: 'Report spot', icon: Flag, onPress: () => setIsReporting(true) },
     !isOwner && owner && { title: `Block @${owner.handle}`, icon: Ban, isDestructive: true, onPress: blockOwner },
     isOwner && {
-      title: isQueued ? 'Discard spot' : 'Delete spot',
+      title: isPublished ? 'Delete spot' : 'Discard spot',
       icon: Trash,
       isDestructive: true,
       onPress: onDelete,

@@ -15,7 +15,7 @@ const DELETE_CONFIRMATION = {
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard this spot?',
-  message: 'It hasn’t been uploaded, so it will be lost.',
+  message: 'Its upload stops and the spot is deleted. This can’t be undone.',
   confirmLabel: 'Discard',
   isDestructive: true,
 };
@@ -36,11 +36,12 @@ export function useSpotDeletion(spotId: string, detail: SpotDetail): SpotDeletio
 
   async function requestDeletion(): Promise<void> {
     const isQueued = detail.queuedSpot !== undefined;
-    if (!(await dialogs.requestConfirmation(isQueued ? DISCARD_CONFIRMATION : DELETE_CONFIRMATION))) return;
+    const isPublished = detail.queuedSpot?.isPublished ?? true;
+    if (!(await dialogs.requestConfirmation(isPublished ? DELETE_CONFIRMATION : DISCARD_CONFIRMATION))) return;
     setDeletedDetail(detail);
     try {
       await (isQueued ? account.uploadQueue.discardSpot(spotId) : deleteSpot(account, spotId));
-      showToast(isQueued ? 'Spot discarded' : 'Spot deleted');
+      showToast(isPublished ? 'Spot deleted' : 'Spot discarded');
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setDeletedDetail(null);

@@ -1,8 +1,11 @@
 import { calculateExtraPhotoHp, HP_PER_SPOT } from '@carspotting/domain/hp';
-import type { DraftErrors } from '../../services/drafts/draftConversion';
+import { useRef, useState } from 'react';
+import { BrandPicker } from '../../components/pickers/BrandPicker';
+import { validateDraft, type DraftErrors } from '../../services/drafts/draftConversion';
+import { useMe } from '../../services/session/sessionHooks';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
-import { useSpotForm, useSpotFormValue } from './spotFormStore';
+import { useSpotField, useSpotForm, useSpotFormValue } from './spotFormStore';
 import type { SpotSave } from './useSpotSave';
 
 const FIELD_LABELS: Record<keyof DraftErrors, string> = {
@@ -29,20 +32,58 @@ function describeErrors(errors: DraftErrors): string | null {
   return `Check the ${labels.length > 0 ? `${labels.join(', ')} and ` : ''}${lastLabel} first.`;
 }
 
+/** Without a brand, the button asks for one and then saves, so that any brand costs one tap. */
 export function SaveFooter({ save, hasAutosaveFailed }: { save: SpotSave; hasAutosaveFailed: boolean }) {
-  const isNewSpot = useSpotForm().mode === 'draft';
+  const form = useSpotForm();
+  const isNewSpot = form.mode === 'draft';
+  const isPlateCoverEnabled = useMe().data?.isPlateCoverEnabled;
+  const brandId = useSpotField('brandId');
   const photoCount = useSpotFormValue(({ draft }) => draft.photos.length);
   const isImporting = useSpotFormValue(({ pendingPhotoCount }) => pendingPhotoCount > 0);
   const errorSummary = useSpotFormValue(({ errors }) => describeErrors(errors));
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isSavePending = useRef(false);
   const progressText = save.uploadProgress === null ? undefined : `${Math.round(save.uploadProgress * 100)}%`;
+  const detail = isNewSpot ? `+${HP_PER_SPOT + calculateExtraPhotoHp(photoCount)} HP` : progressText;
+
+  function getLabel(): string {
+    if (isImporting) return isPlateCoverEnabled ? 'Covering plates…' : 'Adding photos…';
+    if (photoCount > 0 && brandId === null) return 'Pick brand and save';
+    return isNewSpot ? 'Save spot' : 'Save changes';
+  }
+
+  function requestSave(): void {
+    const isOnlyBrandMissing = Object.keys(validateDraft(form.getValue().draft)).join() === 'brandId';
+    if (isOnlyBrandMissing) setIsPickerVisible(true);
+    else void save.saveSpot();
+  }
+
+  function selectBrand(selectedBrandId: string): void {
+    form.updateFields({ brandId: selectedBrandId });
+    isSavePending.current = true;
+  }
+
+  /** iOS cannot replace the screen, or show a dialog, until the picker is gone. */
+  function runPendingSave(): void {
+    if (isSavePending.current) void save.saveSpot();
+    isSavePending.current = false;
+  }
+
   return (
     <>
       <ErrorText message={errorSummary ?? save.errorMessage ?? (hasAutosaveFailed ? AUTOSAVE_FAILURE_MESSAGE : null)} />
       <Button
-        label={isNewSpot ? 'Save spot' : 'Save changes'}
-        detail={isNewSpot ? `+${HP_PER_SPOT + calculateExtraPhotoHp(photoCount)} HP` : progressText}
+        label={getLabel()}
+        detail={isImporting ? undefined : detail}
         isBusy={save.isSaving || isImporting}
-        onPress={save.saveSpot}
+        onPress={requestSave}
+      />
+      <BrandPicker
+        isVisible={isPickerVisible}
+        brandId={brandId}
+        onSelect={selectBrand}
+        onRequestClose={() => setIsPickerVisible(false)}
+        onClosed={runPendingSave}
       />
     </>
   );

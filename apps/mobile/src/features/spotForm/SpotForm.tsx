@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../api/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsPlateLookupAvailable } from '../../services/plates/useIsPlateLookupAvailable';
 import { useAdapters } from '../../services/ServicesContext';
 import type { SpotDraft } from '../../storage/spotDraft';
 import { FormLayout } from '../../ui/FormLayout';
@@ -15,6 +16,8 @@ import { LeaveGuard } from './LeaveGuard';
 import { createLocationChooser } from './location/locationChooser';
 import { LocationRow } from './location/LocationRow';
 import { PhotoSection } from './photos/PhotoSection';
+import { PlateLookupPanel } from './plate/PlateLookupPanel';
+import { SeenBeforeRow } from './plate/SeenBeforeRow';
 import { SaveFooter } from './SaveFooter';
 import { createSpotFormStore, SpotFormContext, useSpotForm, type SpotFormMode } from './spotFormStore';
 import { useDraftAutosave } from './useDraftAutosave';
@@ -43,6 +46,7 @@ function SpotFormContent() {
   const { location } = useAdapters();
   const [locationChooser] = useState(() => createLocationChooser(form, location));
   const { autosave, hasAutosaveFailed } = useDraftAutosave();
+  const isPlateLookupAvailable = useIsPlateLookupAvailable();
   const isSavedRef = useRef(false);
   const save = useSpotSave(autosave, () => {
     isSavedRef.current = true;
@@ -56,6 +60,8 @@ function SpotFormContent() {
       <FormLayout footer={<SaveFooter save={save} hasAutosaveFailed={hasAutosaveFailed} />}>
         <View style={[styles.sections, save.isSaving && styles.locked]}>
           <PhotoSection locationChooser={locationChooser} />
+          {isPlateLookupAvailable && <PlateLookupPanel />}
+          {isPlateLookupAvailable && <SeenBeforeRow />}
           <RowPanel>
             <BrandRow />
             <ModelRow />
@@ -63,6 +69,7 @@ function SpotFormContent() {
             <VisibilityRow />
           </RowPanel>
           <DetailsSection />
+          {!isPlateLookupAvailable && <SeenBeforeRow />}
           <StorySection />
         </View>
       </FormLayout>

@@ -3,6 +3,7 @@ import type { Photo } from '../../api/types';
 import { validateDraft, type DraftErrors } from '../../services/drafts/draftConversion';
 import { createObservable, type Observable } from '../../storage/observable';
 import type { DraftPhoto, SpotDraft, SpotDraftFields } from '../../storage/spotDraft';
+import { applyUserChanges } from './plate/lookupRules';
 
 /** What the form opened on. Only a `draft` is autosaved. */
 export type SpotFormMode = 'draft' | 'queued' | 'published';
@@ -12,7 +13,7 @@ export interface SpotFormState {
   /** Empty until the first Save, then recomputed on each change. */
   errors: DraftErrors;
   hasTriedToSave: boolean;
-  /** Picked photos that are still being converted. */
+  /** Picked photos that are still being converted or checked for plates. */
   pendingPhotoCount: number;
   /** Published photos whose original is not on the phone. */
   remotePhotos: Photo[];
@@ -24,7 +25,9 @@ export interface SpotFormStore extends Observable<SpotFormState> {
   mode: SpotFormMode;
   initialDraft: SpotDraft;
   updateState(changes: Partial<SpotFormState>): void;
+  /** For the user's own changes, which take a field over from the plate lookup. */
   updateFields(changes: Partial<SpotDraftFields>): void;
+  replaceFields(fields: SpotDraftFields): void;
   updatePhotos(updater: (photos: DraftPhoto[]) => DraftPhoto[]): void;
 }
 
@@ -43,16 +46,18 @@ export function createSpotFormStore(mode: SpotFormMode, initialDraft: SpotDraft,
     setValue({ ...state, errors: state.hasTriedToSave ? validateDraft(state.draft) : {} });
   }
 
+  function replaceFields(fields: SpotDraftFields): void {
+    updateState({ draft: { ...getValue().draft, fields } });
+  }
+
   return {
     mode,
     initialDraft,
     getValue,
     subscribe,
     updateState,
-    updateFields(changes) {
-      const { draft } = getValue();
-      updateState({ draft: { ...draft, fields: { ...draft.fields, ...changes } } });
-    },
+    replaceFields,
+    updateFields: (changes) => replaceFields(applyUserChanges(getValue().draft.fields, changes)),
     updatePhotos(updater) {
       const { draft } = getValue();
       updateState({ draft: { ...draft, photos: updater(draft.photos) } });

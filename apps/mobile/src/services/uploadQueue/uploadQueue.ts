@@ -54,10 +54,13 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
     await store.write(() => {
       const previousRecord = queuedSpots.getRow(draft.id);
       const savedAt = draft.savedAt ?? previousRecord?.draft.savedAt ?? format(new Date(), "yyyy-MM-dd'T'HH:mm:ss");
+      // Only this queue sets `savedAt`, so a draft that has it and is not queued has left by being published.
+      const isPublished = previousRecord ? previousRecord.isPublished : draft.savedAt !== undefined;
       drafts.deleteRow(draft.id);
       queuedSpots.setRow(draft.id, {
         ...NO_FAILURE,
         draft: { ...draft, savedAt },
+        isPublished,
         revision: store.takeNextRevision(),
         uploadedPhotoIds: previousRecord?.uploadedPhotoIds ?? [],
       });

@@ -7,6 +7,8 @@ import type { ActiveUpload } from './uploadWorker';
 
 export interface QueuedSpot {
   draft: SpotDraft;
+  /** True for an edit of a spot that others can already see. */
+  isPublished: boolean;
   status: 'waiting' | 'uploading' | 'failed';
   /** From 0 to 1, over all photos. */
   progress: number;
@@ -15,13 +17,14 @@ export interface QueuedSpot {
 }
 
 function describeQueuedSpot(record: QueuedSpotRecord, activeUpload: ActiveUpload | null): QueuedSpot {
-  const { draft, uploadedPhotoIds, isFailed, errorMessage } = record;
+  const { draft, uploadedPhotoIds, isFailed, errorMessage, isPublished = false } = record;
   if (!isFailed && activeUpload?.spotId === draft.id) {
-    return { draft, status: 'uploading', progress: activeUpload.progress, errorMessage };
+    return { draft, isPublished, status: 'uploading', progress: activeUpload.progress, errorMessage };
   }
   const uploadedCount = draft.photos.filter(({ id }) => uploadedPhotoIds.includes(id)).length;
   return {
     draft,
+    isPublished,
     status: isFailed ? 'failed' : 'waiting',
     progress: uploadedCount / draft.photos.length,
     errorMessage,

@@ -1,6 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Crop from 'lucide-react-native/icons/crop';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActionSheet, type SheetAction } from '../../../ui/ActionSheet';
@@ -10,14 +11,24 @@ interface PhotoMenuProps {
   index: number;
   photoCount: number;
   onCrop: () => void;
+  onCoverPlate: () => void;
   onMove: (targetIndex: number) => void;
   onRemove: () => void;
   onRequestClose: () => void;
 }
 
-export function PhotoMenu({ index, photoCount, onCrop, onMove, onRemove, ...sheetProps }: PhotoMenuProps) {
+export function PhotoMenu({
+  index,
+  photoCount,
+  onCrop,
+  onCoverPlate,
+  onMove,
+  onRemove,
+  ...sheetProps
+}: PhotoMenuProps) {
   const actions: (SheetAction | false)[] = [
     { title: 'Crop and frame', icon: Crop, onPress: onCrop },
+    { title: 'Cover plate', icon: ShieldCheck, onPress: onCoverPlate },
     index > 0 && { title: 'Make cover', icon: Star, onPress: () => onMove(0) },
     index > 1 && { title: 'Move earlier', icon: ArrowLeft, onPress: () => onMove(index - 1) },
     index < photoCount - 1 && { title: 'Move later', icon: ArrowRight, onPress: () => onMove(index + 1) },

@@ -16,6 +16,7 @@ import { useSpotForm, useSpotFormValue } from '../spotFormStore';
 import { FirstPhotoButtons } from './FirstPhotoButtons';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoMenu } from './PhotoMenu';
+import { PlateCoverNotice } from './PlateCoverNotice';
 import { usePhotoEditing } from './usePhotoEditing';
 import { usePhotoImport } from './usePhotoImport';
 
@@ -70,7 +71,7 @@ export function PhotoSection({ locationChooser }: { locationChooser: LocationCho
           pendingPhotoCount={pendingPhotoCount}
           downloadingPhotoId={editing.downloadingPhotoId}
           onAdd={() => setOpenMenu('source')}
-          onCrop={editing.openEditor}
+          onCrop={(photo) => editing.openEditor(photo, 'crop')}
           onMove={movePhoto}
           onOpenMenu={({ id }) => {
             setMenuPhotoId(id);
@@ -83,6 +84,7 @@ export function PhotoSection({ locationChooser }: { locationChooser: LocationCho
           <ListRow {...filesAction} />
         </RowPanel>
       )}
+      <PlateCoverNotice photos={photos} onReview={(photo) => editing.openEditor(photo, 'coverPlate')} />
       <ErrorText message={photoImport.errorMessage ?? editing.errorMessage ?? validationError} />
       {photoImport.accessFailure && (
         <PhotoAccessNotice failure={photoImport.accessFailure} onChoose={photoImport.addPhotos} />
@@ -97,7 +99,8 @@ export function PhotoSection({ locationChooser }: { locationChooser: LocationCho
         isVisible={openMenu === 'photo'}
         index={photos.findIndex(({ id }) => id === menuPhotoId)}
         photoCount={photos.length}
-        onCrop={() => menuPhoto && editing.openEditor(menuPhoto)}
+        onCrop={() => menuPhoto && editing.openEditor(menuPhoto, 'crop')}
+        onCoverPlate={() => menuPhoto && editing.openEditor(menuPhoto, 'coverPlate')}
         onMove={(targetIndex) => menuPhoto && movePhoto(menuPhoto, targetIndex)}
         onRemove={() => menuPhoto && removePhoto(menuPhoto)}
         onRequestClose={() => setOpenMenu(null)}
@@ -107,6 +110,7 @@ export function PhotoSection({ locationChooser }: { locationChooser: LocationCho
           isVisible={editing.isEditorVisible}
           photo={{ ...editing.photo, uri: photoFiles.getFileUri(editing.photo.fileName) }}
           initialEdits={editing.photo}
+          initialMode={editing.initialMode}
           onDone={applyEdits}
           onCancel={editing.closeEditor}
         />

@@ -1,19 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getErrorMessage } from '../../../api/apiError';
+import type { EditorMode } from '../../../components/photoEditor/PhotoEditor';
 import { useAccount } from '../../../services/ServicesContext';
-import { downloadOriginal } from '../../../services/spots/ownSpots';
 import type { DraftPhoto } from '../../../storage/spotDraft';
 import { useSpotForm } from '../spotFormStore';
+import { loadOriginal } from './loadOriginal';
 
 export interface PhotoEditing {
   /** Stays set while the editor closes. */
   photo: DraftPhoto | null;
+  initialMode: EditorMode;
   isEditorVisible: boolean;
   downloadingPhotoId: string | null;
   errorMessage: string | null;
   /** Downloads the original of a published photo first. */
-  openEditor: (photo: DraftPhoto) => void;
+  openEditor: (photo: DraftPhoto, mode: EditorMode) => void;
   closeEditor: () => void;
 }
 
@@ -21,28 +23,24 @@ export function usePhotoEditing(): PhotoEditing {
   const form = useSpotForm();
   const account = useAccount();
   const [photo, setPhoto] = useState<DraftPhoto | null>(null);
+  const [initialMode, setInitialMode] = useState<EditorMode>('crop');
   const [isEditorVisible, setIsEditorVisible] = useState(false);
 
-  const download = useMutation({
-    async mutationFn(photoId: string) {
-      const remotePhoto = form.getValue().remotePhotos.find(({ id }) => id === photoId);
-      if (!remotePhoto) return;
-      await downloadOriginal(account, remotePhoto);
-      form.updateState({ remotePhotos: form.getValue().remotePhotos.filter(({ id }) => id !== photoId) });
-    },
-  });
+  const download = useMutation({ mutationFn: (nextPhoto: DraftPhoto) => loadOriginal(form, account, nextPhoto) });
 
-  function showEditor(nextPhoto: DraftPhoto): void {
+  function showEditor(nextPhoto: DraftPhoto, mode: EditorMode): void {
     setPhoto(nextPhoto);
+    setInitialMode(mode);
     setIsEditorVisible(true);
   }
 
   return {
     photo,
+    initialMode,
     isEditorVisible,
-    downloadingPhotoId: download.isPending ? download.variables : null,
+    downloadingPhotoId: download.isPending ? download.variables.id : null,
     errorMessage: download.error && `The photo couldn’t be loaded for editing. ${getErrorMessage(download.error)}`,
-    openEditor: (nextPhoto) => download.mutate(nextPhoto.id, { onSuccess: () => showEditor(nextPhoto) }),
+    openEditor: (nextPhoto, mode) => download.mutate(nextPhoto, { onSuccess: () => showEditor(nextPhoto, mode) }),
     closeEditor: () => setIsEditorVisible(false),
   };
 }

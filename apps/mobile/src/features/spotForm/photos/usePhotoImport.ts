@@ -1,9 +1,11 @@
 import { LIMITS } from '@carspotting/domain/limits';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { pickPhotos, type PhotoAccessFailure, type PhotoSource } from '../../../components/photoSource/photoSources';
 import { useAccount, useAdapters } from '../../../services/ServicesContext';
+import { useMe } from '../../../services/session/sessionHooks';
 import { formatCount } from '../../../ui/formatting';
 import { useSpotForm } from '../spotFormStore';
+import { coverPlates } from './automaticPlateCover';
 import { importPhoto, type ImportResult } from './importPhoto';
 
 export interface PhotoImport {
@@ -23,19 +25,29 @@ function describeFailures(statuses: ImportResult['status'][]): string | null {
 export function usePhotoImport(onPhotoAdded: (source: PhotoSource) => void): PhotoImport {
   const form = useSpotForm();
   const adapters = useAdapters();
-  const { userId } = useAccount();
+  const { userId, photoFileCleaner } = useAccount();
+  const isPlateCoverEnabled = useMe().data?.isPlateCoverEnabled;
   const [accessFailure, setAccessFailure] = useState<PhotoAccessFailure | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isRunning = useRef(false);
+  const isFormOpen = useRef(false);
+  useEffect(() => {
+    isFormOpen.current = true;
+    return () => void (isFormOpen.current = false);
+  }, []);
 
   async function importPhotos(uris: string[], source: PhotoSource): Promise<void> {
     const statuses: ImportResult['status'][] = [];
     form.updateState({ pendingPhotoCount: uris.length });
     for (const uri of uris) {
+      if (!isFormOpen.current) return;
       const result = await importPhoto(adapters, userId, uri);
       statuses.push(result.status);
       if (result.status === 'imported') {
-        form.updatePhotos((photos) => [...photos, result.photo]);
+        // The photo enters the draft with its masks, so neither Save nor an autosave can take it without them.
+        const photo = isPlateCoverEnabled ? await coverPlates(adapters, result.photo) : result.photo;
+        if (!isFormOpen.current) return photoFileCleaner.deleteUnusedFiles([photo]);
+        form.updatePhotos((photos) => [...photos, photo]);
         onPhotoAdded(source);
       }
       form.updateState({ pendingPhotoCount: uris.length - statuses.length });

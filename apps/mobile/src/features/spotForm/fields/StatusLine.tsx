@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import type { ColorName } from '../../../ui/theme';
+
+const MIN_MESSAGE_WIDTH = 112;
+
+interface StatusLineProps {
+  icon: LucideIcon;
+  iconColor?: ColorName;
+  textColor?: ColorName;
+  text: ReactNode;
+  hint?: string;
+  /** The trailing button. With large text it wraps to its own line. */
+  children?: ReactNode;
+}
+
+export function StatusLine({ icon, iconColor = 'textSecondary', textColor, text, hint, children }: StatusLineProps) {
+  const minWidth = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.line}>
+      <View aria-live="polite" style={[styles.message, { minWidth }]}>
+        <Icon icon={icon} size={16} color={iconColor} />
+        <View style={styles.texts}>
+          <Text variant="caption" color={textColor}>
+            {text}
+          </Text>
+          {hint && (
+            <Text variant="caption" color="textSecondary">
+              {hint}
+            </Text>
+          )}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  message: { flex: 1, paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  texts: { flex: 1 },
+});
