@@ -1,0 +1,32 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { StyleSheet, View } from 'react-native';
+import type { Correction } from '../../services/corrections/correctionQueries';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+
+const EMPTY_VALUE_LABEL = 'Unknown';
+
+/** The old value, struck through, and the proposed one. */
+export function ValueChange({ correction: { oldValueLabel, newValueLabel } }: { correction: Correction }) {
+  const oldText = oldValueLabel ?? EMPTY_VALUE_LABEL;
+  return (
+    <View accessible aria-label={`From ${oldText} to ${newValueLabel}`} style={styles.change}>
+      <Text variant="heading" color="textSecondary" style={[styles.value, oldValueLabel !== null && styles.oldValue]}>
+        {oldText}
+      </Text>
+      <View style={styles.newValue}>
+        <Icon icon={ArrowRight} size={16} />
+        <Text variant="heading" style={styles.value}>
+          {newValueLabel}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  value: { flexShrink: 1 },
+  oldValue: { textDecorationLine: 'line-through' },
+  newValue: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+});
