@@ -5,7 +5,6 @@ import path from 'node:path';
 
 const OUTPUT_PATH = 'apps/mobile/src/features/licences/packageLicences.json';
 const BUNDLED_WORKSPACES = ['apps/mobile', 'packages/domain'];
-const FONT_SCOPE = '@expo-google-fonts/';
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
 
 interface Manifest {
@@ -49,6 +48,4 @@ function readLicence(directory: string): { name: string; summary: string; text: 
 
 const directories = new Set(BUNDLED_WORKSPACES.flatMap(listDependencyDirectories));
 const licences = [...directories].map(readLicence).sort((first, second) => first.name.localeCompare(second.name, 'en'));
-const fonts = licences.filter(({ name }) => name.startsWith(FONT_SCOPE));
-const software = licences.filter(({ name }) => !name.startsWith(FONT_SCOPE));
-writeFileSync(OUTPUT_PATH, `${JSON.stringify({ fonts, software }, null, 2)}\n`);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(licences, null, 2)}\n`);

@@ -12,6 +12,8 @@ export const USER_TEXTS = {
   localityName: 'townofuser',
   comment: 'commentofuser',
   report: 'reportofuser',
+  correction: 'correctionofuser',
+  moderationReason: 'reasonaboutuser',
 };
 
 export const OTHER_USER_TEXTS = { caption: 'captionofother', plate: 'PLATE88', report: 'reportofother' };
@@ -49,6 +51,15 @@ export async function createAccountScenario() {
     caption: OTHER_USER_TEXTS.caption,
     plate: OTHER_USER_TEXTS.plate,
   });
+
+  await sendPost(user, `/v1/spots/${spot.id}/card`, undefined);
+  const correction = { field: 'colour', newValue: 'Red', reason: USER_TEXTS.correction };
+  await sendPost(user, `/v1/spots/${otherSpot.id}/corrections`, correction);
+  await api.pool.query(
+    `insert into "moderationDecision" (action, "targetType", "targetUserId", reason, "createdAt")
+     values ('reinstate', 'user', $1, $2, now())`,
+    [user.id, USER_TEXTS.moderationReason],
+  );
 
   await requests.followUser(user, otherUser);
   await requests.likeSpot(user, otherSpot);

@@ -38,6 +38,7 @@ export const EXPORTED_TABLES: { [Table in TableName]?: TableExport<ColumnName<Ta
   correction: { userColumns: ['proposerId'], omittedColumns: ['reviewedBy', 'hasReachedModerators'] },
   correctionVote: { userColumns: ['userId'] },
   moderationDecision: { userColumns: ['targetUserId'], omittedColumns: ['moderatorId'] },
+  card: { userColumns: ['ownerId'] },
 };
 
 /** The tables that reference `user` and are not exported, with the reason. */

@@ -11,13 +11,18 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { useToast } from '../../ui/Toast';
 import { ExplanationList, type Explanation } from './ExplanationList';
 
 const EXPORT_FILE_NAME = 'car-spotting-export.zip';
 const FAILURE_MESSAGE = 'Your export couldn’t be downloaded. Check your internet and free space, and try again later.';
 
 const EXPLANATIONS: Explanation[] = [
-  { icon: Images, title: 'Your original photos', text: 'Uncropped, with your avatar. Use Wi-Fi for a big garage.' },
+  {
+    icon: Images,
+    title: 'Your original photos',
+    text: 'Uncropped, with your avatar. A big garage makes a big file, so use Wi-Fi.',
+  },
   {
     icon: FileText,
     title: 'Everything you added',
@@ -30,10 +35,14 @@ const EXPLANATIONS: Explanation[] = [
 export function DataExportRow() {
   const { apiUrl, sharing } = useAdapters();
   const authHeaders = useAuthHeaders();
+  const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const download = useMutation({
     mutationFn: () => sharing.shareDownload(`${apiUrl}/v1/me/export`, authHeaders, EXPORT_FILE_NAME, 'application/zip'),
     onSuccess: () => setIsSheetVisible(false),
+    onError() {
+      if (!isSheetVisible) showToast(FAILURE_MESSAGE);
+    },
   });
 
   function openSheet(): void {

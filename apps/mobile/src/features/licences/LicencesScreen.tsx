@@ -28,9 +28,8 @@ export function LicencesScreen() {
     <Screen>
       <BackHeader title="Licences" />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.screenMargin }]}>
-        <RowSection title="Maps, logos and data">{CREDITS.map(renderCredit)}</RowSection>
-        <RowSection title="Fonts">{packageLicences.fonts.map(renderCredit)}</RowSection>
-        <RowSection title="Open-source software">{packageLicences.software.map(renderCredit)}</RowSection>
+        <RowSection title="Credits">{CREDITS.map(renderCredit)}</RowSection>
+        <RowSection title="Open-source software">{packageLicences.map(renderCredit)}</RowSection>
       </ScrollView>
       <Sheet isVisible={isSheetVisible} title={selectedCredit?.name} onRequestClose={() => setIsSheetVisible(false)}>
         <Text selectable color="textSecondary">

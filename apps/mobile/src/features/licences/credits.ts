@@ -8,13 +8,18 @@ export interface Credit {
 export const CREDITS: Credit[] = [
   {
     name: 'Maps',
-    summary: '© OpenMapTiles, © OpenStreetMap contributors',
+    summary: '© OpenMapTiles, © OpenStreetMap',
     text: 'Map data © OpenStreetMap contributors, available under the Open Database Licence (openstreetmap.org/copyright). The tile schema is © OpenMapTiles (openmaptiles.org), and OpenFreeMap serves the tiles.',
   },
   {
     name: 'Brand names and logos',
     summary: 'Trademarks of their owners',
     text: 'Car brand names and logos are trademarks of their owners, who don’t sponsor or endorse this app. They are shown only to identify cars. The artwork comes from Simple Icons (CC0 1.0), car-makes-icons (MIT) and car-brand-logos (MIT).',
+  },
+  {
+    name: 'Fonts',
+    summary: 'Barlow Condensed and Inter, OFL-1.1',
+    text: 'Barlow Condensed is © The Barlow Project Authors, and Inter is © The Inter Project Authors. Both are used under the SIL Open Font License 1.1, whose text is with the @expo-google-fonts packages in this list.',
   },
   {
     name: 'Car detection',

@@ -43,7 +43,7 @@ export function PrivateAccountSwitch({ isPrivate }: { isPrivate: boolean }) {
     <SwitchRow
       icon={Lock}
       title="Private account"
-      subtitle="Only followers you approve see your spots"
+      subtitle="Only followers see your spots"
       value={change.isPending ? change.variables : isPrivate}
       isDisabled={change.isPending}
       onChange={(newIsPrivate) => change.mutate(newIsPrivate)}
