@@ -107,7 +107,7 @@ export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuratio
 }
 
 function buildAppLinks(configuration: Configuration): ApiSettings['appLinks'] {
-  const { APPLE_TEAM_ID: teamId, APPLE_BUNDLE_ID: bundleId } = configuration;
+  const { APPLE_TEAM_ID: teamId, IOS_BUNDLE_ID: bundleId } = configuration;
   const { ANDROID_PACKAGE: packageName, ANDROID_CERTIFICATE_FINGERPRINTS: certificateFingerprints } = configuration;
   return {
     ios: teamId && bundleId ? { appId: `${teamId}.${bundleId}` } : null,

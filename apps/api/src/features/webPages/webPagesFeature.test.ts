@@ -131,7 +131,7 @@ test('serves every font that the style sheet names', async () => {
 });
 
 test('serves the iOS app-link file for spot and profile links', async () => {
-  const api = await createApiWithVariables({ APPLE_TEAM_ID: 'TEAM123456', APPLE_BUNDLE_ID: 'com.example.app' });
+  const api = await createApiWithVariables({ APPLE_TEAM_ID: 'TEAM123456', IOS_BUNDLE_ID: 'com.example.app' });
 
   expect(await api.fetchJson(null, '/.well-known/apple-app-site-association')).toEqual({
     applinks: {
