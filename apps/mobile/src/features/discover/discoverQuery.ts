@@ -17,7 +17,8 @@ export function buildDiscoverQuery(api: ApiClient) {
     queryKey: DISCOVER_QUERY_KEY,
     async queryFn(): Promise<Discover> {
       const { sections, serverTime } = await getData(api.GET('/v1/discover'));
-      return { sections, clockOffsetMs: Date.parse(serverTime) - Date.now() };
+      // openapi-fetch widens the map's coordinate tuples to arrays.
+      return { sections: sections as DiscoverSection[], clockOffsetMs: Date.parse(serverTime) - Date.now() };
     },
   });
 }

@@ -58,7 +58,7 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
 const styles = StyleSheet.create({
   stage: { flex: 1, flexDirection: 'row' },
   hiddenPhoto: { position: 'absolute', inset: 0, opacity: 0 },
-  failure: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  failure: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'flex-start' },
   previous: { flex: 1 },
   next: { flex: 2 },
 });
