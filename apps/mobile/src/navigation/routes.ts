@@ -2,6 +2,7 @@ import type { Coordinates } from '@carspotting/domain/coordinates';
 import type { Bounds } from '@carspotting/domain/maps/mapBounds';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas } from '../api/types';
 import type { SearchFilters } from '../services/search/useSpotSearch';
 
 export type TabParamList = {
@@ -28,6 +29,9 @@ export type RootStackParamList = {
   Comments: { spotId: string; shouldFocusComposer?: boolean };
   FollowingFeed: undefined;
   HiddenPosts: undefined;
+  /** `summary` is drawn until the card has loaded. `shouldReveal` starts a new card face down. */
+  Card: { spotId: string; summary?: Schemas['CardSummary']; shouldReveal?: boolean };
+  CardCollection: { userId: string; handle: string };
 
   /** Spot Detail, starting at `spotId`, for each result of the search with `filters`. */
   SpotPager: { spotId: string; filters: SearchFilters };

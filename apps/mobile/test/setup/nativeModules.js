@@ -1,6 +1,7 @@
 /* global jest */
 // Replaces the native code of third-party libraries, with the mocks that they ship where those work.
 require('react-native-gesture-handler/jestSetup');
+require('@shopify/react-native-skia/jestSetup');
 
 // Node 20 lacks this global, which React Native defines.
 globalThis.navigator ??= { product: 'ReactNative' };

@@ -7,6 +7,7 @@ export function GarageLevelPanel({ garage }: { garage: Garage }) {
   const counts = [
     { count: garage.spotCount, noun: 'spot' },
     { count: garage.brandCount, noun: 'brand' },
+    { count: garage.cardCount, noun: 'card' },
   ];
   return <LevelPanel hp={garage.hp} counts={counts} />;
 }

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import CarFront from 'lucide-react-native/icons/car-front';
+import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { buildGarageQuery } from '../../services/cache/sharedQueries';
 import { useGarageMap } from '../../services/maps/useGarageMap';
 import { useApi } from '../../services/ServicesContext';
-import { useViewerId } from '../../services/session/sessionHooks';
+import { useMe, useViewerId } from '../../services/session/sessionHooks';
 import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
 import { useRefresh } from '../../services/useRefresh';
 import { EmptyState } from '../../ui/EmptyState';
@@ -44,6 +45,7 @@ const VIEW_SEGMENTS = [
 export function GarageScreen() {
   const navigation = useAppNavigation();
   const viewerId = useViewerId();
+  const handle = useMe().data?.handle ?? '';
   const garage = useQuery(buildGarageQuery(useApi(), viewerId));
   const queuedSpots = useQueuedSpots();
   const { spotPins, bounds, refetch: refetchMap } = useGarageMap();
@@ -109,6 +111,11 @@ export function GarageScreen() {
         <GarageSearchBar value={searchText} onChangeText={setSearchText} onCancel={() => setSearchText(null)} />
       ) : (
         <TitleHeader title="Garage">
+          <IconButton
+            icon={Layers}
+            label="Your cards"
+            onPress={() => navigation.navigate('CardCollection', { userId: viewerId, handle })}
+          />
           {isOwnView && sections.length > 0 && (
             <IconButton icon={Search} label="Search your garage" onPress={() => setSearchText('')} />
           )}

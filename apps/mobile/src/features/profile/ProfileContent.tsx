@@ -6,6 +6,7 @@ import { FollowRequestPanel } from './FollowRequestPanel';
 import { NoSpotsState } from './NoSpotsState';
 import { OwnProfileActions } from './OwnProfileActions';
 import { PrivateAccountState } from './PrivateAccountState';
+import { ProfileCards } from './ProfileCards';
 import { ProfileIdentity } from './ProfileIdentity';
 import { ProfileStats } from './ProfileStats';
 import { RecentSpots } from './RecentSpots';
@@ -31,6 +32,7 @@ export function ProfileContent({ profile }: { profile: Profile }) {
       ) : (
         <FollowButton user={profile} followStatus={profile.followStatus} />
       )}
+      {details && <ProfileCards user={profile} cards={details.topCards} cardCount={details.cardCount} />}
       {details ? (
         <RecentSpots
           spots={details.recentSpots}

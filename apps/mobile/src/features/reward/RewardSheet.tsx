@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useAdapters } from '../../services/ServicesContext';
 import { usePendingRewards } from '../../services/uploadQueue/usePendingRewards';
 import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
-import { Button } from '../../ui/Button';
 import { useIsAnyModalOpen } from '../../ui/openModals';
 import { Sheet } from '../../ui/Sheet';
+import { RewardActions } from './RewardActions';
 import { RewardDetails } from './RewardDetails';
 import { summarizeRewards } from './rewardSummary';
 
@@ -49,11 +48,7 @@ export function RewardSheet({ routeName = '' }: { routeName?: string }) {
   return (
     <Sheet isVisible={isVisible} onRequestClose={closeSheet}>
       <RewardDetails summary={summarizeRewards(displayedRewards)} />
-      <View style={styles.actions}>
-        <Button label="Done" onPress={closeSheet} />
-      </View>
+      <RewardActions spots={displayedRewards.map(({ spot }) => spot)} onClose={closeSheet} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ actions: { marginTop: 18, gap: 8 } });

@@ -14,6 +14,7 @@ import { Badge } from '../../ui/Badge';
 import { formatDate } from '../../ui/formatting';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { createStylesHook, fixedColors, spacing } from '../../ui/theme';
+import { CardButton } from './CardButton';
 import { hasReactionState, type DisplayedSpot } from './displayedSpot';
 import { SpotHero } from './hero/SpotHero';
 import { SpotTopBar, TOP_BAR_HEIGHT } from './hero/SpotTopBar';
@@ -22,12 +23,14 @@ import { CarOfDayVote } from './sections/CarOfDayVote';
 import { CommentsPreview } from './sections/CommentsPreview';
 import { OwnerRow } from './sections/OwnerRow';
 import { PendingDetails } from './sections/PendingDetails';
+import { SpotCardRow } from './sections/SpotCardRow';
 import { SpotFacts } from './sections/SpotFacts';
 import { SpotHeadline } from './sections/SpotHeadline';
 import { SpotSpecs } from './sections/SpotSpecs';
 import { SpotStory } from './sections/SpotStory';
 import { UploadNotice } from './sections/UploadNotice';
 import { VisibilityNotice } from './sections/VisibilityNotice';
+import { ShareSpotButton } from './ShareSpotButton';
 import { SpotActionBar } from './SpotActionBar';
 import { SpotMenu } from './SpotMenu';
 import type { SpotDetail } from './useSpotDetail';
@@ -79,6 +82,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {queuedSpot || publishedSpot ? <SpotSpecs spot={spot} /> : <PendingDetails error={error} onRetry={refetch} />}
           {spot.owner && <OwnerRow owner={spot.owner} followStatus={publishedSpot?.ownerFollowStatus} />}
           <SpotStory spot={spot} />
+          {publishedSpot && <SpotCardRow spot={publishedSpot} isOwner={isOwner} />}
           {publishedSpot && <CarOfDayVote spot={publishedSpot} />}
           <SpotFacts spot={spot} isOwner={isOwner} />
           {spot.plate && <SeenBeforeLink spotId={spot.id} plate={spot.plate} />}
@@ -88,9 +92,11 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
       {reactionSpot && (
         <SpotActionBar spot={reactionSpot} commentCount={spot.commentCount}>
           {!isOwner && <SaveButton spot={reactionSpot} />}
+          {isOwner && publishedSpot && <CardButton spot={publishedSpot} />}
         </SpotActionBar>
       )}
       <SpotTopBar title={`${spot.brandName} ${spot.modelName ?? UNKNOWN_MODEL_LABEL}`} isOverPhoto={isOverPhoto}>
+        {publishedSpot && <ShareSpotButton spot={publishedSpot} isOverPhoto={isOverPhoto} />}
         <SpotMenu
           spot={spot}
           isOwner={isOwner}

@@ -7,6 +7,8 @@ import { BrandScreen } from '../../features/categories/BrandScreen';
 import { BrandsScreen } from '../../features/categories/BrandsScreen';
 import { CountriesScreen } from '../../features/categories/CountriesScreen';
 import { CountryScreen } from '../../features/categories/CountryScreen';
+import { CardCollectionScreen } from '../../features/cards/CardCollectionScreen';
+import { CardScreen } from '../../features/cards/CardScreen';
 import { CommentsScreen } from '../../features/comments/CommentsScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
 import { BallotScreen } from '../../features/discover/carOfDay/BallotScreen';
@@ -53,6 +55,8 @@ const memberScreens = (
     <Stack.Screen name="SpotForm" component={SpotFormScreen} />
     <Stack.Screen name="GarageSpots" component={GarageSpotsScreen} />
     <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+    <Stack.Screen name="Card" component={CardScreen} options={{ animation: 'fade', fullScreenGestureEnabled: false }} />
+    <Stack.Screen name="CardCollection" component={CardCollectionScreen} />
     <Stack.Screen name="Comments" component={CommentsScreen} />
     <Stack.Screen name="FollowingFeed" component={FollowingFeedScreen} />
     <Stack.Screen name="HiddenPosts" component={HiddenPostsScreen} />

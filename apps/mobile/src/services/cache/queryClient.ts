@@ -26,7 +26,9 @@ export function createQueryClient(): QueryClient {
         if (!isNotFoundError(error)) return;
         const [keyName, spotId, ...otherKeyParts] = query.queryKey;
         query.setState({ data: undefined });
-        if (keyName === 'spot' && otherKeyParts.length === 0) removeSpotFromCache(queryClient, String(spotId));
+        // A card lasts as long as its spot.
+        const isSpotMissing = (keyName === 'spot' || keyName === 'card') && otherKeyParts.length === 0;
+        if (isSpotMissing) removeSpotFromCache(queryClient, String(spotId));
       },
     }),
   });

@@ -1,0 +1,117 @@
+import { useQuery } from '@tanstack/react-query';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isNotFoundError } from '../../api/apiError';
+import { CARD_ASPECT_RATIO } from '../../components/cards/cardStyles';
+import { NotAvailableState } from '../../components/NotAvailableState';
+import { RetryState } from '../../components/RetryState';
+import { Screen } from '../../components/Screen';
+import type { RootScreenProps } from '../../navigation/routes';
+import { buildCardQuery } from '../../services/cards/cardQueries';
+import { useApi } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { HeaderBar } from '../../ui/HeaderBar';
+import { IconButton } from '../../ui/IconButton';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { radii, spacing } from '../../ui/theme';
+import { CardGlow } from './CardGlow';
+import { CardReasons } from './CardReasons';
+import { CardReasonsPlaceholder } from './CardReasonsPlaceholder';
+import { TiltingCard } from './TiltingCard';
+import { useCardReveal } from './useCardReveal';
+import { useCardSharing } from './useCardSharing';
+import { useCardTilt } from './useCardTilt';
+
+const CARD_SIDE_MARGIN = 36;
+/** Leaves room for the reasons and the buttons. */
+const MAX_CARD_HEIGHT_FRACTION = 0.53;
+
+function isRouteOfSpot(params: object | undefined, spotId: string): boolean {
+  return params !== undefined && 'spotId' in params && params.spotId === spotId;
+}
+
+export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
+  const { spotId, summary, shouldReveal = false } = route.params;
+  const { data: card, error, refetch } = useQuery(buildCardQuery(useApi(), spotId));
+  const displayedCard = isNotFoundError(error) ? undefined : (card ?? summary);
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const cardTilt = useCardTilt();
+  const revealProgress = useCardReveal(shouldReveal, cardTilt.playSweep);
+  const revealStyle = useAnimatedStyle(() => ({ opacity: Math.min(revealProgress.get(), 1) }));
+  const { isSharing, shareCard } = useCardSharing();
+  const cardWidth = Math.round(
+    Math.min(windowSize.width - 2 * CARD_SIDE_MARGIN, windowSize.height * MAX_CARD_HEIGHT_FRACTION * CARD_ASPECT_RATIO),
+  );
+
+  function openSpot(): void {
+    const previousRoute = navigation.getState().routes.at(-2);
+    const isSpotBelow = previousRoute?.name === 'SpotDetail' && isRouteOfSpot(previousRoute.params, spotId);
+    if (isSpotBelow) navigation.goBack();
+    else navigation.push('SpotDetail', { spotId });
+  }
+
+  function renderContent(): ReactNode {
+    if (isNotFoundError(error)) return <NotAvailableState subject="card" />;
+    if (!displayedCard && error) return <RetryState title="Couldn’t load this card" error={error} onRetry={refetch} />;
+    return (
+      <>
+        <View style={styles.stage}>
+          {displayedCard ? (
+            <TiltingCard card={displayedCard} width={cardWidth} cardTilt={cardTilt} revealProgress={revealProgress} />
+          ) : (
+            <Skeleton>
+              <SkeletonBlock width={cardWidth} aspectRatio={CARD_ASPECT_RATIO} radius={radii.panel} />
+            </Skeleton>
+          )}
+        </View>
+        <Animated.View style={revealStyle}>
+          {card ? <CardReasons card={card} /> : <CardReasonsPlaceholder error={error} onRetry={refetch} />}
+        </Animated.View>
+      </>
+    );
+  }
+
+  const closeButton = <IconButton icon={X} label="Close" variant="plain" onPress={() => navigation.goBack()} />;
+  const tiltButton = displayedCard && !isMotionReduced && (
+    <IconButton icon={Rotate3d} label="Tilt card" variant="plain" onPress={cardTilt.playSweep} />
+  );
+  return (
+    <Screen>
+      <Animated.View style={[styles.backdrop, revealStyle]}>
+        {displayedCard && <CardGlow rarity={displayedCard.rarity} />}
+      </Animated.View>
+      <HeaderBar title={shouldReveal ? 'New card' : 'Card'} leading={closeButton} trailing={tiltButton} />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {renderContent()}
+      </ScrollView>
+      {displayedCard && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
+          <Button label="View spot" variant="secondary" onPress={openSpot} />
+          <Button
+            label="Share card"
+            icon={Share}
+            isBusy={isSharing}
+            isDisabled={!card}
+            onPress={() => card && shareCard(card)}
+            style={styles.shareButton}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+  stage: { flexGrow: 1, paddingTop: 16, paddingBottom: 24, alignItems: 'center', justifyContent: 'center' },
+  footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 12, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  shareButton: { flexGrow: 1 },
+});

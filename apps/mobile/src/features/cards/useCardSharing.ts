@@ -1,0 +1,36 @@
+import { formatCardTitle } from '@carspotting/domain/cards/cardLayout';
+import { useMutation } from '@tanstack/react-query';
+import { getErrorMessage } from '../../api/apiError';
+import { useShareConfirmation } from '../../components/useShareConfirmation';
+import type { Card } from '../../services/cards/cardQueries';
+import { useAdapters } from '../../services/ServicesContext';
+import { useAuthHeaders } from '../../services/session/sessionHooks';
+import { useToast } from '../../ui/Toast';
+import { renderCardImage } from './image/cardImage';
+import { loadCardResources } from './image/cardResources';
+
+interface CardSharing {
+  isSharing: boolean;
+  shareCard: (card: Card) => void;
+}
+
+/** Shares a card as an image with its link. */
+export function useCardSharing(): CardSharing {
+  const { network, sharing } = useAdapters();
+  const authHeaders = useAuthHeaders();
+  const confirmShare = useShareConfirmation();
+  const showToast = useToast();
+
+  async function shareCard(card: Card): Promise<void> {
+    if (!(await confirmShare(card))) return;
+    const png = renderCardImage(card, await loadCardResources(card, network, authHeaders));
+    const message = `${card.brandName} ${formatCardTitle(card)}, spotted by @${card.ownerHandle}`;
+    await sharing.shareImage(png, `${card.brandId}-card-${card.serialNumber}.png`, { message, url: card.deepLink });
+  }
+
+  const { isPending, mutate } = useMutation({
+    mutationFn: shareCard,
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+  return { isSharing: isPending, shareCard: mutate };
+}
