@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { brandIdSchema, getBrandName, resolveModel } from './catalog/catalog';
 import { LIMITS } from './limits';
 import { formatPower, parsePower } from './power';
-import { spotFieldSchemas } from './spotFields';
+import { parseYear, spotFieldSchemas } from './spotFields';
 import { buildSingleLineSchema, foldText } from './text';
 
 export const CORRECTION_FIELDS = [
@@ -54,10 +54,6 @@ function buildNumberSchema(valueSchema: z.ZodNumber, parseText: (text: string) =
     .union([z.number(), z.string()])
     .transform((value) => (typeof value === 'string' ? parseText(value) : value))
     .pipe(valueSchema);
-}
-
-function parseYear(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
 }
 
 const reasonSchema = buildSingleLineSchema(LIMITS.correctionReasonLength).nullish();

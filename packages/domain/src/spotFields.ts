@@ -54,3 +54,8 @@ export const spotFieldSchemas = {
 export function normalizePlate(plate: string): string {
   return plate.toUpperCase().replace(/[\s.·\-\u2010-\u2015]/g, '');
 }
+
+/** Parses a typed year. Returns NaN for text other than digits. */
+export function parseYear(text: string): number {
+  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+}

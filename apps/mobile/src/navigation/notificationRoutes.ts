@@ -8,8 +8,11 @@ export function getNotificationRoute({ type, refId }: PushData): AppRoute {
     case 'comments':
       return { name: 'Comments', params: { spotId: refId } };
     case 'spot':
-    case 'corrections':
       return { name: 'SpotDetail', params: { spotId: refId } };
+    case 'corrections':
+      return { name: 'SpotCorrections', params: { spotId: refId } };
+    case 'ownCorrections':
+      return { name: 'Corrections', params: { listName: 'own' } };
     case 'profile':
     case 'followRequests':
       return { name: 'UserProfile', params: { userId: refId } };

@@ -54,6 +54,9 @@ export type RootStackParamList = {
   CarOfDayBallot: undefined;
   CarOfDayWinners: undefined;
 
+  Corrections: { listName: 'votable' | 'needsModel' | 'own' } | undefined;
+  SpotCorrections: { spotId: string };
+
   UserProfile: { userId: string };
   UserGarage: { userId: string; handle: string };
   FollowList: { userId: string; handle: string; listName: 'followers' | 'following' };

@@ -18,15 +18,18 @@ interface SheetProps {
   isVisible: boolean;
   title?: string;
   children: ReactNode;
+  /** The submit button and its error. It stays above the keyboard while the content scrolls. */
+  footer?: ReactNode;
   onRequestClose: () => void;
   /** Called once the sheet is gone. Present a picker or another sheet from here: iOS shows one modal at a time. */
   onClosed?: () => void;
 }
 
 /** A bottom sheet as high as its content. */
-export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: SheetProps) {
+export function Sheet({ isVisible, title, children, footer, onRequestClose, onClosed }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = insets.bottom + 12;
   const windowHeight = useWindowDimensions().height;
   const [isPresented, setIsPresented] = useState(isVisible);
   const openFraction = useSharedValue(0);
@@ -89,10 +92,11 @@ export function Sheet({ isVisible, title, children, onRequestClose, onClosed }: 
             <ScrollView
               bounces={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+              contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}
             >
               {children}
             </ScrollView>
+            {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -111,5 +115,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   header: { paddingHorizontal: spacing.screenMargin, paddingTop: 8, paddingBottom: 12, gap: 12 },
   handle: { width: 38, height: 5, alignSelf: 'center', borderRadius: radii.pill, backgroundColor: colors.border },
+  footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 12, gap: 8 },
   content: { paddingHorizontal: spacing.screenMargin },
 }));

@@ -2,13 +2,13 @@ import type { NotificationType } from './notificationTypes';
 
 /**
  * What a tap on a notification opens, and what its `refId` holds:
- * - `spot`, `comments`, `corrections`: a spot id.
+ * - `spot`, `comments`, `corrections`, `ownCorrections`: a spot id.
  * - `profile`, `followRequests`: the other user's id.
  * - `account`: the recipient's own id.
  * - `moderation`: a `ModerationQueue`.
  */
 export type NotificationTarget =
-  'spot' | 'comments' | 'corrections' | 'profile' | 'followRequests' | 'account' | 'moderation';
+  'spot' | 'comments' | 'corrections' | 'ownCorrections' | 'profile' | 'followRequests' | 'account' | 'moderation';
 
 const TARGETS_BY_TYPE: Record<NotificationType, NotificationTarget> = {
   like: 'spot',
@@ -19,7 +19,7 @@ const TARGETS_BY_TYPE: Record<NotificationType, NotificationTarget> = {
   codWin: 'spot',
   correctionProposed: 'corrections',
   correctionApplied: 'spot',
-  correctionClosed: 'spot',
+  correctionClosed: 'ownCorrections',
   contentRemoved: 'spot',
   contentRestored: 'spot',
   accountSuspended: 'account',

@@ -6,7 +6,7 @@ import type { Database } from '../../database/database';
 import { buildNoBlockFilter, buildUserVisibilityFilter } from '../visibility';
 
 export const correctionCreditSchema = z
-  .object({ field: z.enum(CORRECTION_FIELDS), userId: z.string(), handle: z.string() })
+  .object({ field: z.enum(CORRECTION_FIELDS), proposerId: z.string(), proposerHandle: z.string() })
   .meta({ id: 'CorrectionCredit' });
 
 /** Matches while `viewerId` may see the query's `proposer`, and no block is between them and the `spot`'s owner. */
@@ -21,7 +21,11 @@ export function buildCorrectionCredits(db: Database, viewerId: string) {
     db
       .selectFrom('correction')
       .innerJoin('user as proposer', 'proposer.id', 'correction.proposerId')
-      .select((eb) => ['correction.field', 'proposer.id as userId', eb.ref('proposer.handle').$notNull().as('handle')])
+      .select((eb) => [
+        'correction.field',
+        'correction.proposerId',
+        eb.ref('proposer.handle').$notNull().as('proposerHandle'),
+      ])
       .where('correction.spotId', '=', sql.ref<string>('spot.id'))
       .where('correction.isCredited', '=', sql.lit(true))
       .where(buildProposerVisibilityFilter(viewerId))

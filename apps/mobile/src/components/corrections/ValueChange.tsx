@@ -4,7 +4,7 @@ import type { Correction } from '../../services/corrections/correctionQueries';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
-const EMPTY_VALUE_LABEL = 'Unknown';
+export const EMPTY_VALUE_LABEL = 'Unknown';
 
 /** The old value, struck through, and the proposed one. */
 export function ValueChange({ correction: { oldValueLabel, newValueLabel } }: { correction: Correction }) {

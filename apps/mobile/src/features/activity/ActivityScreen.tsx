@@ -1,6 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import Bell from 'lucide-react-native/icons/bell';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { ReactElement } from 'react';
@@ -16,9 +17,14 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { TitleHeader } from '../../ui/TitleHeader';
+import { CorrectionPrompt } from './CorrectionPrompt';
 import { NotificationRow } from './NotificationRow';
 import { PushCard } from './PushCard';
 import { useActivity } from './useActivity';
+import { useCorrectionPrompt } from './useCorrectionPrompt';
+
+/** The correction card follows this many notifications, or the last one of a shorter list. */
+const ROW_COUNT_ABOVE_PROMPT = 4;
 
 function getSectionTitle({ createdAt }: Notification): string {
   return isToday(parseISO(createdAt)) ? 'Today' : 'Earlier';
@@ -28,6 +34,9 @@ export function ActivityScreen() {
   const navigation = useAppNavigation();
   const openTarget = useNotificationOpener();
   const { notifications, highlightedIds } = useActivity();
+  const correction = useCorrectionPrompt();
+  const prompt = correction && <CorrectionPrompt correction={correction} />;
+  const promptIndex = Math.min(notifications.items?.length ?? 0, ROW_COUNT_ABOVE_PROMPT) - 1;
 
   function openNotification(notification: Notification): void {
     // The second tap of a double tap arrives after the screen has lost focus.
@@ -55,6 +64,7 @@ export function ActivityScreen() {
           isHighlighted={highlightedIds.includes(notification.id)}
           onPress={() => openNotification(notification)}
         />
+        {index === promptIndex && prompt}
       </View>
     );
   }
@@ -76,6 +86,7 @@ export function ActivityScreen() {
   return (
     <Screen>
       <TitleHeader title="Activity">
+        <IconButton icon={PencilLine} label="Corrections" onPress={() => navigation.navigate('Corrections')} />
         <IconButton
           icon={SlidersHorizontal}
           label="Notification settings"
@@ -87,7 +98,12 @@ export function ActivityScreen() {
         renderItem={renderNotification}
         header={<PushCard />}
         skeleton={skeleton}
-        emptyState={emptyState}
+        emptyState={
+          <>
+            {emptyState}
+            {prompt}
+          </>
+        }
         hasScreenMargin={false}
       />
     </Screen>

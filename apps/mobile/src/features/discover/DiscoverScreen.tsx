@@ -1,6 +1,7 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import Compass from 'lucide-react-native/icons/compass';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useRef, type ReactNode } from 'react';
@@ -54,6 +55,7 @@ export function DiscoverScreen() {
     <Screen>
       <TitleHeader title="Discover">
         <IconButton icon={UsersRound} label="Following feed" onPress={() => navigation.navigate('FollowingFeed')} />
+        <IconButton icon={PencilLine} label="Corrections" onPress={() => navigation.navigate('Corrections')} />
       </TitleHeader>
       <ScrollView
         ref={scrollRef}

@@ -21,6 +21,8 @@ import { SpotTopBar, TOP_BAR_HEIGHT } from './hero/SpotTopBar';
 import { useHeroSize } from './hero/useHeroSize';
 import { CarOfDayVote } from './sections/CarOfDayVote';
 import { CommentsPreview } from './sections/CommentsPreview';
+import { CorrectionCredits } from './sections/CorrectionCredits';
+import { OpenCorrections } from './sections/OpenCorrections';
 import { OwnerRow } from './sections/OwnerRow';
 import { PendingDetails } from './sections/PendingDetails';
 import { SpotCardRow } from './sections/SpotCardRow';
@@ -28,6 +30,7 @@ import { SpotFacts } from './sections/SpotFacts';
 import { SpotHeadline } from './sections/SpotHeadline';
 import { SpotSpecs } from './sections/SpotSpecs';
 import { SpotStory } from './sections/SpotStory';
+import { SuggestCorrectionButton } from './sections/SuggestCorrectionButton';
 import { UploadNotice } from './sections/UploadNotice';
 import { VisibilityNotice } from './sections/VisibilityNotice';
 import { ShareSpotButton } from './ShareSpotButton';
@@ -80,13 +83,19 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {queuedSpot && <UploadNotice queuedSpot={queuedSpot} />}
           <VisibilityNotice spot={spot} />
           {queuedSpot || publishedSpot ? <SpotSpecs spot={spot} /> : <PendingDetails error={error} onRetry={refetch} />}
+          {publishedSpot && <CorrectionCredits credits={publishedSpot.correctionCredits} />}
           {spot.owner && <OwnerRow owner={spot.owner} followStatus={publishedSpot?.ownerFollowStatus} />}
           <SpotStory spot={spot} />
           {publishedSpot && <SpotCardRow spot={publishedSpot} isOwner={isOwner} />}
           {publishedSpot && <CarOfDayVote spot={publishedSpot} />}
           <SpotFacts spot={spot} isOwner={isOwner} />
           {spot.plate && <SeenBeforeLink spotId={spot.id} plate={spot.plate} />}
-          {publishedSpot && <CommentsPreview spot={publishedSpot} />}
+          {publishedSpot?.isPublic && <OpenCorrections spotId={spot.id} />}
+          {publishedSpot && (
+            <CommentsPreview spot={publishedSpot}>
+              {publishedSpot.isPublic && !isOwner && <SuggestCorrectionButton spot={publishedSpot} />}
+            </CommentsPreview>
+          )}
         </View>
       </ScrollView>
       {reactionSpot && (

@@ -11,6 +11,8 @@ import { CardCollectionScreen } from '../../features/cards/CardCollectionScreen'
 import { CardScreen } from '../../features/cards/CardScreen';
 import { CommentsScreen } from '../../features/comments/CommentsScreen';
 import { CommunityRulesScreen } from '../../features/communityRules/CommunityRulesScreen';
+import { CorrectionsScreen } from '../../features/corrections/CorrectionsScreen';
+import { SpotCorrectionsScreen } from '../../features/corrections/SpotCorrectionsScreen';
 import { BallotScreen } from '../../features/discover/carOfDay/BallotScreen';
 import { WinnersScreen } from '../../features/discover/carOfDay/WinnersScreen';
 import { FirstAppearancesScreen } from '../../features/discover/lists/FirstAppearancesScreen';
@@ -75,6 +77,8 @@ const memberScreens = (
     <Stack.Screen name="PublicGarages" component={PublicGaragesScreen} />
     <Stack.Screen name="UpClose" component={UpCloseScreen} />
     <Stack.Screen name="UpCloseStory" component={StoryScreen} options={{ animation: 'fade' }} />
+    <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+    <Stack.Screen name="SpotCorrections" component={SpotCorrectionsScreen} />
     <Stack.Screen name="UserProfile" component={UserProfileScreen} />
     <Stack.Screen name="UserGarage" component={UserGarageScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -42,7 +42,9 @@ export function removeSpotFromCache(queryClient: QueryClient, spotId: string): v
   removeMatches(queryClient, (object) => object.id === spotId || object.spotId === spotId);
 }
 
-/** Drops a blocked user, and their spots, comments and notifications, from all cached responses. */
+/** Drops a blocked user, and their spots, comments, corrections and notifications, from all cached responses. */
 export function removeUserFromCache(queryClient: QueryClient, userId: string): void {
-  removeMatches(queryClient, (object) => [object.id, object.ownerId, object.authorId, object.actorId].includes(userId));
+  removeMatches(queryClient, (object) =>
+    [object.id, object.ownerId, object.authorId, object.actorId, object.proposerId].includes(userId),
+  );
 }

@@ -1,5 +1,5 @@
 import { parsePower } from '@carspotting/domain/power';
-import { spotFieldSchemas } from '@carspotting/domain/spotFields';
+import { parseYear, spotFieldSchemas } from '@carspotting/domain/spotFields';
 import { parseTags } from '@carspotting/domain/tags';
 import { z } from 'zod';
 import type { NewSpotBody, Photo, Spot } from '../../api/types';
@@ -26,10 +26,6 @@ export type DraftErrors = Partial<Record<keyof z.infer<typeof enteredFieldsSchem
 
 function parseOptionalNumber(text: string, parseNumber: (text: string) => number): number | null {
   return text.trim() === '' ? null : parseNumber(text);
-}
-
-function parseYear(text: string): number {
-  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
 }
 
 function parseEnteredFields({ fields, photos }: SpotDraft) {

@@ -4,13 +4,13 @@ import { POPULAR_BRAND_IDS } from '@carspotting/domain/catalog/typeAhead';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrandLogo } from '../../../components/BrandLogo';
+import { ChipRow } from '../../../components/carFields/ChipRow';
 import { BrandPicker } from '../../../components/pickers/BrandPicker';
 import { useRecentChoices } from '../../../services/useRecentChoices';
 import { Chip } from '../../../ui/Chip';
 import { ErrorText } from '../../../ui/ErrorText';
 import { ValueRow } from '../../../ui/ValueRow';
 import { useSpotField, useSpotForm, useSpotFormValue } from '../spotFormStore';
-import { ChipRow } from './ChipRow';
 
 /** Until a brand is chosen, recent and popular brands are one tap away. */
 export function BrandRow() {

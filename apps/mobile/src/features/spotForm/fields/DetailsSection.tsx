@@ -1,22 +1,16 @@
-import { listTrims } from '@carspotting/domain/catalog/typeAhead';
 import { convertKwToHorsepower, parsePower } from '@carspotting/domain/power';
-import { buildMatchKey } from '@carspotting/domain/text';
 import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
-import { useRecentChoices } from '../../../services/useRecentChoices';
+import { PowerInput, PowerUnitSelector } from '../../../components/carFields/PowerInput';
+import { TrimInput } from '../../../components/carFields/TrimInput';
 import type { SpotDraftFields } from '../../../storage/spotDraft';
-import { Chip } from '../../../ui/Chip';
 import { joinDetails } from '../../../ui/formatting';
-import { Text } from '../../../ui/Text';
 import { useSpotField, useSpotForm, useSpotFormValue } from '../spotFormStore';
-import { ChipRow } from './ChipRow';
 import { CollapsibleSection } from './CollapsibleSection';
-import { PowerField, type PowerUnit } from './PowerField';
 import { SpotTextField } from './SpotTextField';
 
 const FIELD_NAMES = ['year', 'trim', 'colour', 'powerCombustionKw', 'powerElectricKw', 'plate'] as const;
-const POWER_UNITS: PowerUnit[] = ['hp', 'kW'];
 
 function summarizeDetails({ year, trim, colour, plate, powerCombustionKw, powerElectricKw }: SpotDraftFields): string {
   const [combustionHp, electricHp] = [powerCombustionKw, powerElectricKw].map(parsePower).map(convertKwToHorsepower);
@@ -51,57 +45,39 @@ export function DetailsSection() {
 
 function TrimField() {
   const form = useSpotForm();
-  const trim = useSpotField('trim');
-  const catalogTrims = listTrims(useSpotField('brandId') ?? '', useSpotField('modelName'));
-  const suggestions = catalogTrims.filter(({ name }) => buildMatchKey(name).includes(buildMatchKey(trim)));
   return (
-    <View style={styles.group}>
-      <SpotTextField
-        name="trim"
-        label="Trim"
-        placeholder="Version or edition"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map(({ name }) => (
-            <Chip
-              key={name}
-              label={name}
-              isSelected={name === trim}
-              onPress={() => form.updateFields({ trim: name })}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </View>
+    <TrimInput
+      label="Trim"
+      brandId={useSpotField('brandId')}
+      modelName={useSpotField('modelName')}
+      trim={useSpotField('trim')}
+      error={useSpotFormValue(({ errors }) => errors.trim)}
+      onChangeTrim={(trim) => form.updateFields({ trim })}
+    />
+  );
+}
+
+function PowerField({ name, label }: { name: 'powerCombustionKw' | 'powerElectricKw'; label: string }) {
+  const form = useSpotForm();
+  return (
+    <PowerInput
+      label={label}
+      kwText={useSpotField(name)}
+      error={useSpotFormValue(({ errors }) => errors[name])}
+      onChangeKwText={(kwText) => form.updateFields({ [name]: kwText })}
+      style={styles.column}
+    />
   );
 }
 
 function PowerFields() {
-  const recentUnits = useRecentChoices('powerUnits');
-  const unit = recentUnits.choices[0] === 'kW' ? 'kW' : 'hp';
   return (
     <View style={styles.group}>
       <View style={styles.row}>
-        <PowerField name="powerCombustionKw" label="Engine power" unit={unit} style={styles.column} />
-        <PowerField name="powerElectricKw" label="Electric power" unit={unit} style={styles.column} />
+        <PowerField name="powerCombustionKw" label="Engine power" />
+        <PowerField name="powerElectricKw" label="Electric power" />
       </View>
-      <View style={styles.units}>
-        <Text variant="caption" color="textSecondary">
-          Enter power in
-        </Text>
-        {POWER_UNITS.map((option) => (
-          <Chip
-            key={option}
-            label={option}
-            accessibilityLabel={`Enter power in ${option}`}
-            isSelected={option === unit}
-            onPress={() => recentUnits.addChoice(option)}
-          />
-        ))}
-      </View>
+      <PowerUnitSelector />
     </View>
   );
 }
@@ -110,5 +86,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   column: { flex: 1 },
   group: { gap: 4 },
-  units: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

@@ -2,7 +2,7 @@ import { TextField, type TextFieldProps } from '../../../ui/TextField';
 import { useSpotField, useSpotForm, useSpotFormValue } from '../spotFormStore';
 
 interface SpotTextFieldProps extends TextFieldProps {
-  name: 'year' | 'trim' | 'colour' | 'plate' | 'caption' | 'tags';
+  name: 'year' | 'colour' | 'plate' | 'caption' | 'tags';
 }
 
 /** A text field bound to the draft's field `name`. */

@@ -1,0 +1,37 @@
+import { CORRECTION_FIELD_LABELS } from '@carspotting/domain/corrections';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { StyleSheet, View } from 'react-native';
+import type { Spot } from '../../../api/types';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { sizes } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+
+/** Names who corrected each of the spot's current values. */
+export function CorrectionCredits({ credits }: { credits: Spot['correctionCredits'] }) {
+  const navigation = useAppNavigation();
+  if (credits.length === 0) return null;
+  return (
+    <View style={styles.credits}>
+      {credits.map(({ field, proposerId, proposerHandle }) => (
+        <Touchable
+          key={field}
+          onPress={() => navigation.push('UserProfile', { userId: proposerId })}
+          style={styles.row}
+        >
+          <Icon icon={BadgeCheck} size={16} color="successText" />
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {CORRECTION_FIELD_LABELS[field]} corrected by <Text variant="captionStrong">@{proposerHandle}</Text>
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credits: { marginVertical: -12 },
+  row: { minHeight: sizes.touchTarget, alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});
