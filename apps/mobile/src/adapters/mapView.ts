@@ -5,7 +5,9 @@ import type { ReactElement, Ref } from 'react';
 /** Degrees. Longitudes are not wrapped, so `west` can be below -180 and `east` above 180. */
 export type MapBounds = [west: number, south: number, east: number, north: number];
 
-export type MapCamera = { center: Coordinates; zoom: number } | { bounds: MapBounds; padding: number };
+/** `topInset` is the height, in points, that other views cover. It is added to the top padding. */
+export type MapCamera =
+  { center: Coordinates; zoom: number } | { bounds: MapBounds; padding: number; topInset?: number };
 
 export interface MapViewport {
   center: Coordinates;

@@ -1,10 +1,14 @@
 import type { MapCamera, MapViewport, MapViewProps } from '@carspotting/mobile/src/adapters/mapView';
-import { Map as MapLibreMap, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import { Map as MapLibreMap, setWorkerUrl, type GeoJSONSource, type PaddingOptions } from 'maplibre-gl';
 
 const AREAS_SOURCE_ID = 'areas';
 const CAMERA_ANIMATION_MS = 400;
 
 setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+
+function buildPadding({ padding, topInset = 0 }: { padding: number; topInset?: number }): PaddingOptions {
+  return { top: padding + topInset, right: padding, bottom: padding, left: padding };
+}
 
 /** Creates a north-up map without a style. */
 export function createMap(container: HTMLElement, camera: MapCamera, isInteractive: boolean): MapLibreMap {
@@ -14,7 +18,7 @@ export function createMap(container: HTMLElement, camera: MapCamera, isInteracti
     dragRotate: false,
     touchPitch: false,
     attributionControl: { compact: true },
-    ...('bounds' in camera ? { bounds: camera.bounds, fitBoundsOptions: { padding: camera.padding } } : camera),
+    ...('bounds' in camera ? { bounds: camera.bounds, fitBoundsOptions: { padding: buildPadding(camera) } } : camera),
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
@@ -28,7 +32,7 @@ export function createMap(container: HTMLElement, camera: MapCamera, isInteracti
 
 export function moveCamera(map: MapLibreMap, camera: MapCamera): void {
   const duration = CAMERA_ANIMATION_MS;
-  if ('bounds' in camera) map.fitBounds(camera.bounds, { padding: camera.padding, duration, linear: true });
+  if ('bounds' in camera) map.fitBounds(camera.bounds, { padding: buildPadding(camera), duration, linear: true });
   else map.easeTo({ ...camera, duration });
 }
 

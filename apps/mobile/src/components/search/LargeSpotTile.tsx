@@ -4,6 +4,7 @@ import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../api/types';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -37,6 +38,14 @@ export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (
         </View>
       </LinearGradient>
     </Touchable>
+  );
+}
+
+export function LargeSpotTileSkeleton() {
+  return (
+    <Skeleton style={{ marginBottom: spacing.gridGap }}>
+      <SkeletonBlock aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.panel} />
+    </Skeleton>
   );
 }
 

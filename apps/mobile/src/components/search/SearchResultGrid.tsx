@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSpotSearch, type SearchFilters } from '../../services/search/useSpotSearch';
 import { SpotGrid } from '../tiles/SpotGrid';
 import { SpotTile } from '../tiles/SpotTile';
-import { LargeSpotTile } from './LargeSpotTile';
+import { LargeSpotTile, LargeSpotTileSkeleton } from './LargeSpotTile';
 
 interface SearchResultGridProps {
   /** Must be stable: a new object scrolls the grid to its top. */
@@ -49,6 +49,7 @@ export function SearchResultGrid({ filters, header, emptyState, hasLargeFirstTil
         <>
           {header}
           {largeSpot && <LargeSpotTile spot={largeSpot} onPress={openSpot} />}
+          {hasLargeFirstTile && !results.items && !results.error && <LargeSpotTileSkeleton />}
         </>
       }
       emptyState={largeSpot ? null : emptyState}

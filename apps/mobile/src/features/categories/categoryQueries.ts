@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { getData, type ApiClient } from '../../api/apiClient';
+import type { Schemas } from '../../api/types';
 
 export function buildCountriesQuery(api: ApiClient) {
   return queryOptions({
@@ -11,7 +12,13 @@ export function buildCountriesQuery(api: ApiClient) {
 export function buildCountryQuery(api: ApiClient, countryCode: string) {
   return queryOptions({
     queryKey: ['categories', 'countries', countryCode],
-    queryFn: () => getData(api.GET('/v1/categories/countries/{countryCode}', { params: { path: { countryCode } } })),
+    async queryFn() {
+      const page = await getData(
+        api.GET('/v1/categories/countries/{countryCode}', { params: { path: { countryCode } } }),
+      );
+      // The API client types the tuples of the map as arrays.
+      return page as Schemas['CountryPage'];
+    },
   });
 }
 

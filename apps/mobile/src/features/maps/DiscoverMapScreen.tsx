@@ -2,29 +2,23 @@ import { roundToPublicCoordinates, type Coordinates } from '@carspotting/domain/
 import { getCountryName } from '@carspotting/domain/countries';
 import { calculateBounds, type Bounds } from '@carspotting/domain/maps/mapBounds';
 import { useCallback, useState } from 'react';
-import type { MapCamera, MapViewport } from '../../adapters/mapView';
 import { getData } from '../../api/apiClient';
 import type { SpotSummary } from '../../api/types';
 import { usePinMarkers } from '../../components/map/usePinMarkers';
 import { NextPageFooter } from '../../components/NextPageFooter';
 import { SpotTile } from '../../components/tiles/SpotTile';
-import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
+import type { RootScreenProps } from '../../navigation/routes';
 import type { MapPin } from '../../services/maps/mapPins';
 import { useAdapters, useApi } from '../../services/ServicesContext';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { formatSpotCount, joinDetails } from '../../ui/formatting';
-import { buildSpotCamera, CAMERA_PADDING, FullScreenMap, PIN_DIAMETER, WORLD_CAMERA } from './FullScreenMap';
+import { FullScreenMap, PIN_DIAMETER } from './FullScreenMap';
 import { MapPanel, type MapPanelProps } from './MapPanel';
 import { PanelPlaceholder } from './PanelPlaceholder';
 import { buildTileCaption, PinTile } from './PinTile';
 import { useDiscoverPins } from './useDiscoverPins';
 
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
-
-function getInitialCamera({ bounds, focus }: NonNullable<RootStackParamList['DiscoverMap']>): MapCamera {
-  if (focus) return buildSpotCamera(focus);
-  return bounds ? { bounds, padding: CAMERA_PADDING } : WORLD_CAMERA;
-}
 
 function buildLocationKey(coordinates: Coordinates): string {
   return Object.values(roundToPublicCoordinates(coordinates)).join();
@@ -109,9 +103,9 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
         countryCode && getCountryName(countryCode),
         isCountKnown ? `${formatSpotCount(visibleCount)} here` : 'Map',
       ])}
-      initialCamera={getInitialCamera(params)}
+      initialRegion={params}
       markers={markers}
-      onViewportChange={(viewport: MapViewport) => setBounds(viewport.bounds)}
+      onViewportChange={(viewport) => setBounds(viewport.bounds)}
       onMapPress={() => setSelection(undefined)}
     >
       {selection ? <MapPanel {...groupPanel} /> : <MapPanel {...areaPanel} />}

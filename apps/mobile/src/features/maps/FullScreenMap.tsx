@@ -5,7 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { MapCamera, MapMarker, MapViewHandle, MapViewport } from '../../adapters/mapView';
+import type { MapBounds, MapCamera, MapMarker, MapViewHandle, MapViewport } from '../../adapters/mapView';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { AppMap } from '../../components/map/AppMap';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -18,21 +18,28 @@ import { useCollapsedPanelHeight } from './MapPanel';
 import { buildPositionMarker } from './positionMarker';
 
 export const PIN_DIAMETER = 46;
-export const WORLD_CAMERA: MapCamera = { center: { lat: 40, lng: 5 }, zoom: 1 };
-/** Keeps the outermost pins clear of the top controls. */
-export const CAMERA_PADDING = 72;
 
+const WORLD_CAMERA: MapCamera = { center: { lat: 40, lng: 5 }, zoom: 1 };
+const CAMERA_PADDING = 56;
+const FOCUS_ZOOM = 13;
 const POSITION_ZOOM = 11;
 const TOP_BAR_HEIGHT = 52;
 
-export function buildSpotCamera(center: Coordinates): MapCamera {
-  return { center, zoom: 13 };
+/** `focus` takes precedence over `bounds`. With neither, the region is the world. */
+interface MapRegion {
+  focus?: Coordinates;
+  bounds?: MapBounds | null;
+}
+
+function buildCamera({ focus, bounds }: MapRegion, topInset: number): MapCamera {
+  if (focus) return { center: focus, zoom: FOCUS_ZOOM };
+  return bounds ? { bounds, padding: CAMERA_PADDING, topInset } : WORLD_CAMERA;
 }
 
 interface FullScreenMapProps {
   caption: string;
   /** Null while the region to show is unknown. */
-  initialCamera: MapCamera | null;
+  initialRegion: MapRegion | null;
   markers: MapMarker[];
   onViewportChange: (viewport: MapViewport) => void;
   onMapPress: () => void;
@@ -41,15 +48,15 @@ interface FullScreenMapProps {
 }
 
 export function FullScreenMap(props: FullScreenMapProps) {
-  const { caption, initialCamera, markers, onViewportChange, onMapPress, children } = props;
+  const { caption, initialRegion, markers, onViewportChange, onMapPress, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const panelHeight = useCollapsedPanelHeight();
-  const { locationProvider } = useAdapters();
+  const { location } = useAdapters();
   const mapRef = useRef<MapViewHandle>(null);
   const locating = useMutation({
-    mutationFn: () => locationProvider.getCurrentPosition(),
+    mutationFn: () => location.getCurrentPosition(),
     onSuccess(result) {
       if (result.status === 'located') mapRef.current?.moveCamera({ center: result.coordinates, zoom: POSITION_ZOOM });
     },
@@ -63,11 +70,11 @@ export function FullScreenMap(props: FullScreenMapProps) {
   return (
     <View style={styles.screen}>
       <View style={[styles.map, { marginBottom: panelHeight - radii.sheet }]}>
-        {initialCamera && (
+        {initialRegion && (
           <AppMap
             ref={mapRef}
             isInteractive
-            initialCamera={initialCamera}
+            initialCamera={buildCamera(initialRegion, insets.top + TOP_BAR_HEIGHT / 2)}
             markers={allMarkers}
             bottomInset={radii.sheet}
             onViewportChange={onViewportChange}

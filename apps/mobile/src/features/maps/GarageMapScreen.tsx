@@ -1,13 +1,13 @@
 import { isWithinBounds } from '@carspotting/domain/maps/mapBounds';
 import { useCallback, useMemo, useState } from 'react';
-import type { MapCamera, MapViewport } from '../../adapters/mapView';
+import type { MapViewport } from '../../adapters/mapView';
 import { usePinMarkers } from '../../components/map/usePinMarkers';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { MapPin } from '../../services/maps/mapPins';
 import { useGarageMap, useVisibleClusters, type ClusterPin } from '../../services/maps/useGarageMap';
 import { useAdapters } from '../../services/ServicesContext';
 import { formatCount, formatNumber } from '../../ui/formatting';
-import { buildSpotCamera, CAMERA_PADDING, FullScreenMap, PIN_DIAMETER, WORLD_CAMERA } from './FullScreenMap';
+import { FullScreenMap, PIN_DIAMETER } from './FullScreenMap';
 import { MapPanel } from './MapPanel';
 import { PanelPlaceholder } from './PanelPlaceholder';
 import { PinTile } from './PinTile';
@@ -46,12 +46,6 @@ export function GarageMapScreen({ route, navigation }: RootScreenProps<'GarageMa
     onPress: openCluster,
   });
 
-  function getInitialCamera(): MapCamera | null {
-    if (focus) return buildSpotCamera(focus.coordinates);
-    if (bounds) return { bounds, padding: CAMERA_PADDING };
-    return spotPins ? WORLD_CAMERA : null;
-  }
-
   function clearSelection(): void {
     setSelectedSpotId(undefined);
   }
@@ -62,7 +56,7 @@ export function GarageMapScreen({ route, navigation }: RootScreenProps<'GarageMa
   return (
     <FullScreenMap
       caption={spotPins ? `${formatNumber(spotPins.length)} on your map` : 'Your map'}
-      initialCamera={getInitialCamera()}
+      initialRegion={focus || spotPins ? { focus: focus?.coordinates, bounds } : null}
       markers={markers}
       onViewportChange={setViewport}
       onMapPress={clearSelection}

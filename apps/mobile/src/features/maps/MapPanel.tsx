@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -84,6 +84,7 @@ export function MapPanel<Item extends { id: string }>(props: MapPanelProps<Item>
             label={isExpanded ? 'Collapse list' : 'Expand list'}
             variant="raised"
             diameter={34}
+            isDisabled={items.length === 0 && !isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           />
           {onClose && <IconButton icon={X} label="Close pin" variant="raised" diameter={34} onPress={onClose} />}
@@ -123,6 +124,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     width: '100%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: '0 -2px 14px rgba(0, 0, 0, 0.18)',
   },

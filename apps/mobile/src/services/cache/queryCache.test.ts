@@ -16,6 +16,16 @@ describe('the saved cache', () => {
     expect(restarted.account.queryClient.getQueryData(['list'])).toEqual({ pages: ['a', 'b'], pageParams: [null, 1] });
   });
 
+  test('evicts nothing for a garage map above the size limit', async () => {
+    const { account } = await startSignedInServices();
+    account.queryClient.setQueryData(['list'], 'items');
+    account.queryClient.setQueryData(queryKeys.garageMap, 'x'.repeat(MAX_CACHED_CHARACTERS + 1));
+
+    await account.saveCache();
+
+    expect(account.queryClient.getQueryData(['list'])).toBe('items');
+  });
+
   test('evicts the least recently used query at the size limit', async () => {
     const { account } = await startSignedInServices();
     const { queryClient } = account;

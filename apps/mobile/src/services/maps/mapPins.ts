@@ -12,11 +12,18 @@ export interface MapPin {
   isCountCapped: boolean;
 }
 
-export function getFeatureCoordinates({ geometry }: Pick<Schemas['DiscoverMapFeature'], 'geometry'>): Coordinates {
-  const [lng, lat] = geometry.coordinates;
+/** The API client types a tuple as an array, so this is wider than the schema's features. */
+interface PointFeature<Properties> {
+  id: string;
+  geometry: { coordinates: number[] };
+  properties: Properties;
+}
+
+export function getFeatureCoordinates({ geometry }: PointFeature<unknown>): Coordinates {
+  const [lng, lat] = geometry.coordinates as [number, number];
   return { lat, lng };
 }
 
-export function convertFeatureToPin(feature: Schemas['DiscoverMapFeature']): MapPin {
+export function convertFeatureToPin(feature: PointFeature<Schemas['MapGroup']>): MapPin {
   return { id: feature.id, coordinates: getFeatureCoordinates(feature), ...feature.properties };
 }

@@ -31,12 +31,12 @@ export function convertToCameraStop(camera: MapCamera): InitialViewState {
   const [west, south, east, north] = camera.bounds;
   return {
     bounds: [west, clampLatitude(south), unwrapEast(west, east), clampLatitude(north)],
-    padding: buildPadding(camera.padding),
+    padding: buildPadding(camera.padding, camera.topInset),
   };
 }
 
-function buildPadding(points: number): InitialViewState['padding'] {
-  return { top: points, right: points, bottom: points, left: points };
+function buildPadding(points: number, topInset = 0): InitialViewState['padding'] {
+  return { top: points + topInset, right: points, bottom: points, left: points };
 }
 
 export function convertToViewport({ center, zoom, bounds: [west, south, east, north] }: ViewState): MapViewport {
