@@ -11,6 +11,7 @@ import { CARD_ASPECT_RATIO } from '../../components/cards/cardStyles';
 import { NotAvailableState } from '../../components/NotAvailableState';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
+import { isSpotBelow } from '../../navigation/isSpotBelow';
 import type { RootScreenProps } from '../../navigation/routes';
 import { buildCardQuery } from '../../services/cards/cardQueries';
 import { useApi } from '../../services/ServicesContext';
@@ -31,10 +32,6 @@ const CARD_SIDE_MARGIN = 36;
 /** Leaves room for the reasons and the buttons. */
 const MAX_CARD_HEIGHT_FRACTION = 0.53;
 
-function isRouteOfSpot(params: object | undefined, spotId: string): boolean {
-  return params !== undefined && 'spotId' in params && params.spotId === spotId;
-}
-
 export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
   const { spotId, summary, shouldReveal = false } = route.params;
   const { data: card, error, refetch } = useQuery(buildCardQuery(useApi(), spotId));
@@ -51,9 +48,7 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
   );
 
   function openSpot(): void {
-    const previousRoute = navigation.getState().routes.at(-2);
-    const isSpotBelow = previousRoute?.name === 'SpotDetail' && isRouteOfSpot(previousRoute.params, spotId);
-    if (isSpotBelow) navigation.goBack();
+    if (isSpotBelow(navigation.getState(), spotId)) navigation.goBack();
     else navigation.push('SpotDetail', { spotId });
   }
 

@@ -12,6 +12,7 @@ import { NotAvailableState } from '../../components/NotAvailableState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SpotRow } from '../../components/SpotRow';
+import { isSpotBelow } from '../../navigation/isSpotBelow';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Comment } from '../../services/comments/comments';
 import { useComments } from '../../services/comments/useComments';
@@ -31,9 +32,7 @@ export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'
   const listRef = useRef<FlashListRef<Comment>>(null);
 
   function openSpot(): void {
-    const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
-    const wasOpenedFromSpot = name === 'SpotDetail' && 'spotId' in params && params.spotId === spotId;
-    if (wasOpenedFromSpot) navigation.goBack();
+    if (isSpotBelow(navigation.getState(), spotId)) navigation.goBack();
     else navigation.navigate('SpotDetail', { spotId });
   }
 

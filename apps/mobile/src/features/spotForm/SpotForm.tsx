@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../api/types';
+import { isSpotBelow } from '../../navigation/isSpotBelow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsPlateLookupAvailable } from '../../services/plates/useIsPlateLookupAvailable';
 import { useAdapters } from '../../services/ServicesContext';
@@ -52,6 +53,7 @@ function SpotFormContent() {
     isSavedRef.current = true;
     const params = { spotId: form.initialDraft.id };
     if (form.mode === 'draft') navigation.replace('SpotDetail', params);
+    else if (isSpotBelow(navigation.getState(), params.spotId)) navigation.goBack();
     else navigation.popTo('SpotDetail', params);
   });
 

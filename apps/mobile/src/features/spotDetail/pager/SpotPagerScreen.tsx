@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -34,7 +34,7 @@ function PageFrame({ index, position, isCurrent, children }: PageFrameProps) {
 }
 
 /** Spot Detail for each result of a search. Only the shown page and its two neighbours are mounted. */
-export function SpotPagerScreen({ route: { params } }: RootScreenProps<'SpotPager'>) {
+export function SpotPagerScreen({ route: { params }, navigation }: RootScreenProps<'SpotPager'>) {
   const styles = useStyles();
   const { haptics } = useAdapters();
   const pageWidth = useWindowDimensions().width;
@@ -42,7 +42,7 @@ export function SpotPagerScreen({ route: { params } }: RootScreenProps<'SpotPage
   const results = useSpotSearch(params.filters, { staleTime: Infinity });
   const spotIds = useResultIds(params.spotId, results.items);
   const pageCount = spotIds.length;
-  const [pageIndex, setPageIndex] = useState(() => spotIds.indexOf(params.spotId));
+  const pageIndex = spotIds.indexOf(params.spotId);
 
   const fetchNextPage = useEffectEvent(results.fetchNextPage);
   useEffect(() => {
@@ -53,7 +53,7 @@ export function SpotPagerScreen({ route: { params } }: RootScreenProps<'SpotPage
     if (index >= pageCount) return results.fetchNextPage();
     if (index < 0) return;
     haptics.playFeedback('selection');
-    setPageIndex(index);
+    navigation.setParams({ spotId: spotIds[index] });
   }
 
   const { gesture, position } = usePageSwipe({ pageIndex, pageCount, pageWidth, onSwipe: selectPage });
