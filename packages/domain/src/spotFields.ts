@@ -59,3 +59,8 @@ export function normalizePlate(plate: string): string {
 export function parseYear(text: string): number {
   return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
 }
+
+/** Formats as `911 GT3 RS` or `Unknown model`. */
+export function formatModelName({ modelName, trim }: { modelName: string | null; trim: string | null }): string {
+  return [modelName ?? UNKNOWN_MODEL_LABEL, trim].filter(Boolean).join(' ');
+}

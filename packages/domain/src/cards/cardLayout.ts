@@ -1,7 +1,7 @@
 // The one layout of a card's face. The app's views, the shared image and the web page all draw it.
 import { convertKwToHorsepower } from '../power';
 import { getRarityRank, type Rarity } from '../rarityTiers';
-import { UNKNOWN_MODEL_LABEL } from '../spotFields';
+import { formatModelName } from '../spotFields';
 import { CARD_LOGO_BOX } from './cardGeometry';
 import { CARD_COLORS, CARD_MATERIALS } from './cardMaterials';
 import { buildDiamondShape, buildQrShapes, DIAMOND_SIZE, type CardShape } from './cardShapes';
@@ -41,11 +41,6 @@ interface Figure {
   detail?: string;
 }
 
-/** Formats as `911 GT3 RS` or `Unknown model`. */
-export function formatCardTitle({ modelName, trim }: Pick<CardContent, 'modelName' | 'trim'>): string {
-  return [modelName, trim].filter(Boolean).join(' ') || UNKNOWN_MODEL_LABEL;
-}
-
 /** Formats as `No. 007`. */
 export function formatSerialNumber(serialNumber: number): string {
   return `No. ${String(serialNumber).padStart(3, '0')}`;
@@ -53,7 +48,7 @@ export function formatSerialNumber(serialNumber: number): string {
 
 /** Names a card for a screen reader: `Ferrari F40, legendary card No. 007`. */
 export function describeCard(card: CardContent): string {
-  return `${card.brandName} ${formatCardTitle(card)}, ${card.rarity} card ${formatSerialNumber(card.serialNumber)}`;
+  return `${card.brandName} ${formatModelName(card)}, ${card.rarity} card ${formatSerialNumber(card.serialNumber)}`;
 }
 
 function listPowerFigures(label: string, powerKw: number | null): Figure[] {
@@ -104,7 +99,7 @@ export function buildCardLayout(card: CardContent): CardLayout {
     texts: [
       fitCardText({ ...label, ...brandBox, text: card.brandName.toUpperCase(), color }, 14),
       { ...label, ...serialBox, text: formatSerialNumber(card.serialNumber).toUpperCase(), align: 'right' },
-      fitCardText({ ...titleBox, text: formatCardTitle(card), font: 'condensed', size: 64, color }, 34),
+      fitCardText({ ...titleBox, text: formatModelName(card), font: 'condensed', size: 64, color }, 34),
       { ...label, x: rarityX, y: 491, width: RIGHT - rarityX, text: card.rarity.toUpperCase() },
       ...buildFigureTexts(listCardFigures(card)),
       fitCardText({ ...ownerBox, text: ownerText, font: 'regular', size: 17, color: textSecondary }, 14),

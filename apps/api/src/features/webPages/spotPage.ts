@@ -1,4 +1,4 @@
-import { formatCardTitle } from '@carspotting/domain/cards/cardLayout';
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { formatPower } from '@carspotting/domain/power';
 import { getRarityRank } from '@carspotting/domain/rarityTiers';
 import { format, parseISO } from 'date-fns';
@@ -44,7 +44,7 @@ function renderReasons({ rarity, reasons }: Card): Markup {
 
 /** A spot without a card shows its cover photo in the card's position. */
 export function buildSpotPage(publicUrl: string, spot: Spot, card: Card | undefined): WebPage {
-  const title = formatCardTitle(spot);
+  const title = formatModelName(spot);
   const carName = `${spot.brandName} ${title}`;
   const sighting = [spot.localityName, format(parseISO(spot.spottedAt), 'd MMM yyyy')].filter(Boolean).join(' · ');
   const photos = spot.photos.map((photo) => renderPhoto(photo, carName));

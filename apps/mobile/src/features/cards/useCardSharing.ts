@@ -1,4 +1,4 @@
-import { formatCardTitle } from '@carspotting/domain/cards/cardLayout';
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../../api/apiError';
 import { useShareConfirmation } from '../../components/useShareConfirmation';
@@ -24,7 +24,7 @@ export function useCardSharing(): CardSharing {
   async function shareCard(card: Card): Promise<void> {
     if (!(await confirmShare(card))) return;
     const png = renderCardImage(card, await loadCardResources(card, network, authHeaders));
-    const message = `${card.brandName} ${formatCardTitle(card)}, spotted by @${card.ownerHandle}`;
+    const message = `${card.brandName} ${formatModelName(card)}, spotted by @${card.ownerHandle}`;
     await sharing.shareImage(png, `${card.brandId}-card-${card.serialNumber}.png`, { message, url: card.deepLink });
   }
 

@@ -1,6 +1,7 @@
+import { formatModelName } from '@carspotting/domain/spotFields';
+import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../api/types';
-import { formatModelName } from '../../components/formatCarName';
 import { Text } from '../../ui/Text';
 
 const MAX_FONT_SCALE_ON_PHOTO = 1.3;
@@ -11,7 +12,7 @@ interface CarTitleProps {
   isOnPhoto?: boolean;
 }
 
-/** The brand above the model, one line each. */
+/** The brand above the model, one line each. Only the largest variant has room for the trim. */
 export function CarTitle({ spot, variant, isOnPhoto = false }: CarTitleProps) {
   const textProps = isOnPhoto && ({ color: 'onPhoto', maxFontSizeMultiplier: MAX_FONT_SCALE_ON_PHOTO } as const);
   return (
@@ -20,7 +21,7 @@ export function CarTitle({ spot, variant, isOnPhoto = false }: CarTitleProps) {
         {spot.brandName}
       </Text>
       <Text variant={variant} color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={1} {...textProps}>
-        {formatModelName(spot)}
+        {variant === 'figure' ? formatModelName(spot) : (spot.modelName ?? UNKNOWN_MODEL_LABEL)}
       </Text>
     </View>
   );

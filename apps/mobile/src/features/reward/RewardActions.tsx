@@ -1,4 +1,4 @@
-import { formatCardTitle } from '@carspotting/domain/cards/cardLayout';
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { getRarityRank, isSpecialRarity } from '@carspotting/domain/rarityTiers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ export function RewardActions({ spots, onClose }: { spots: Spot[]; onClose: () =
         <View style={styles.prompt}>
           <CardPrompt
             rarity={spot.rarity}
-            title={`Your ${formatCardTitle(spot)} is ${spot.rarity}`}
+            title={`Your ${formatModelName(spot)} is ${spot.rarity}`}
             message="Turn it into a foil card."
           />
         </View>

@@ -1,4 +1,4 @@
-import { formatCardTitle } from '@carspotting/domain/cards/cardLayout';
+import { formatModelName } from '@carspotting/domain/spotFields';
 import Share from 'lucide-react-native/icons/share';
 import { getErrorMessage } from '../../api/apiError';
 import type { Spot } from '../../api/types';
@@ -14,7 +14,7 @@ export function ShareSpotButton({ spot, isOverPhoto }: { spot: Spot; isOverPhoto
 
   async function shareSpot(): Promise<void> {
     if (!(await confirmShare(spot))) return;
-    const message = `${spot.brandName} ${formatCardTitle(spot)}, spotted by @${spot.ownerHandle}`;
+    const message = `${spot.brandName} ${formatModelName(spot)}, spotted by @${spot.ownerHandle}`;
     await sharing.shareLink({ message, url: `${apiUrl}/spots/${spot.id}` });
   }
 
