@@ -1,8 +1,10 @@
+import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { SpotRow } from '../../../components/SpotRow';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Badge } from '../../../ui/Badge';
+import { Icon } from '../../../ui/Icon';
 import { RowPanel } from '../../../ui/Panel';
 import { SectionHeading } from '../../../ui/SectionHeading';
 import { Text } from '../../../ui/Text';
@@ -19,8 +21,8 @@ export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Sche
           You have one vote and can move it until the ballot closes. The count stays secret until then.
         </Text>
       </View>
-      {votedSpot && (
-        <RowPanel>
+      <RowPanel>
+        {votedSpot ? (
           <SpotRow
             spot={votedSpot}
             caption={`@${votedSpot.ownerHandle}`}
@@ -28,10 +30,25 @@ export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Sche
           >
             <Badge label="Your vote" variant="accent" />
           </SpotRow>
-        </RowPanel>
-      )}
+        ) : (
+          <View style={styles.prompt}>
+            <Icon icon={Trophy} size={28} color="accentText" />
+            <View style={styles.promptTexts}>
+              <Text variant="tileTitle">Which one deserves the day?</Text>
+              <Text variant="caption" color="textSecondary">
+                You haven’t voted yet
+              </Text>
+            </View>
+          </View>
+        )}
+      </RowPanel>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: 16, gap: 12 } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: 16, gap: 12 },
+  // As tall as the row that replaces it, so that a vote does not move the grid.
+  prompt: { minHeight: 80, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  promptTexts: { flex: 1 },
+});

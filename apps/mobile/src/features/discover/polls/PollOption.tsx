@@ -1,5 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { View } from 'react-native';
 import type { SpotSummary } from '../../../api/types';
@@ -7,8 +7,10 @@ import { formatCarName } from '../../../components/formatCarName';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { textStyles } from '../../../ui/typography';
 import { CarTitle } from '../CarTitle';
 import { Thumbnail } from '../Thumbnail';
 import { PollResult } from './PollResult';
@@ -35,13 +37,23 @@ export function PollOption({ spot, percentage, isChosen, isDisabled, onChoose }:
         onPress={() => onChoose()}
         style={styles.card}
       >
-        <Thumbnail source={spot} />
+        <Thumbnail source={spot}>
+          {isChosen && (
+            <View style={styles.check}>
+              <Icon icon={Check} size={16} color="onAccent" />
+            </View>
+          )}
+        </Thumbnail>
         <View style={styles.footer}>
-          <View style={styles.titleRow}>
-            <CarTitle spot={spot} variant="tileTitle" />
-            {isChosen && <Icon icon={CircleCheck} color="accentText" />}
-            {!isChosen && !isDisabled && <Icon icon={Circle} color="textSecondary" />}
-          </View>
+          <CarTitle spot={spot} variant="tileTitle" />
+          {percentage === undefined && !isDisabled && (
+            <View style={styles.prompt}>
+              <Icon icon={Circle} size={16} color={isChosen ? 'accentText' : 'textSecondary'} isFilled={isChosen} />
+              <Text variant="captionStrong" color="textSecondary">
+                This one
+              </Text>
+            </View>
+          )}
           <PollResult percentage={percentage} isChosen={isChosen} />
         </View>
         {isChosen && <View style={styles.outline} />}
@@ -62,7 +74,16 @@ const useStyles = createStylesHook(({ colors }) => ({
   option: { flex: 1 },
   card: { overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
   footer: { paddingHorizontal: 12, paddingVertical: 10 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // As tall as the result that replaces it.
+  prompt: { minHeight: textStyles.heading.lineHeight, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  check: {
+    position: 'absolute',
+    top: 9,
+    left: 9,
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   outline: { position: 'absolute', inset: 0, borderRadius: radii.panel, borderWidth: 2, borderColor: colors.accent },
   openButton: { position: 'absolute', top: 0, right: 0 },
 }));

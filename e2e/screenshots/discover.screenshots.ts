@@ -1,0 +1,148 @@
+import { expect, test as base } from '../support/screenshotFixtures';
+
+const DISCOVER_ROUTE = /^GET .*\/v1\/discover$/;
+const POLL_VOTE_ROUTE = 'PUT /v1/polls/:pollId/vote';
+const SERVER_ERROR = { message: 'Something went wrong. Please try again.' };
+
+const test = base.extend({
+  async openDiscover({ app, page, demo }, use) {
+    await use(async (user = demo.mainUser) => {
+      await app.open({ user });
+      await page.getByRole('tab', { name: 'Discover' }).click();
+    });
+  },
+
+  async scrollToHeading({ page }, use) {
+    await use((name) =>
+      page.getByRole('heading', { name }).evaluate((heading) => heading.parentElement.parentElement.scrollIntoView()),
+    );
+  },
+
+  async pressButton({ page }, use) {
+    await use((name) => page.getByRole('button', { name, exact: true }).first().click());
+  },
+});
+
+test('sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot }) => {
+  await openDiscover();
+  await expect(page.getByRole('heading', { name: 'New spots' })).toBeVisible();
+  await captureScreenshot('discover.top');
+  await scrollToHeading('Car of the Day');
+  await captureScreenshot('discover.carOfDay');
+  await scrollToHeading('On the map');
+  await captureScreenshot('discover.map');
+  await scrollToHeading('Then & Now');
+  await captureScreenshot('discover.poll');
+  await page.getByRole('radio').first().click();
+  await expect(page.getByText(/Tap to change yours/)).toBeVisible();
+  await captureScreenshot('discover.pollVoted');
+  await scrollToHeading('Up close');
+  await captureScreenshot('discover.bottom');
+});
+
+test('card stack', async ({ app, page, openDiscover, pressButton, captureScreenshot }) => {
+  await openDiscover();
+  await pressButton('Mark read');
+  await captureScreenshot('discover.undo');
+  await page.getByRole('button', { name: /^New spot: / }).hover();
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width - 60, 260, { steps: 8 });
+  await captureScreenshot('discover.swiping');
+  await page.mouse.up();
+  await app.goOffline();
+  await captureScreenshot('discover.offline');
+  await app.goOnline();
+  await pressButton('Mark all read');
+  await captureScreenshot('discover.markAllRead');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Mark all read' }).click();
+  await expect(page.getByText('You’re all caught up')).toBeVisible();
+  await captureScreenshot('discover.caughtUp');
+});
+
+test('loading, failed and empty', async ({ api, app, page, openDiscover, pressButton, captureScreenshot }) => {
+  const restoreRoute = app.failRoute(DISCOVER_ROUTE, SERVER_ERROR);
+  await api.db.updateTable('spot').set({ hidden: true }).execute();
+  await openDiscover(await api.createUser());
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await captureScreenshot('discover.error');
+  restoreRoute();
+  const releaseRoute = app.holdRoute(DISCOVER_ROUTE);
+  await pressButton('Retry');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreenshot('discover.loading');
+  releaseRoute();
+  await expect(page.getByText('The street is yours')).toBeVisible();
+  await captureScreenshot('discover.empty');
+});
+
+test('poll refusals', async ({ api, app, page, openDiscover, scrollToHeading, captureScreenshot }) => {
+  await openDiscover();
+  const restoreRoute = app.failRoute(POLL_VOTE_ROUTE, SERVER_ERROR);
+  await page.getByRole('radio').first().click();
+  await scrollToHeading('Then & Now');
+  await captureScreenshot('discover.pollFailed');
+  restoreRoute();
+  await api.pool.query(`update poll set "activeTo" = "activeFrom" + interval '1 second'`);
+  await page.getByRole('radio').first().click();
+  await expect(page.getByText('Closed', { exact: true })).toBeVisible();
+  await captureScreenshot('discover.pollClosed');
+
+  await api.pool.query(`update poll set "activeTo" = now() + interval '40 minutes'`);
+  app.failRoute(POLL_VOTE_ROUTE, { status: 404, code: 'not_found' });
+  await openDiscover();
+  await page.getByRole('radio').first().click();
+  await expect(page.getByText('This poll was withdrawn')).toBeVisible();
+  await scrollToHeading('Then & Now');
+  await captureScreenshot('discover.pollWithdrawn');
+});
+
+test('lists and stories', async ({ app, page, openDiscover, pressButton, captureScreenshot }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openDiscover();
+  const releaseRoute = app.holdRoute('GET /v1/discover/popular');
+  await pressButton('See all: Popular');
+  await captureScreenshot('popular.loading');
+  releaseRoute();
+  await captureScreenshot('popular.default');
+  await pressButton('Back');
+  await pressButton('See all: Public garages');
+  await captureScreenshot('publicGarages.default');
+  await pressButton('Back');
+  await pressButton('See all: First appearances');
+  await captureScreenshot('firstAppearances.default');
+  await pressButton('Back');
+  await pressButton('See all: Up close');
+  await captureScreenshot('upClose.default');
+  await pressButton(/^Story: /);
+  await pressButton('Next photo');
+  await captureScreenshot('upClose.story');
+});
+
+test('Car of the Day', async ({ page, openDiscover, pressButton, captureScreenshot }) => {
+  await openDiscover();
+  await pressButton('See all: Today’s ballot');
+  await captureScreenshot('carOfDay.ballotWithoutVote');
+  await pressButton(/^Vote for /);
+  await expect(page.getByText('Your vote', { exact: true })).toBeVisible();
+  await captureScreenshot('carOfDay.ballot');
+  await page.getByText('Your vote', { exact: true }).locator('../..').getByRole('button').click();
+  await page.getByText('This one has your vote').scrollIntoViewIfNeeded();
+  await captureScreenshot('carOfDay.spotVote');
+  await pressButton('Back');
+  await pressButton('Past winners');
+  await captureScreenshot('carOfDay.winners');
+  await pressButton(/ votes?$/);
+  await expect(page.getByText(/^Car of the Day · /)).toBeVisible();
+  await captureScreenshot('carOfDay.winnerBadge');
+});
+
+test('lists that have become empty', async ({ api, page, openDiscover, pressButton, captureScreenshot }) => {
+  await openDiscover();
+  await expect(page.getByRole('heading', { name: 'Popular' })).toBeAttached();
+  await api.db.updateTable('spot').set({ hidden: true }).execute();
+  await api.db.deleteFrom('carOfDay').execute();
+  await pressButton('See all: Today’s ballot');
+  await captureScreenshot('carOfDay.emptyBallot');
+  await pressButton('Past winners');
+  await captureScreenshot('carOfDay.noWinners');
+});
