@@ -6,6 +6,7 @@ import { createRequestSender, type DemoContext, type DemoStep } from './demoCont
 import { seedAccounts } from './steps/seedAccounts';
 import { seedCards } from './steps/seedCards';
 import { seedCarOfDay } from './steps/seedCarOfDay';
+import { seedCorrections } from './steps/seedCorrections';
 import { seedReactions } from './steps/seedReactions';
 import { seedRelationships } from './steps/seedRelationships';
 import { seedPoll } from './steps/seedPoll';
@@ -21,6 +22,7 @@ const DEMO_STEPS: DemoStep[] = [
   seedCarOfDay,
   seedPoll,
   seedCards,
+  seedCorrections,
 ];
 
 export type DemoData = Pick<DemoContext, 'users' | 'spots'>;
