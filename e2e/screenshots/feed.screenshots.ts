@@ -7,7 +7,7 @@ const test = base.extend({
     await use(async (user) => {
       await app.open({ user });
       await page.getByRole('tab', { name: 'Discover' }).click();
-      await page.getByRole('button', { name: 'Following', exact: true }).click();
+      await page.getByRole('button', { name: 'Following feed' }).click();
     });
   },
 });

@@ -3,6 +3,24 @@ import { renderRoute } from './renderRoute';
 import { createSpotScenario } from './socialSteps';
 import { pressButton } from './spotFormActions';
 
+test('a spot liked from Search shows as liked there and in the Saved view that was loaded earlier', async () => {
+  const { api, viewer, spot } = await createSpotScenario();
+  await api.fetchJson(viewer, `/v1/spots/${spot.id}/save`, { method: 'PUT' });
+  await renderRoute(api, viewer, 'Tabs');
+  fireEvent.press(await screen.findByText('Saved'));
+  await screen.findByLabelText('Porsche 911');
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Search' }));
+  await pressButton(/^Porsche 911/);
+
+  await pressButton('Like, 0 likes');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('1 like, liked by you')).toBeOnTheScreen();
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Garage' }));
+  expect(await screen.findByText('1 saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 like, liked by you')).toBeOnTheScreen();
+});
+
 describe('Following feed', () => {
   test('shows a like that was given on Spot Detail', async () => {
     const { api, viewer, owner } = await createSpotScenario();

@@ -62,8 +62,16 @@ export function SpotRowBlocks() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    paddingVertical: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 12,
+  },
+  // With large text, the trailing control wraps before the texts become narrower than the thumbnail.
+  button: { flexGrow: 1, flexBasis: 2 * THUMBNAIL_WIDTH, flexDirection: 'row', alignItems: 'center', gap: 12 },
   thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: THUMBNAIL_RADIUS },
   texts: { flex: 1 },
   textBlocks: { flex: 1, gap: 8 },

@@ -35,7 +35,7 @@ export const CommentRow = memo(function CommentRow({ comment, maxLineCount, onOp
           <View style={styles.avatar}>
             <Avatar user={author} size={AVATAR_SIZE} />
           </View>
-          <Text variant="captionStrong" numberOfLines={1} style={styles.handle}>
+          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.handle}>
             @{author.handle}
           </Text>
         </Touchable>

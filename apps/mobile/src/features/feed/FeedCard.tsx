@@ -68,7 +68,7 @@ export const FeedCard = memo(function FeedCard({ spot }: { spot: Spot }) {
         style={styles.texts}
       >
         <View style={styles.row}>
-          <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.flexible}>
+          <Text variant="label" color="textSecondary">
             {spot.brandName}
           </Text>
           {isSpecialRarity(spot.rarity) && <RarityLabel rarity={spot.rarity} />}
@@ -98,7 +98,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   photo: { backgroundColor: colors.surfaceRaised },
   photoCount: { position: 'absolute', top: 10, right: 10 },
   texts: { paddingHorizontal: CARD_PADDING, paddingTop: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
   actions: { paddingLeft: CARD_PADDING, padding: 4, flexDirection: 'row', alignItems: 'center', gap: 6 },
   flexible: { flex: 1 },
 }));

@@ -15,7 +15,7 @@ function SavedBrandHeader({ brand }: { brand: SavedBrand }) {
       <Text role="heading" variant="heading" numberOfLines={1} style={styles.name}>
         {brand.brandName}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {formatNumber(brand.spotCount)} saved
       </Text>
     </View>
