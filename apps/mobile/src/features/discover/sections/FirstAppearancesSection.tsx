@@ -17,7 +17,7 @@ export function FirstAppearancesSection({ spots }: { spots: SpotSummary[] }) {
           <SpotRow
             key={spot.id}
             spot={spot}
-            caption={`Found by @${spot.ownerHandle}`}
+            caption={`@${spot.ownerHandle}`}
             onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
           >
             {isSpecialRarity(spot.rarity) && <RarityDiamonds rarity={spot.rarity} />}
