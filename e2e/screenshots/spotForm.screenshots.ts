@@ -60,7 +60,7 @@ test('new spot and its pickers', async ({ app, page, demo, loadPorschePhotos, ca
   await page.getByLabel('Year', { exact: true }).fill('2023');
   await page.getByLabel('Colour', { exact: true }).fill('Blue');
   await page.getByLabel('Engine power').fill('525');
-  await page.getByText('Only you can see the plate').scrollIntoViewIfNeeded();
+  await page.getByText('Only you can see the plate', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreenshot('spotForm.details');
   await getButton(page, 'Details').click();
   await captureScreenshot('spotForm.filled');
@@ -132,7 +132,7 @@ test('errors', async ({ app, page, demo, captureScreenshot }) => {
   await expect(page.getByText(/couldn’t be opened/)).toBeVisible();
   await getButton(page, /^Details/).click();
   await page.getByLabel('Year', { exact: true }).fill('203');
-  await getButton(page, 'Save spot').click();
+  await getButton(page, 'Pick brand and save').click();
   await captureScreenshot('spotForm.invalid');
 });
 

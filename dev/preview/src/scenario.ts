@@ -23,6 +23,8 @@ export interface PreviewScenario {
   isMapFailing: boolean;
   /** Makes each save of a TinyBase store reject. */
   isStorageFailing: boolean;
+  /** `'stalled'` never answers. */
+  textRecognition: 'working' | 'failing' | 'stalled';
   recognizedLines: RecognizedLine[];
   isAppleSignInAvailable: boolean;
   /** Null cancels Apple sign-in. */
@@ -51,6 +53,7 @@ export function getScenario(): PreviewScenario {
     isGeocoderFailing: false,
     isMapFailing: false,
     isStorageFailing: false,
+    textRecognition: 'working',
     recognizedLines: [],
     isAppleSignInAvailable: false,
     appleCredential: { identityToken: 'preview-identity-token', authorizationCode: 'preview-authorization-code' },

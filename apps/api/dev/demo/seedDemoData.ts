@@ -9,6 +9,7 @@ import { seedCarOfDay } from './steps/seedCarOfDay';
 import { seedCorrections } from './steps/seedCorrections';
 import { seedReactions } from './steps/seedReactions';
 import { seedRelationships } from './steps/seedRelationships';
+import { seedPlates } from './steps/seedPlates';
 import { seedPoll } from './steps/seedPoll';
 import { seedSpots } from './steps/seedSpots';
 
@@ -17,6 +18,7 @@ const DEMO_STEPS: DemoStep[] = [
   // Every later step needs these two.
   seedAccounts,
   seedSpots,
+  seedPlates,
   seedRelationships,
   seedReactions,
   seedCarOfDay,

@@ -12,6 +12,7 @@ import { browserSharing } from './browserSharing';
 import { browserSecureStore, browserStorePersistence } from './browserStorage';
 import { fakeAppleAuthentication } from './fakeAppleAuthentication';
 import { createFakePushNotifications } from './fakePushNotifications';
+import { fakeTextRecognizer } from './fakeTextRecognizer';
 
 export async function createBrowserAdapters(): Promise<AppAdapters> {
   return {
@@ -30,6 +31,6 @@ export async function createBrowserAdapters(): Promise<AppAdapters> {
     secureStore: browserSecureStore,
     sharing: browserSharing,
     storePersistence: browserStorePersistence,
-    textRecognizer: { recognizeLines: async () => getScenario().recognizedLines },
+    textRecognizer: fakeTextRecognizer,
   };
 }
