@@ -135,7 +135,7 @@ describe('erasure', () => {
   });
 
   test.each([
-    ['between two spots', 'spot', 'when (old.hidden)'],
+    ['while deleting one of several spots', 'spot', 'when (old.hidden)'],
     ['while deleting likes', '"hpEntry"', `when (old.reason = 'like' and pg_trigger_depth() = 0)`],
     ['while deleting the user row', '"user"', ''],
   ])('resumes at the next start after an interruption %s', async (_description, tableName, condition) => {

@@ -1,5 +1,5 @@
-import domainManifest from '../../../../../packages/domain/package.json';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import domainManifest from '../../../../../packages/domain/package.json';
 import appManifest from '../../../package.json';
 import { createTestApi } from '../../../test/createTestApi';
 import { createDraft } from '../../../test/draftFactories';
