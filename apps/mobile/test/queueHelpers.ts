@@ -3,6 +3,7 @@ import type { Account } from '../src/services/session/account';
 import type { SpotDraftFields } from '../src/storage/spotDraft';
 import type { TestApi, TestUser } from './createTestApi';
 import { createDraft } from './draftFactories';
+import type { FakeNetwork } from './fakes/fakeNetwork';
 
 export const PHOTO_UPLOAD_ROUTE = 'PUT /v1/uploads/';
 export const PUBLICATION_ROUTE = 'POST /v1/spots';
@@ -19,6 +20,11 @@ export function waitUntilQueuesAreEmpty({ store }: Account) {
   return waitFor(() => expect([...store.queuedSpots.getValue(), ...store.queuedRequests.getValue()]).toEqual([]), {
     interval: 10,
   });
+}
+
+export async function waitForRequestBody(network: FakeNetwork, route: string) {
+  await waitFor(() => expect(network.listRequests(route)).toHaveLength(1));
+  return network.listRequests(route)[0].body;
 }
 
 export async function waitUntilFailed({ store }: Account, spotId: string) {
