@@ -10,7 +10,8 @@ import { Touchable } from '../../ui/Touchable';
 import { AppMap } from './AppMap';
 import { usePinMarkers } from './usePinMarkers';
 
-const CAMERA_PADDING = 30;
+/** The camera's padding as a fraction of the height. */
+const PADDING_FRACTION = 0.24;
 /** The height that the caption covers. */
 const CAPTION_INSET = 32;
 
@@ -36,7 +37,7 @@ export function MapPreviewButton(props: MapPreviewButtonProps) {
         <AppMap
           key={bounds.join()}
           isInteractive={false}
-          initialCamera={{ bounds, padding: CAMERA_PADDING }}
+          initialCamera={{ bounds, padding: Math.round(height * PADDING_FRACTION) }}
           markers={markers}
           bottomInset={CAPTION_INSET}
           onViewportChange={onViewportChange}

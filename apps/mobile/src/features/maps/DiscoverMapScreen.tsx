@@ -11,7 +11,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import type { MapPin } from '../../services/maps/mapPins';
 import { useAdapters, useApi } from '../../services/ServicesContext';
 import { usePagedQuery } from '../../services/usePagedQuery';
-import { formatSpotCount, joinDetails } from '../../ui/formatting';
+import { formatSpotCount } from '../../ui/formatting';
 import { FullScreenMap, PIN_DIAMETER } from './FullScreenMap';
 import { MapPanel, type MapPanelProps } from './MapPanel';
 import { PanelPlaceholder } from './PanelPlaceholder';
@@ -58,7 +58,7 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
   const groupCount = selectedPin ?? { spotCount: groupSpots.items?.length ?? 0, isCountCapped: groupSpots.hasNextPage };
 
   const areaPanel: MapPanelProps<MapPin> = {
-    title: 'In this area',
+    title: countryCode ? getCountryName(countryCode) : 'In this area',
     listKey: 'area',
     items: visiblePins,
     renderTile: (pin) => <PinTile pin={pin} onPress={openPin} />,
@@ -99,10 +99,7 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
 
   return (
     <FullScreenMap
-      caption={joinDetails([
-        countryCode && getCountryName(countryCode),
-        isCountKnown ? `${formatSpotCount(visibleCount)} here` : 'Map',
-      ])}
+      caption={isCountKnown ? `${formatSpotCount(visibleCount)} here` : 'Map'}
       initialRegion={params}
       markers={markers}
       onViewportChange={(viewport) => setBounds(viewport.bounds)}
