@@ -14,6 +14,7 @@ import { garageFeature } from './features/garage/garageFeature';
 import { likesFeature } from './features/likes/likesFeature';
 import { mapsFeature } from './features/maps/mapsFeature';
 import { meFeature } from './features/me/meFeature';
+import { moderationFeature } from './features/moderation/moderationFeature';
 import { notificationsFeature } from './features/notifications/notificationsFeature';
 import { photosFeature } from './features/photos/photosFeature';
 import { platesFeature } from './features/plates/platesFeature';
@@ -28,6 +29,7 @@ import { spotsFeature } from './features/spots/spotsFeature';
 import { systemFeature } from './features/system/systemFeature';
 import { uploadsFeature } from './features/uploads/uploadsFeature';
 import { webPagesFeature } from './features/webPages/webPagesFeature';
+import { webReportsFeature } from './features/webReports/webReportsFeature';
 import type { ApiFeature } from './http/apiServer';
 
 export const apiFeatures: ApiFeature[] = [
@@ -59,6 +61,8 @@ export const apiFeatures: ApiFeature[] = [
   notificationsFeature,
   reportsFeature,
   correctionsFeature,
+  moderationFeature,
   cardsFeature,
   webPagesFeature,
+  webReportsFeature,
 ];

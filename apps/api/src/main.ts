@@ -15,16 +15,12 @@ import { loadEnvFile } from './database/databaseUrl';
 import { assertDeploymentKind } from './database/deployment';
 import { migrateDatabase } from './database/migrate';
 import type { ApiDependencies } from './dependencies';
+import { describeError } from './describeError';
 import { startJobRunner } from './jobRunner';
 import { createLogger } from './logger';
 import { createServer } from './server';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
-
-function describeError(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
-  return error instanceof Error ? error.message : String(error);
-}
 
 /** Rethrows a failure of `step` with the name of the variable that the operator should check. */
 async function runStartupStep(variableName: keyof Configuration, step: () => Promise<unknown>): Promise<void> {

@@ -21,6 +21,9 @@ const PUBLIC_ROUTES = [
   'PUT /v1/uploads/photos/:spotId/:photoId.jpg',
   // These apply the visibility rules to an anonymous viewer.
   'GET /spots/*',
+  'GET /spots/:spotId/report',
+  'POST /spots/:spotId/report',
+  'GET /spots/:spotId/report/sent',
   'GET /users/*',
   'GET /v1/spots/:spotId',
   'GET /v1/photos/:spotId/:photoId/:renditionKey/:renditionName.jpg',

@@ -11,6 +11,7 @@ import { seedReactions } from './steps/seedReactions';
 import { seedRelationships } from './steps/seedRelationships';
 import { seedPlates } from './steps/seedPlates';
 import { seedPoll } from './steps/seedPoll';
+import { seedReports } from './steps/seedReports';
 import { seedSpots } from './steps/seedSpots';
 
 /** Run in this order. A feature adds its demo data with one file in `steps/` and one line here. */
@@ -24,6 +25,7 @@ const DEMO_STEPS: DemoStep[] = [
   seedCarOfDay,
   seedPoll,
   seedCards,
+  seedReports,
   seedCorrections,
 ];
 

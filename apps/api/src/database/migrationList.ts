@@ -6,6 +6,7 @@ import { appleMigration } from './migrations/0005-apple';
 import { cardsMigration } from './migrations/0006-cards';
 import { correctionsMigration } from './migrations/0007-corrections';
 import { seenBeforeMigration } from './migrations/0008-seen-before';
+import { moderationMigration } from './migrations/0009-moderation';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -17,4 +18,5 @@ export const migrationScripts: Record<string, string> = {
   '0006-cards': cardsMigration,
   '0007-corrections': correctionsMigration,
   '0008-seen-before': seenBeforeMigration,
+  '0009-moderation': moderationMigration,
 };

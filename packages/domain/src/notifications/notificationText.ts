@@ -79,11 +79,15 @@ function listParts(event: NotificationEvent, context: NotificationContext): (str
     case 'contentRemoved':
       return ['A moderator removed your ', event.contentType === 'spot' ? car : 'comment', `: ${event.reason}`];
     case 'contentRestored':
-      return ['A moderator restored your ', event.contentType === 'spot' ? car : 'comment', '.'];
+      return [
+        'A moderator restored your ',
+        event.contentType === 'spot' ? car : 'comment',
+        event.reason ? `: ${event.reason}` : '.',
+      ];
     case 'accountSuspended':
       return [`Your account was suspended: ${event.reason}`];
     case 'accountReinstated':
-      return ['Your account is active again.'];
+      return ['Your account is active again', event.reason ? `: ${event.reason}` : '.'];
     case 'moderationWork':
       return ['New ', emphasize(event.queue), ' came in for review.'];
   }

@@ -27,11 +27,12 @@ interface CorrectionDetails {
 
 /** A notification's type, with the details that its wording needs. */
 export type NotificationEvent =
-  | { type: 'like' | 'comment' | 'follow' | 'followRequest' | 'followAccepted' | 'codWin' | 'accountReinstated' }
+  | { type: 'like' | 'comment' | 'follow' | 'followRequest' | 'followAccepted' | 'codWin' }
   | ({ type: 'correctionProposed' } & CorrectionDetails)
   | ({ type: 'correctionApplied'; recipient: 'proposer' | 'owner' } & CorrectionDetails)
   | ({ type: 'correctionClosed'; outcome: CorrectionOutcome } & CorrectionDetails)
   | { type: 'contentRemoved'; contentType: 'spot' | 'comment'; reason: string }
-  | { type: 'contentRestored'; contentType: 'spot' | 'comment' }
+  | { type: 'contentRestored'; contentType: 'spot' | 'comment'; reason?: string }
   | { type: 'accountSuspended'; reason: string }
+  | { type: 'accountReinstated'; reason?: string }
   | { type: 'moderationWork'; queue: ModerationQueue };

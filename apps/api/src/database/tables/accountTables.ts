@@ -16,6 +16,7 @@ export interface UserTable {
   /** Sum of the user's `hpEntry` rows, maintained by a trigger. */
   hp: GeneratedAlways<number>;
   suspendedAt: Date | null;
+  suspensionReason: string | null;
   /** Set when account deletion starts; a job then erases the row. */
   deletedAt: Date | null;
   createdAt: Generated<Date>;

@@ -48,6 +48,7 @@ export interface SpotTable {
   visibility: SpotVisibility;
   hidden: Generated<boolean>;
   removedAt: Date | null;
+  removalReason: string | null;
   photoCount: number;
   likeCount: GeneratedAlways<number>;
   /** Camera-local time without a zone. */

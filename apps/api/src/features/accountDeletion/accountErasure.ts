@@ -66,11 +66,6 @@ async function deleteUserRow(transaction: DatabaseTransaction, userId: string, n
   for (const spotId of await listSpotIds(transaction, userId)) await eraseSpot(transaction, spotId, now);
   await transaction.updateTable('report').set({ text: null }).where('reporterId', '=', userId).execute();
   await eraseDecisionReasons(transaction, userId);
-  await transaction
-    .updateTable('moderationDecision')
-    .set({ reason: null })
-    .where('targetUserId', '=', userId)
-    .execute();
   await transaction.deleteFrom('rateLimitEvent').where('key', 'like', `%:${userId}`).execute();
   await transaction.deleteFrom('user').where('id', '=', userId).execute();
 }

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { consumeRateLimit, HOUR_MS } from '../../services/rateLimit';
-import { calculateKeyedHash } from './signInCodes';
+import { calculateKeyedHash } from '../../services/keyedHash';
 
 const NONCE_LIFETIME_MS = 10 * 60_000;
 const MAX_NONCES_PER_HOUR_AND_CLIENT = 120;

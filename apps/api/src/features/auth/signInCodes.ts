@@ -1,8 +1,9 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@carspotting/domain/account';
 import { runTransaction, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
+import { calculateKeyedHash } from '../../services/keyedHash';
 import { consumeRateLimit, DAY_MS, HOUR_MS, refundRateLimit, type RateLimit } from '../../services/rateLimit';
 import { buildSignInMail } from './signInMail';
 
@@ -10,10 +11,6 @@ const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_CODES_PER_HOUR_AND_CLIENT = 5;
 const MAX_CODES_PER_DAY = 20;
-
-export function calculateKeyedHash({ settings }: ApiDependencies, values: string[]): string {
-  return createHmac('sha256', settings.sessionSecret).update(JSON.stringify(values)).digest('base64url');
-}
 
 function buildSendLimits(dependencies: ApiDependencies, email: string, clientIp: string): RateLimit[] {
   return [

@@ -51,12 +51,24 @@ export function listOwnCorrections(db: Database, viewer: Viewer, cursor?: string
   return fetchNewestFirst(viewer, query, cursor);
 }
 
-/** Lists the open corrections that `evaluateVotes` calls supported, oldest first. */
-export function listModerationQueue(db: Database, moderator: Viewer, cursor?: string): Promise<Page<Correction>> {
-  let query = selectCorrections(db, moderator.viewerId)
+/** Selects the open corrections that `evaluateVotes` calls supported. */
+function selectModerationQueue(db: Database, moderatorId: string): CorrectionQuery {
+  return selectCorrections(db, moderatorId)
     .where(IS_OPEN)
     .where(sql<boolean>`correction."yesVoteCount" + correction."noVoteCount" >= ${CORRECTION_QUORUM}`)
     .whereRef('correction.yesVoteCount', '>', 'correction.noVoteCount');
+}
+
+export function countModerationQueue(db: Database, moderatorId: string): Promise<{ openCount: number }> {
+  return selectModerationQueue(db, moderatorId)
+    .clearSelect()
+    .select((eb) => eb.fn.countAll<number>().as('openCount'))
+    .executeTakeFirstOrThrow();
+}
+
+/** Lists the corrections that await a moderator, oldest first. */
+export function listModerationQueue(db: Database, moderator: Viewer, cursor?: string): Promise<Page<Correction>> {
+  let query = selectModerationQueue(db, moderator.viewerId);
   if (cursor) {
     const [time, id] = parseCursor(cursor, timeSortKeySchema);
     query = query.where(sql<boolean>`(correction."createdAt", correction.id) > (${time}::timestamptz, ${id}::uuid)`);

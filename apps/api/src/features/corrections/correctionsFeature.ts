@@ -10,6 +10,7 @@ import type { Viewer } from '../../services/viewer';
 import { getVisibleSpot } from '../../services/visibility';
 import { correctionSchema, getCorrection, type Correction } from './correctionItems';
 import {
+  countModerationQueue,
   listModerationQueue,
   listOwnCorrections,
   listSpotCorrections,
@@ -61,6 +62,13 @@ function registerListRoutes(server: ApiServer, { db }: ApiDependencies): void {
 
   server.get('/v1/moderation/corrections', { schema: listRouteSchema, config: moderatorConfig }, (request) =>
     listModerationQueue(db, request, request.query.cursor),
+  );
+
+  const countRouteSchema = { response: { 200: z.object({ openCount: z.int() }) } };
+  server.get(
+    '/v1/moderation/corrections/count',
+    { schema: countRouteSchema, config: moderatorConfig },
+    ({ viewerId }) => countModerationQueue(db, viewerId),
   );
 }
 

@@ -75,6 +75,9 @@ export function buildSpotPage(publicUrl: string, spot: Spot, card: Card | undefi
         <div class="gallery">${galleryPhotos}</div>
       </section>`
     }
+    <p class="secondary report-link">
+      Is this your car, or is something wrong? <a href="/spots/${spot.id}/report" rel="nofollow">Report this spot</a>
+    </p>
   `;
   const linkPreview = {
     url: `${publicUrl}/spots/${spot.id}`,

@@ -1,4 +1,4 @@
-import { buildSingleLineSchema } from '@carspotting/domain/text';
+import { DEFAULT_POLL_QUESTION, pollQuestionSchema } from '@carspotting/domain/polls';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { InvalidInputError } from '../../http/errors';
@@ -6,14 +6,12 @@ import { idSchema } from '../../http/schemas';
 import { DAY_MS } from '../rateLimit';
 import { ANONYMOUS_VIEWER_ID, getVisibleSpot } from '../visibility';
 
-export const DEFAULT_POLL_QUESTION = 'Which would you take?';
 export const POLL_DURATION_MS = DAY_MS;
-const MAX_QUESTION_LENGTH = 80;
 
 export const newPollSchema = z.object({
   spotAId: idSchema,
   spotBId: idSchema,
-  question: buildSingleLineSchema(MAX_QUESTION_LENGTH).optional(),
+  question: pollQuestionSchema.optional(),
 });
 export type NewPoll = z.infer<typeof newPollSchema>;
 

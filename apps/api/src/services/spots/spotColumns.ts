@@ -37,7 +37,7 @@ export type SpotChanges = Partial<SpotFields>;
 
 export type SpotColumns = Omit<
   Selectable<SpotTable>,
-  'id' | 'ownerId' | 'removedAt' | 'photoCount' | 'likeCount' | 'createdAt'
+  'id' | 'ownerId' | 'removedAt' | 'removalReason' | 'photoCount' | 'likeCount' | 'createdAt'
 >;
 
 /** A new brand clears a catalog model of the old brand, unless it has that model too (Fiat 500 and Abarth 500). */

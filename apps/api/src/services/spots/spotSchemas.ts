@@ -77,6 +77,7 @@ export const spotSchema = spotSummarySchema
     visibility: z.enum(SPOT_VISIBILITIES),
     isPublic: z.boolean().describe('Whether anyone can see the spot, also without an account.'),
     isRemoved: z.boolean(),
+    removalReason: z.string().nullable().describe("The moderator's reason. Only its owner receives a removed spot."),
     isFirstAppearance: z.boolean(),
     hasCard: z.boolean(),
     carOfDayDate: z.string().nullable().describe('The day on which the spot won Car of the Day.'),

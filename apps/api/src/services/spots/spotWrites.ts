@@ -24,7 +24,7 @@ export interface SpotUpdate {
 }
 
 /** Makes a simultaneous change of the account's privacy wait, so that one of the two settles first appearances. */
-async function lockOwner(transaction: DatabaseTransaction, ownerId: string): Promise<void> {
+export async function lockOwner(transaction: DatabaseTransaction, ownerId: string): Promise<void> {
   await transaction.selectFrom('user').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
 }
 

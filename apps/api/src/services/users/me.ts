@@ -19,6 +19,7 @@ export const meSchema = z
     hp: z.int(),
     level: z.int(),
     isSuspended: z.boolean(),
+    suspensionReason: z.string().nullable(),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Me' });
@@ -39,6 +40,7 @@ export async function getMe(db: Database, { viewerId, publicUrl }: Viewer): Prom
       'role',
       'hp',
       'suspendedAt',
+      'suspensionReason',
       'createdAt',
     ])
     .where('id', '=', viewerId)

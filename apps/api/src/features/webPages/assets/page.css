@@ -24,6 +24,8 @@
   --text: #f5f6f8;
   --text-secondary: #a3a8b3;
   --accent: #ffc61a;
+  --accent-text: #ffc61a;
+  --danger-text: #ff7a87;
   --common: #a3a8b3;
   --uncommon: #4fd69c;
   --rare: #4da8ff;
@@ -38,6 +40,8 @@
     --border: #dcdcd6;
     --text: #111317;
     --text-secondary: #5b616e;
+    --accent-text: #7a5a00;
+    --danger-text: #b81f30;
     --common: #5b616e;
     --uncommon: #0b7548;
     --rare: #0b5fb8;
@@ -247,6 +251,100 @@ a {
   border-radius: 50%;
   background: var(--surface);
   font: 600 60px var(--condensed);
+}
+
+.report-link {
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+  text-align: center;
+}
+.report-link a {
+  display: inline-block;
+  padding: 11px 4px;
+}
+.report-form {
+  display: grid;
+  gap: 20px;
+  width: min(100%, 480px);
+  margin: 0 auto;
+}
+.report-form fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+.reported-spot {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px;
+  text-decoration: none;
+}
+.reported-spot img {
+  border-radius: 10px;
+}
+.options {
+  margin-top: 8px;
+  padding-block: 0;
+}
+.option {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 48px;
+  padding: 8px 0;
+  cursor: pointer;
+}
+.option + .option {
+  border-top: 1px solid var(--border);
+}
+.option input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  border: 2px solid var(--text-secondary);
+  border-radius: 50%;
+  appearance: none;
+}
+.option input:checked {
+  border: 7px solid var(--accent-text);
+}
+.field {
+  display: grid;
+  gap: 8px;
+}
+.field textarea {
+  padding: 14px;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  /* iOS zooms in on a field with smaller text. */
+  font-size: 16px;
+  resize: vertical;
+}
+.field textarea:focus {
+  outline: 2px solid var(--accent-text);
+}
+.hint {
+  font-size: 13px;
+}
+.error {
+  color: var(--danger-text);
+  font-weight: 600;
+}
+.check-mark {
+  width: 88px;
+  margin-bottom: 12px;
+  padding: 22px;
+  border-radius: 50%;
+  background: var(--accent);
+  fill: none;
+  stroke: #121212;
+  stroke-width: 2.5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 @media (min-width: 760px) {
