@@ -1,4 +1,3 @@
-import { formatModelName } from '@carspotting/domain/spotFields';
 import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../api/types';
