@@ -68,18 +68,26 @@ async function seedCorrection(context: DemoContext, spot: Spot, plan: Correction
   }
 }
 
+/** Only such a spot may lose its model: two spots of one model can be a pair in Then & Now. */
+function hasUniqueModel({ spots }: DemoContext, spot: Spot): boolean {
+  return spots.every((other) => other.id === spot.id || other.modelName !== spot.modelName);
+}
+
 /** Adds corrections in every stage to the oldest public spots, and clears some models for "Needs a model". */
 export async function seedCorrections(context: DemoContext): Promise<void> {
   let spots = context.spots.filter(({ isPublic, modelName }) => isPublic && modelName !== null);
   for (const plan of PLANS) {
     const isOnMainSpot = plan.mainAccountRole === 'owner';
-    const spot = spots.find((item) => item[plan.field] !== null && (item.ownerHandle === MAIN_HANDLE) === isOnMainSpot);
+    const candidates = plan.field === 'modelName' ? spots.filter((item) => hasUniqueModel(context, item)) : spots;
+    const spot = candidates.find(
+      (item) => item[plan.field] !== null && (item.ownerHandle === MAIN_HANDLE) === isOnMainSpot,
+    );
     if (!spot) continue;
     spots = spots.filter((item) => item !== spot);
     await seedCorrection(context, spot, plan);
   }
 
-  const otherSpots = spots.filter(({ ownerHandle }) => ownerHandle !== MAIN_HANDLE);
+  const otherSpots = spots.filter((spot) => spot.ownerHandle !== MAIN_HANDLE && hasUniqueModel(context, spot));
   for (const { id, ownerHandle } of otherSpots.slice(0, CLEARED_MODEL_COUNT)) {
     await context.sendRequest(getDemoUser(context, ownerHandle), 'PATCH', `/v1/spots/${id}`, {
       modelName: null,
