@@ -1,4 +1,4 @@
-import { formatCardTitle } from '@carspotting/domain/cards/cardLayout';
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { LIMITS } from '@carspotting/domain/limits';
 import { REPORT_REASON_LABELS, REPORT_REASONS_BY_TARGET_TYPE } from '@carspotting/domain/reports';
 import { html } from 'hono/html';
@@ -38,7 +38,7 @@ export function buildReportFormPage(spot: SpotSummary, { reason, text, errors }:
         <img src="${spot.thumbnailUrl}" alt="" width="108" height="72" />
         <div>
           <p class="label">${spot.brandName}</p>
-          <h2>${formatCardTitle(spot)}</h2>
+          <h2>${formatModelName(spot)}</h2>
         </div>
       </a>
       <fieldset>
