@@ -58,6 +58,7 @@ test('reading a plate, and Seen before', async ({ app, page, demo, captureScreen
 
   await app.updateScenario({ textRecognition: 'working' });
   await page.getByLabel('Dutch plate').fill('1');
+  await page.getByLabel('Dutch plate').clear();
   await getButton(page, 'Read plate from photo').click();
   await getButton(page, 'Use this spot’s photo').click();
   await page.getByText('No plate found').waitFor();

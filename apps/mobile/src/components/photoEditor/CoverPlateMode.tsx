@@ -39,7 +39,7 @@ function createMask(photo: EditablePhoto, bounds: Box, maskCount: number): Box {
 function describeState(status: PlateSearch['status'], maskCount: number): string {
   if (status === 'searching') return 'Looking for plates…';
   if (status === 'notFound') return 'No plate found. Add a cover by hand.';
-  if (status === 'failed') return 'We couldn’t check this photo. Try again, or add a cover by hand.';
+  if (status === 'failed') return 'That didn’t work. Try again, or cover by hand.';
   if (maskCount === 0) return 'Nobody else will see what you cover.';
   return 'Drag a cover to move it, or its corner to resize it.';
 }

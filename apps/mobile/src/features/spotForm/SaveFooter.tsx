@@ -1,3 +1,4 @@
+import { applyCarChanges } from '@carspotting/domain/catalog/carChanges';
 import { calculateExtraPhotoHp, HP_PER_SPOT } from '@carspotting/domain/hp';
 import { useRef, useState } from 'react';
 import { BrandPicker } from '../../components/pickers/BrandPicker';
@@ -59,7 +60,7 @@ export function SaveFooter({ save, hasAutosaveFailed }: { save: SpotSave; hasAut
   }
 
   function selectBrand(selectedBrandId: string): void {
-    form.updateFields({ brandId: selectedBrandId });
+    form.updateFields(applyCarChanges(form.getValue().draft.fields, { brandId: selectedBrandId }));
     isSavePending.current = true;
   }
 

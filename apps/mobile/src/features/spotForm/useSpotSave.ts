@@ -46,6 +46,7 @@ export function useSpotSave(autosave: DraftAutosave, onSaved: () => void): SpotS
       message: `${description} Others could read a plate that isn’t covered.`,
       confirmLabel: 'Save anyway',
       cancelLabel: 'Go back',
+      isDestructive: true,
     });
   }
 

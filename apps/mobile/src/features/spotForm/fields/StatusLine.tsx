@@ -41,6 +41,6 @@ export function StatusLine({ icon, iconColor = 'textSecondary', textColor, text,
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  message: { flex: 1, paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  message: { flex: 1, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import History from 'lucide-react-native/icons/history';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { SpotDraftFields } from '../../../storage/spotDraft';
 import { joinDetails } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
@@ -51,16 +52,20 @@ export function FilledStatus({ isPlateChanged, onClear }: { isPlateChanged: bool
 }
 
 function formatResultValue(result: PlateLookupResult, name: LookupFieldName): string {
-  if (name === 'brandId') return getBrandName(result.brandId);
   const isPower = name === 'powerCombustionKw' || name === 'powerElectricKw';
   return isPower ? formatPower(result[name] ?? 0) : String(result[name]);
 }
 
+/** Names the whole car when the brand differs, and otherwise the differing values. Empty without a conflict. */
+function describeConflict(fields: SpotDraftFields, result: PlateLookupResult): string {
+  const names = listConflictingFields(fields, result);
+  if (names.includes('brandId')) return `${getBrandName(result.brandId)} ${result.modelName ?? ''}`.trim();
+  return joinDetails(names.map((name) => formatResultValue(result, name)));
+}
+
 /** Offers the registry's values for the fields in which the user has entered others. */
 export function ConflictStatus({ result, onAccept }: { result: PlateLookupResult; onAccept: () => void }) {
-  const registryValues = useSpotFormValue(({ draft }) =>
-    joinDetails(listConflictingFields(draft.fields, result).map((name) => formatResultValue(result, name))),
-  );
+  const registryValues = useSpotFormValue(({ draft }) => describeConflict(draft.fields, result));
   if (!registryValues) return null;
   return (
     <StatusLine

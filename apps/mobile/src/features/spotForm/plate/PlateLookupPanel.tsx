@@ -81,5 +81,5 @@ export function PlateLookupPanel() {
 
 const styles = StyleSheet.create({
   panel: { paddingBottom: 10 },
-  fieldRow: { marginBottom: 8, flexDirection: 'row', gap: 8 },
+  fieldRow: { marginBottom: 6, flexDirection: 'row', gap: 8 },
 });
