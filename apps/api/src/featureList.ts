@@ -11,7 +11,9 @@ import { carOfDayFeature } from './features/carOfDay/carOfDayFeature';
 import { dataExportFeature } from './features/dataExport/dataExportFeature';
 import { discoverFeature } from './features/discover/discoverFeature';
 import { garageFeature } from './features/garage/garageFeature';
+import { leaderboardsFeature } from './features/leaderboards/leaderboardsFeature';
 import { likesFeature } from './features/likes/likesFeature';
+import { locationPrivacyFeature } from './features/locationPrivacy/locationPrivacyFeature';
 import { mapsFeature } from './features/maps/mapsFeature';
 import { meFeature } from './features/me/meFeature';
 import { moderationFeature } from './features/moderation/moderationFeature';
@@ -37,6 +39,7 @@ export const apiFeatures: ApiFeature[] = [
   authFeature,
   appleAuthFeature,
   meFeature,
+  locationPrivacyFeature,
   dataExportFeature,
   accountDeletionFeature,
   spotsFeature,
@@ -63,6 +66,7 @@ export const apiFeatures: ApiFeature[] = [
   correctionsFeature,
   moderationFeature,
   cardsFeature,
+  leaderboardsFeature,
   webPagesFeature,
   webReportsFeature,
 ];

@@ -10,6 +10,7 @@ export const USER_TEXTS = {
   tag: 'tagofuser',
   plate: 'PLATE77',
   localityName: 'townofuser',
+  zoneName: 'zoneofuser',
   comment: 'commentofuser',
   report: 'reportofuser',
   correction: 'correctionofuser',
@@ -31,6 +32,9 @@ export async function createAccountScenario() {
   const deviceToken = await requests.registerDevice(user, 'ExponentPushToken[deviceofuser]');
   const avatarRequest = { headers: { 'content-type': 'image/jpeg' }, payload: await createTestJpeg() };
   await api.fetchJson(user, '/v1/me/avatar', { method: 'PUT', ...avatarRequest });
+
+  const zone = { name: USER_TEXTS.zoneName, lat: 51.9, lng: 4.5, radiusMeters: 500 };
+  await api.fetchJson(user, `/v1/me/privacy-zones/${randomUUID()}`, { method: 'PUT', payload: zone });
 
   const { caption, tag, plate, localityName } = USER_TEXTS;
   const location = { lat: 52.372345, lng: 4.891234, localityName };

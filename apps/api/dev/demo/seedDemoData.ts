@@ -7,6 +7,7 @@ import { seedAccounts } from './steps/seedAccounts';
 import { seedCards } from './steps/seedCards';
 import { seedCarOfDay } from './steps/seedCarOfDay';
 import { seedCorrections } from './steps/seedCorrections';
+import { seedLocationPrivacy } from './steps/seedLocationPrivacy';
 import { seedReactions } from './steps/seedReactions';
 import { seedRelationships } from './steps/seedRelationships';
 import { seedPlates } from './steps/seedPlates';
@@ -20,6 +21,7 @@ const DEMO_STEPS: DemoStep[] = [
   seedAccounts,
   seedSpots,
   seedPlates,
+  seedLocationPrivacy,
   seedRelationships,
   seedReactions,
   seedCarOfDay,

@@ -7,6 +7,7 @@ import { cardsMigration } from './migrations/0006-cards';
 import { correctionsMigration } from './migrations/0007-corrections';
 import { seenBeforeMigration } from './migrations/0008-seen-before';
 import { moderationMigration } from './migrations/0009-moderation';
+import { locationPrivacyMigration } from './migrations/0010-location-privacy';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -19,4 +20,5 @@ export const migrationScripts: Record<string, string> = {
   '0007-corrections': correctionsMigration,
   '0008-seen-before': seenBeforeMigration,
   '0009-moderation': moderationMigration,
+  '0010-location-privacy': locationPrivacyMigration,
 };

@@ -29,13 +29,19 @@ export function buildActiveFollowFilter(followerId: UserIdOperand, followeeId: U
   )`;
 }
 
+/** Matches the `user` rows, joined as `userAlias`, that are onboarded and neither suspended nor deleted. */
+export function buildActiveAccountFilter(userAlias = 'user'): Expression<SqlBool> {
+  const user = sql.table(userAlias);
+  return sql<SqlBool>`(${user}.handle is not null and ${user}."suspendedAt" is null and ${user}."deletedAt" is null)`;
+}
+
 /** Matches the `user` rows, joined as `userAlias`, whose handle and avatar `viewerId` may see. */
 export function buildUserVisibilityFilter(viewerId: UserIdOperand, userAlias = 'user'): Expression<SqlBool> {
   const user = sql.table(userAlias);
   return sql<SqlBool>`(
     ${user}.id = ${viewerId}
     or (
-      ${user}.handle is not null and ${user}."suspendedAt" is null and ${user}."deletedAt" is null
+      ${buildActiveAccountFilter(userAlias)}
       and ${buildNoBlockFilter(viewerId, sql.ref<string>(`${userAlias}.id`))}
     )
   )`;

@@ -42,6 +42,9 @@ export interface SpotTable {
   publicLatThousandths: number | null;
   publicLngThousandths: number | null;
   publicCountryCode: string | null;
+  isInPrivacyZone: Generated<boolean>;
+  /** Set while a delay keeps all `public…` columns null. */
+  locationDelayedUntil: Date | null;
   /** Other viewers get it only while the spot has public coordinates. */
   localityName: string | null;
   locationSource: LocationSource;
@@ -118,6 +121,8 @@ export interface SpotTables {
   upload: UploadTable;
   photo: PhotoTable;
   hpEntry: HpEntryTable;
+  /** One row: the time zone in which the ledger's trigger sums weeks. */
+  hpCalendar: { timeZone: string };
   firstAppearance: FirstAppearanceTable;
   spotLike: UserSpotTable;
   savedSpot: UserSpotTable;

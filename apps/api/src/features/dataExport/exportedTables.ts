@@ -24,6 +24,7 @@ export const EXPORTED_TABLES: { [Table in TableName]?: TableExport<ColumnName<Ta
   firstAppearance: { spotColumn: 'spotId' },
   follow: { userColumns: ['followerId', 'followeeId'] },
   block: { userColumns: ['blockerId'] },
+  privacyZone: { userColumns: ['userId'] },
   spotLike: { userColumns: ['userId'] },
   savedSpot: { userColumns: ['userId'] },
   comment: { userColumns: ['authorId'] },

@@ -12,7 +12,8 @@ export interface ReportTarget {
 }
 
 async function getSpotTarget(db: Database, viewerId: string, spotId: string): Promise<ReportTarget> {
-  const row = await selectSpots(db, viewerId).where('spot.id', '=', spotId).executeTakeFirst();
+  // The lock keeps a simultaneous change of a privacy zone from missing this snapshot.
+  const row = await selectSpots(db, viewerId).where('spot.id', '=', spotId).forShare('spot').executeTakeFirst();
   if (!row) throw createSpotNotFoundError(spotId);
 
   const spot = buildSpot({ viewerId: ANONYMOUS_VIEWER_ID, publicUrl: '' }, row);

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { buildSpotColumns } from './spotColumns';
 
 const NOW = new Date('2027-01-10T12:00:00Z');
+const PUBLICATION = { publishedAt: NOW, privacy: { zones: [], isPinDelayEnabled: false } };
 const amsterdamSpot = {
   brandId: 'porsche',
   modelName: '911',
@@ -12,7 +13,7 @@ const amsterdamSpot = {
 };
 
 function applyChanges(changes, currentFields = {}) {
-  return buildSpotColumns({ ...amsterdamSpot, ...currentFields }, changes, NOW);
+  return buildSpotColumns({ ...amsterdamSpot, ...currentFields }, changes, PUBLICATION, NOW);
 }
 
 describe('changing the brand', () => {

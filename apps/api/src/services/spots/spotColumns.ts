@@ -4,7 +4,7 @@ import { classifyRarity } from '@carspotting/domain/rarity';
 import type { Selectable } from 'kysely';
 import type { SpotTable } from '../../database/tables/spotTables';
 import { buildSearchVector } from '../search/searchVector';
-import { derivePublicLocation, findCountryCode, mergeLocation } from './spotLocation';
+import { derivePublicLocation, findCountryCode, mergeLocation, type Publication } from './spotLocation';
 
 /** The columns that users set. `buildSpotColumns` derives the others from them. */
 export const SPOT_FIELD_NAMES = [
@@ -53,7 +53,12 @@ export function mergeModelName(
 }
 
 /** Applies `changes` to `current` and derives the model, rarity, search vector, country and public location. */
-export function buildSpotColumns(current: SpotFields, changes: SpotChanges, now: Date): SpotColumns {
+export function buildSpotColumns(
+  current: SpotFields,
+  changes: SpotChanges,
+  publication: Publication,
+  now: Date,
+): SpotColumns {
   const fields = { ...current, ...changes };
   const model = resolveModel(fields.brandId, mergeModelName(current, changes));
   const location = mergeLocation(current, changes);
@@ -65,6 +70,6 @@ export function buildSpotColumns(current: SpotFields, changes: SpotChanges, now:
     rarity: classifyRarity({ ...fields, modelName: model.modelName }, now.getUTCFullYear()).rarity,
     ...location,
     countryCode: coordinates && findCountryCode(coordinates),
-    ...derivePublicLocation(coordinates),
+    ...derivePublicLocation(coordinates, publication, now),
   };
 }

@@ -29,6 +29,8 @@ export function selectSpots(db: Database, viewerId: string, scope: SpotScope = '
     'spot.lng',
     'spot.publicLngThousandths',
     'spot.locationSource',
+    'spot.isInPrivacyZone',
+    'spot.locationDelayedUntil',
     'spot.visibility',
     'spot.removedAt',
     'spot.removalReason',
@@ -82,6 +84,8 @@ export function buildSpot(viewer: Viewer, row: SpotRow): Spot {
   return {
     ...buildSpotSummary(viewer, row),
     ...buildLocation(row, isOwner),
+    isInPrivacyZone: isOwner && row.isInPrivacyZone,
+    locationDelayedUntil: isOwner ? (row.locationDelayedUntil?.toISOString() ?? null) : null,
     owner: buildUserSummary(viewer.publicUrl, {
       id: row.ownerId,
       handle: row.ownerHandle,

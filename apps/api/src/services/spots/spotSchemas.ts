@@ -74,6 +74,8 @@ export const spotSchema = spotSummarySchema
     lat: z.number().nullable().describe('Exact for the owner, rounded to 3 decimals for others.'),
     lng: z.number().nullable(),
     locationSource: z.enum(LOCATION_SOURCES),
+    isInPrivacyZone: z.boolean().describe('Owner only: others get no coordinates and no town.'),
+    locationDelayedUntil: timestampSchema.nullable().describe('Owner only: until then, others get no location.'),
     visibility: z.enum(SPOT_VISIBILITIES),
     isPublic: z.boolean().describe('Whether anyone can see the spot, also without an account.'),
     isRemoved: z.boolean(),
