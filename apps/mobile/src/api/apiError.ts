@@ -58,9 +58,13 @@ export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiRequestError && error.kind !== 'response';
 }
 
+export function isSuspensionError(error: unknown): boolean {
+  return error instanceof ApiRequestError && error.code === 'account_suspended';
+}
+
 /** Whether the API refused the request with a 4xx status that a later repeat would get too. */
 export function isPermanentRefusal(error: unknown): boolean {
-  if (!(error instanceof ApiRequestError) || error.status === null) return false;
+  if (!(error instanceof ApiRequestError) || error.status === null || isSuspensionError(error)) return false;
   return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 

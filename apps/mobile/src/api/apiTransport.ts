@@ -1,5 +1,5 @@
 import type { Network } from '../adapters/network';
-import { ApiRequestError, createResponseError } from './apiError';
+import { ApiRequestError, createResponseError, isSuspensionError } from './apiError';
 
 export type RequestOutcome = ApiRequestError['kind'];
 
@@ -16,6 +16,8 @@ export interface Credentials {
   getToken(): string;
   /** Called with the token of a request that got 401. */
   onUnauthorized?(token: string): void;
+  /** Called when a request is refused because the account is suspended. */
+  onSuspended?(): void;
 }
 
 async function fetchWholeResponse({ network, timeoutMs }: TransportOptions, request: Request): Promise<Response> {
@@ -52,6 +54,7 @@ export function createApiTransport(options: TransportOptions, credentials?: Cred
     } catch (error) {
       if (error instanceof ApiRequestError) {
         if (token && error.status === 401) credentials?.onUnauthorized?.(token);
+        if (isSuspensionError(error)) credentials?.onSuspended?.();
         options.onOutcome(error.kind);
       }
       throw error;

@@ -19,6 +19,7 @@ export function getNotificationRoute({ type, refId }: PushData): AppRoute {
     case 'account':
       return { name: 'CommunityRules', params: undefined };
     case 'moderation':
+      return { name: 'Moderation', params: { listName: refId === 'corrections' ? 'corrections' : 'reports' } };
     case undefined:
       return { name: 'Tabs', params: { screen: 'Activity' } };
   }

@@ -18,6 +18,7 @@ export type RootStackParamList = {
   SignInCode: { email: string };
   AccountLoading: undefined;
   Onboarding: undefined;
+  Suspended: undefined;
   CommunityRules: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
@@ -56,6 +57,8 @@ export type RootStackParamList = {
 
   Corrections: { listName: 'votable' | 'needsModel' | 'own' } | undefined;
   SpotCorrections: { spotId: string };
+  Moderation: { listName: 'corrections' | 'reports' | 'log' };
+  NewPoll: undefined;
 
   UserProfile: { userId: string };
   UserGarage: { userId: string; handle: string };

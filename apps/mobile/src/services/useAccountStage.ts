@@ -1,6 +1,6 @@
 import { useMe, useSession } from './session/sessionHooks';
 
-export type AccountStage = 'signedOut' | 'loading' | 'onboarding' | 'member';
+export type AccountStage = 'signedOut' | 'loading' | 'onboarding' | 'suspended' | 'member';
 
 /** Decides which screens the user can reach. */
 export function useAccountStage(): AccountStage {
@@ -8,5 +8,6 @@ export function useAccountStage(): AccountStage {
   const me = useMe().data;
   if (status === 'signedOut') return 'signedOut';
   if (!me) return 'loading';
+  if (me.isSuspended) return 'suspended';
   return me.handle === null ? 'onboarding' : 'member';
 }

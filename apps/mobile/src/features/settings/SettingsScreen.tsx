@@ -19,6 +19,7 @@ import { ListRow } from '../../ui/ListRow';
 import { RowSection } from '../../ui/RowSection';
 import { spacing } from '../../ui/theme';
 import { AccountCard } from './AccountCard';
+import { ModerationRow } from './ModerationRow';
 import { PlateCoverSwitch } from './PlateCoverSwitch';
 import { PrivateAccountSwitch } from './PrivateAccountSwitch';
 
@@ -33,6 +34,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <BackHeader title="Settings" />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.screenMargin }]}>
         <AccountCard me={me} onPress={() => navigation.navigate('EditProfile')} />
+
+        {me.role === 'moderator' && (
+          <RowSection title="Moderator">
+            <ModerationRow />
+          </RowSection>
+        )}
 
         <RowSection title="Privacy">
           <PrivateAccountSwitch isPrivate={me.isPrivate} />

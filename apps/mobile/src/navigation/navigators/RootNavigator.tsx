@@ -27,6 +27,8 @@ import { FollowRequestsScreen } from '../../features/follows/FollowRequestsScree
 import { GarageSpotsScreen } from '../../features/garage/GarageSpotsScreen';
 import { DiscoverMapScreen } from '../../features/maps/DiscoverMapScreen';
 import { GarageMapScreen } from '../../features/maps/GarageMapScreen';
+import { ModerationScreen } from '../../features/moderation/ModerationScreen';
+import { NewPollScreen } from '../../features/moderation/poll/NewPollScreen';
 import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
 import { HiddenPostsScreen } from '../../features/hiddenPosts/HiddenPostsScreen';
 import { LicencesScreen } from '../../features/licences/LicencesScreen';
@@ -41,6 +43,7 @@ import { TagScreen } from '../../features/search/TagScreen';
 import { SpotPagerScreen } from '../../features/spotDetail/pager/SpotPagerScreen';
 import { SpotDetailScreen } from '../../features/spotDetail/SpotDetailScreen';
 import { SpotFormScreen } from '../../features/spotForm/SpotFormScreen';
+import { SuspendedScreen } from '../../features/suspension/SuspendedScreen';
 import { useAccountStage } from '../../services/useAccountStage';
 import { useSession } from '../../services/session/sessionHooks';
 import type { RootStackParamList } from '../routes';
@@ -79,6 +82,8 @@ const memberScreens = (
     <Stack.Screen name="UpCloseStory" component={StoryScreen} options={{ animation: 'fade' }} />
     <Stack.Screen name="Corrections" component={CorrectionsScreen} />
     <Stack.Screen name="SpotCorrections" component={SpotCorrectionsScreen} />
+    <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="NewPoll" component={NewPollScreen} />
     <Stack.Screen name="UserProfile" component={UserProfileScreen} />
     <Stack.Screen name="UserGarage" component={UserGarageScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
@@ -109,6 +114,7 @@ export function RootNavigator() {
     >
       {stage === 'loading' && <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />}
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
       {stage === 'member' && memberScreens}
       {(stage === 'signedOut' || isExpired) && (
         <Stack.Group navigationKey={stage}>

@@ -16,6 +16,7 @@ import { createSpotReactions, type SpotReactions } from '../reactions/spotReacti
 import { createRequestQueue, type RequestQueue } from '../requestQueue';
 import type { Timing } from '../timing';
 import { createUploadQueue, type UploadQueue } from '../uploadQueue/uploadQueue';
+import { isAccountSuspended, recordSuspension, subscribeToReinstatement } from './suspension';
 
 /** Everything on the phone that belongs to one user. Its `api` sends only that user's token. */
 export interface Account {
@@ -63,16 +64,17 @@ export async function openAccount(
   const photoFileCleaner = createPhotoFileCleaner(photoFiles, store, userId);
   await photoFileCleaner.sweepFiles();
 
-  const transport = createApiTransport(transportOptions, credentials);
-  const api = createApiClient(apiUrl, transport);
   const queryClient = createQueryClient();
+  const onSuspended = () => recordSuspension(queryClient);
+  const transport = createApiTransport(transportOptions, { ...credentials, onSuspended });
+  const api = createApiClient(apiUrl, transport);
   const queryPersistence = persistQueries(queryClient, cache, {
     saveDelayMs: timing.cacheSaveDelayMs,
     pinnedQueryHashes: [hashKey(queryKeys.me), hashKey(queryKeys.garage(userId)), hashKey(queryKeys.garageMap)],
   });
 
   let isClosed = false;
-  const canSend = () => !isClosed && !credentials.isExpired();
+  const canSend = () => !isClosed && !credentials.isExpired() && !isAccountSuspended(queryClient);
   const requestQueue = createRequestQueue({
     store,
     canSend,
@@ -82,8 +84,15 @@ export async function openAccount(
   const resources = { userId, api, queryClient, store, photoFiles, photoFileCleaner, requestQueue };
   const uploadQueue = createUploadQueue({ ...resources, canSend, timing });
 
+  async function drainQueues(): Promise<void> {
+    await Promise.all([uploadQueue.drain(), requestQueue.drain()]);
+  }
+
+  const unsubscribeFromReinstatement = subscribeToReinstatement(queryClient, () => void drainQueues());
+
   function stopQueues(): void {
     isClosed = true;
+    unsubscribeFromReinstatement();
     uploadQueue.stop();
     requestQueue.stop();
   }
@@ -96,9 +105,7 @@ export async function openAccount(
     readMarks: createReadMarks(cache, store, requestQueue),
     getToken: credentials.getToken,
     saveCache: queryPersistence.flush,
-    async drainQueues() {
-      await Promise.all([uploadQueue.drain(), requestQueue.drain()]);
-    },
+    drainQueues,
     async eraseDurableData() {
       stopQueues();
       await store.clear();

@@ -1,4 +1,11 @@
-import { ApiRequestError, getErrorMessage, hasStatus, isConnectionError, isPermanentRefusal } from '../../api/apiError';
+import {
+  ApiRequestError,
+  getErrorMessage,
+  hasStatus,
+  isConnectionError,
+  isPermanentRefusal,
+  isSuspensionError,
+} from '../../api/apiError';
 import type { QueuedSpotRecord } from '../../storage/durableRecords';
 import { MissingPhotoFileError } from '../spots/photoUpload';
 import type { Timing } from '../timing';
@@ -21,7 +28,7 @@ function isPermanent(error: unknown): boolean {
 /** Decides what `error` means for a spot that has failed `failureCount` times before. */
 export function classifyUploadFailure(error: unknown, failureCount: number, timing: Timing): UploadFailure {
   const errorMessage = getErrorMessage(error);
-  if (isConnectionError(error) || hasStatus(error, 401)) {
+  if (isConnectionError(error) || hasStatus(error, 401) || isSuspensionError(error)) {
     return { changes: { failureCount, isFailed: false, errorMessage: null }, backoffMs: 0 };
   }
   if (hasStatus(error, 429)) {

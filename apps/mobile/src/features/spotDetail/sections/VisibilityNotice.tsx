@@ -6,12 +6,13 @@ import type { DisplayedSpot } from '../displayedSpot';
 /** Tells the owner that nobody else sees the spot. Only the owner receives a hidden or removed spot. */
 export function VisibilityNotice({ spot }: { spot: DisplayedSpot }) {
   if (spot.isRemoved) {
+    const reasonLine = spot.removalReason ? `“${spot.removalReason}”\n` : '';
     return (
       <Notice
         icon={ShieldAlert}
         iconColor="dangerText"
         title="Removed by a moderator"
-        message="Only you can still see this spot."
+        message={`${reasonLine}Only you can still see this spot.`}
       />
     );
   }
