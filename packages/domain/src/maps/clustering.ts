@@ -5,7 +5,8 @@ export const CLUSTER_RADIUS_PX = 40;
 
 /** The width of MapLibre's world at zoom 0. */
 const WORLD_WIDTH_PX = 512;
-const WORLD_WIDTH_METRES = toMercator([180, 0])[0]! * 2;
+/** The equator's length in Web Mercator. */
+const WORLD_WIDTH_METRES = 2 * Math.PI * 6_378_137;
 
 /** The first item is the anchor: the cluster is drawn at its coordinates. */
 export type Cluster<Item> = [anchor: Item, ...others: Item[]];

@@ -9,19 +9,20 @@ const GRID_CELLS_PER_SPAN = 4;
 
 /** Returns the narrowest bounds around `points`, which can cross the antimeridian, or null without points. */
 export function calculateBounds(points: Coordinates[]): Bounds | null {
-  if (points.length === 0) return null;
   const lngs = points.map(({ lng }) => wrapLongitude(lng)).sort((first, second) => first - second);
-  const lats = points.map(({ lat }) => lat).sort((first, second) => first - second);
+  const lats = points.map(({ lat }) => lat);
+  const maxLng = lngs.at(-1);
+  if (maxLng === undefined) return null;
 
   // The bounds are the complement of the widest gap between two neighbouring longitudes.
-  let west = lngs[0]!;
-  let east = lngs.at(-1)!;
-  for (let index = 1; index < lngs.length; index += 1) {
-    const wrappedEast = lngs[index - 1]! + 360;
-    if (wrappedEast - lngs[index]! < east - west) [west, east] = [lngs[index]!, wrappedEast];
+  let [west, east] = [-Infinity, Infinity];
+  let previousLng = maxLng - 360;
+  for (const lng of lngs) {
+    if (previousLng + 360 - lng < east - west) [west, east] = [lng, previousLng + 360];
+    previousLng = lng;
   }
-  const south = Math.max(lats[0]! - MARGIN_DEGREES, -90);
-  const north = Math.min(lats.at(-1)! + MARGIN_DEGREES, 90);
+  const south = Math.max(lats.reduce((min, lat) => Math.min(min, lat)) - MARGIN_DEGREES, -90);
+  const north = Math.min(lats.reduce((max, lat) => Math.max(max, lat)) + MARGIN_DEGREES, 90);
   return [west - MARGIN_DEGREES, south, east + MARGIN_DEGREES, north];
 }
 

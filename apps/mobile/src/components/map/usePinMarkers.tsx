@@ -20,36 +20,38 @@ function buildPinLabel(pin: MapPin): string {
   return `Pin: ${subject}${localityName ? ` in ${localityName}` : ''}`;
 }
 
-/** Keeps the renderer of a pin whose appearance is unchanged, since Android redraws a pin for each new renderer. */
-function createRendererCache() {
+/** The builder reuses the renderer of an unchanged pin, since Android redraws a pin for each new renderer. */
+function createMarkerBuilder() {
   let renderersByAppearance = new Map<string, ContentRenderer>();
-  return function listRenderers(pins: MapPin[], diameter: number, selectedPinId?: string): ContentRenderer[] {
-    const entries = pins.map((pin): [string, ContentRenderer] => {
+  return function buildMarkers<Pin extends MapPin>(pins: Pin[], options: PinMarkerOptions<Pin>): MapMarker[] {
+    const { diameter, selectedPinId, onPress } = options;
+    const previousRenderers = renderersByAppearance;
+    renderersByAppearance = new Map();
+    return pins.map((pin) => {
       const isSelected = pin.id === selectedPinId;
       const appearance = [pin.newestSpot.pinUrl, pin.spotCount, pin.isCountCapped, diameter, isSelected].join();
-      const renderContent: ContentRenderer = (onContentChange) => (
+      const renderPin: ContentRenderer = (onContentChange) => (
         <PhotoPin pin={pin} diameter={diameter} isSelected={isSelected} onDisplay={onContentChange} />
       );
-      return [appearance, renderersByAppearance.get(appearance) ?? renderContent];
+      const renderContent = previousRenderers.get(appearance) ?? renderPin;
+      renderersByAppearance.set(appearance, renderContent);
+      return {
+        id: pin.id,
+        coordinates: pin.coordinates,
+        accessibilityLabel: buildPinLabel(pin),
+        renderContent,
+        onPress: onPress && (() => onPress(pin)),
+      };
     });
-    renderersByAppearance = new Map(entries);
-    return entries.map(([, renderContent]) => renderContent);
   };
 }
 
 /** Converts `pins`, newest first, to markers. The order is reversed, so that the newest is drawn on top. */
 export function usePinMarkers<Pin extends MapPin>(pins: Pin[], options: PinMarkerOptions<Pin>): MapMarker[] {
   const { diameter, selectedPinId, onPress } = options;
-  const [listRenderers] = useState(createRendererCache);
-  return useMemo(() => {
-    const renderers = listRenderers(pins, diameter, selectedPinId);
-    const markers = pins.map((pin, index) => ({
-      id: pin.id,
-      coordinates: pin.coordinates,
-      accessibilityLabel: buildPinLabel(pin),
-      renderContent: renderers[index]!,
-      onPress: onPress && (() => onPress(pin)),
-    }));
-    return markers.reverse();
-  }, [listRenderers, pins, diameter, selectedPinId, onPress]);
+  const [buildMarkers] = useState(createMarkerBuilder);
+  return useMemo(
+    () => buildMarkers(pins, { diameter, selectedPinId, onPress }).reverse(),
+    [buildMarkers, pins, diameter, selectedPinId, onPress],
+  );
 }

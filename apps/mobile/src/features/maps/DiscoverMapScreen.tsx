@@ -35,7 +35,8 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
   const selectedPin = pins.find((pin) => buildLocationKey(pin.coordinates) === selectionKey);
   const groupSpots = usePagedQuery(
     ['mapGroup', selectionKey],
-    (cursor) => getData(api.GET('/v1/maps/discover/spots', { params: { query: { ...selection!, cursor } } })),
+    (cursor) =>
+      getData(api.GET('/v1/maps/discover/spots', { params: { query: { ...(selection as Coordinates), cursor } } })),
     { enabled: selection !== undefined },
   );
 
