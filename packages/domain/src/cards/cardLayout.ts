@@ -10,8 +10,9 @@ import { fitCardText, type CardText } from './cardText';
 const LEFT = 34;
 const RIGHT = 466;
 const BRAND_NAME_RIGHT = 340;
-const FIGURES_WIDTH = 296;
-const MAX_FIGURE_WIDTH = 132;
+const OWNER_LINE_WIDTH = 296;
+const FIGURE_WIDTH = 132;
+const CROWDED_FIGURE_WIDTH = 106;
 
 export interface CardContent {
   brandName: string;
@@ -68,7 +69,7 @@ function listCardFigures(card: CardContent): Figure[] {
 
 function buildFigureTexts(figures: Figure[]): CardText[] {
   const isCrowded = figures.length > 2;
-  const width = isCrowded ? FIGURES_WIDTH * 0.37 : MAX_FIGURE_WIDTH;
+  const width = isCrowded ? CROWDED_FIGURE_WIDTH : FIGURE_WIDTH;
   const color = CARD_COLORS.textSecondary;
   return figures.flatMap(({ label, value, unit, detail }, index): CardText[] => {
     const box = { x: LEFT + index * width, width };
@@ -93,7 +94,7 @@ export function buildCardLayout(card: CardContent): CardLayout {
   const brandBox = { x: brandX, y: 35, width: BRAND_NAME_RIGHT - brandX };
   const serialBox = { x: BRAND_NAME_RIGHT - 20, y: 35, width: RIGHT - BRAND_NAME_RIGHT + 20 };
   const titleBox = { x: LEFT, y: 412, width: RIGHT - LEFT };
-  const ownerBox = { x: LEFT, y: 646, width: FIGURES_WIDTH };
+  const ownerBox = { x: LEFT, y: 646, width: OWNER_LINE_WIDTH };
   const ownerText = `Spotted by @${card.ownerHandle}`;
   return {
     texts: [

@@ -15,7 +15,7 @@ function describeReason(reason: RarityReason): CardReason {
   const description = TIER_DESCRIPTIONS[reason.tier];
   switch (reason.type) {
     case 'brand':
-      return { type: 'catalog', text: `The badge of ${reason.brandName} is ${description}` };
+      return { type: 'catalog', text: `This brand is ${description}` };
     case 'model':
       return { type: 'catalog', text: `The ${reason.modelName} is ${description}` };
     case 'trim':

@@ -25,7 +25,7 @@ float3 shadeFrame(float2 position, float diagonal, float shift) {
 
 // Brushed metal stretches a highlight across its grain.
 float3 reflectLight(float2 position, float diagonal, float shift) {
-  float highlight = calculateBand(position.x / SIZE.x, 0.66 + shift, 0.17);
+  float highlight = calculateBand(position.x / SIZE.x, 0.6 + 0.7 * shift, 0.17);
   return mix(ACCENT, float3(1.0), 0.55) * (0.03 + 0.2 * highlight) * (0.25 + sampleGrain(position));
 }`;
 
@@ -37,7 +37,7 @@ float3 shadeFrame(float2 position, float diagonal, float shift) {
 }
 
 float3 reflectLight(float2 position, float diagonal, float shift) {
-  float sweep = calculateBand(diagonal, 0.68 + shift, 0.15);
+  float sweep = sampleSweep(diagonal, shift);
   float3 color = mix(ACCENT, sampleSpectrum(2.5 * diagonal + shift), 0.4);
   return color * (0.03 + 0.24 * sweep) * (0.35 + sampleHatch(position));
 }`;
@@ -82,8 +82,8 @@ float3 shadeFrame(float2 position, float diagonal, float shift) {
 }
 
 float3 reflectLight(float2 position, float diagonal, float shift) {
-  float sweep = calculateBand(diagonal, 0.7 + shift, 0.17) + 0.6 * calculateBand(diagonal, 0.16 + shift, 0.1);
-  float3 etching = ACCENT * (0.12 * sweep + sampleEtching(position) * (0.05 + 0.22 * sweep));
+  float sweep = sampleSweep(diagonal, shift);
+  float3 etching = ACCENT * (0.14 * sweep + sampleEtching(position) * (0.06 + 0.19 * sweep));
   return etching + float3(1.0, 0.92, 0.7) * sampleSparkle(position, shift);
 }`;
 

@@ -40,6 +40,11 @@ float calculateBand(float value, float center, float width) {
   return exp(-offset * offset);
 }
 
+// Diagonal bands of light, close enough for one to lie on the card at any tilt.
+float sampleSweep(float diagonal, float shift) {
+  return calculateBand(fract((diagonal - 0.7 * shift) / 0.6 + 0.35), 0.5, 0.21);
+}
+
 float3 sampleSpectrum(float phase) {
   return 0.5 + 0.5 * cos(TAU * (phase + float3(0.0, 0.33, 0.67)));
 }

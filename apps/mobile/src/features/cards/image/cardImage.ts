@@ -17,9 +17,11 @@ import { createPaint, createRect, drawImage, drawShape, drawText } from './skiaD
 
 /** 4:5, which social networks show uncropped. */
 const IMAGE_SIZE = { width: 1200, height: 1500 };
-const PIXELS_PER_CARD_UNIT = 1.84;
+const PIXELS_PER_CARD_UNIT = 1.82;
 const GLOW_RADIUS = 1000;
 const RESTING_TILT = [0, 0];
+/** In card units. */
+const FOOTER_HEIGHT = 28;
 
 function drawBackdrop(canvas: SkCanvas, { rarity }: Card): void {
   const { accentColor } = CARD_MATERIALS[rarity];
@@ -59,6 +61,17 @@ function drawCard(canvas: SkCanvas, card: Card, resources: CardResources): void 
   for (const shape of shapes) drawShape(canvas, shape);
 }
 
+function drawFooter(canvas: SkCanvas, { fonts }: CardResources): void {
+  const box = { x: CARD_RADIUS, width: CARD_SIZE.width - 2 * CARD_RADIUS, color: CARD_COLORS.text };
+  const y = CARD_SIZE.height + 18;
+  drawText(canvas, { ...box, y, text: 'Car Spotting', font: 'condensed', size: 24 }, fonts);
+  drawText(
+    canvas,
+    { ...box, y: y + 9, text: 'Scan to see the spot', font: 'regular', size: 15, align: 'right' },
+    fonts,
+  );
+}
+
 /** Returns a PNG of `card` on a glow in its tier's colour. */
 export function renderCardImage(card: Card, resources: CardResources): Uint8Array {
   const { width, height } = IMAGE_SIZE;
@@ -69,8 +82,9 @@ export function renderCardImage(card: Card, resources: CardResources): Uint8Arra
     drawBackdrop(canvas, card);
     canvas.translate(width / 2, height / 2);
     canvas.scale(PIXELS_PER_CARD_UNIT, PIXELS_PER_CARD_UNIT);
-    canvas.translate(-CARD_SIZE.width / 2, -CARD_SIZE.height / 2);
+    canvas.translate(-CARD_SIZE.width / 2, -(CARD_SIZE.height + FOOTER_HEIGHT) / 2);
     drawCard(canvas, card, resources);
+    drawFooter(canvas, resources);
     surface.flush();
     return surface.makeImageSnapshot().encodeToBytes();
   } finally {
