@@ -119,7 +119,9 @@ test('corrections in Activity and for the owner', async ({ app, page, api, demo,
   await api.fetchJson(proposer, `/v1/spots/${spot.id}/corrections`, { method: 'POST', payload });
   await app.open({ user: demo.mainUser, scenario: { pushPermission: 'granted' } });
   await page.getByRole('tab', { name: /^Activity/ }).click();
-  await scrollToCentre(getButton(page, /^Suggested by/));
+  await page.getByText(/suggests that the brand/).hover();
+  await page.mouse.wheel(0, 500);
+  await scrollToCentre(getButton(page, /, Open correction$/));
   await captureScreenshot('activity.correction');
 
   await page.getByText(/suggests that the brand/).click();

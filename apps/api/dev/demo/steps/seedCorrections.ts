@@ -68,9 +68,10 @@ async function seedCorrection(context: DemoContext, spot: Spot, plan: Correction
   }
 }
 
-/** Only such a spot may lose its model: two spots of one model can be a pair in Then & Now. */
-function hasUniqueModel({ spots }: DemoContext, spot: Spot): boolean {
-  return spots.every((other) => other.id === spot.id || other.modelName !== spot.modelName);
+/** The oldest and the newest car of a model can be a pair in Then & Now, so they keep their model. */
+function canClearModel({ spots }: DemoContext, { id, modelName, year }: Spot): boolean {
+  const otherYears = spots.flatMap((other) => (other.id !== id && other.modelName === modelName && other.year) || []);
+  return otherYears.length === 0 || (year !== null && year > Math.min(...otherYears) && year < Math.max(...otherYears));
 }
 
 /** Adds corrections in every stage to the oldest public spots, and clears some models for "Needs a model". */
@@ -78,7 +79,7 @@ export async function seedCorrections(context: DemoContext): Promise<void> {
   let spots = context.spots.filter(({ isPublic, modelName }) => isPublic && modelName !== null);
   for (const plan of PLANS) {
     const isOnMainSpot = plan.mainAccountRole === 'owner';
-    const candidates = plan.field === 'modelName' ? spots.filter((item) => hasUniqueModel(context, item)) : spots;
+    const candidates = plan.field === 'modelName' ? spots.filter((item) => canClearModel(context, item)) : spots;
     const spot = candidates.find(
       (item) => item[plan.field] !== null && (item.ownerHandle === MAIN_HANDLE) === isOnMainSpot,
     );
@@ -87,7 +88,7 @@ export async function seedCorrections(context: DemoContext): Promise<void> {
     await seedCorrection(context, spot, plan);
   }
 
-  const otherSpots = spots.filter((spot) => spot.ownerHandle !== MAIN_HANDLE && hasUniqueModel(context, spot));
+  const otherSpots = spots.filter((spot) => spot.ownerHandle !== MAIN_HANDLE && canClearModel(context, spot));
   for (const { id, ownerHandle } of otherSpots.slice(0, CLEARED_MODEL_COUNT)) {
     await context.sendRequest(getDemoUser(context, ownerHandle), 'PATCH', `/v1/spots/${id}`, {
       modelName: null,

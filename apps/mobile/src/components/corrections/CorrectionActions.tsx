@@ -108,7 +108,9 @@ function VoteTally({ correction, title, children }: CorrectionProps & { title: s
   return (
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.tally}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" color={correction.status === 'applied' ? 'successText' : 'text'}>
+          {title}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {formatVoteCounts(correction)}
         </Text>

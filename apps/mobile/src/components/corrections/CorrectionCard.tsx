@@ -34,7 +34,7 @@ export function CorrectionCard({ correction, isSpotHidden, children }: Correctio
   const statusBadge = getStatusBadge(correction);
   const fieldLabel = CORRECTION_FIELD_LABELS[field];
   const carName = [spot.brandName, spot.modelName].filter(Boolean).join(' ');
-  const spotlessLabel = joinDetails([fieldLabel, correction.isAwaitingModerator && statusBadge.label]);
+  const fieldOnlyLabel = joinDetails([fieldLabel, correction.isAwaitingModerator && statusBadge.label]);
 
   return (
     <View style={styles.card}>
@@ -51,7 +51,7 @@ export function CorrectionCard({ correction, isSpotHidden, children }: Correctio
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="label" color="textSecondary">
-            {isSpotHidden ? spotlessLabel : joinDetails([carName, fieldLabel])}
+            {isSpotHidden ? fieldOnlyLabel : joinDetails([carName, fieldLabel])}
           </Text>
           <ValueChange correction={correction} />
           {reason !== null && <Text color="textSecondary">“{reason}”</Text>}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Correction } from '../../services/corrections/correctionQueries';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { textStyles } from '../../ui/typography';
 
 export const EMPTY_VALUE_LABEL = 'Unknown';
 
@@ -15,7 +16,9 @@ export function ValueChange({ correction: { oldValueLabel, newValueLabel } }: { 
         {oldText}
       </Text>
       <View style={styles.newValue}>
-        <Icon icon={ArrowRight} size={16} />
+        <View style={styles.arrow}>
+          <Icon icon={ArrowRight} size={16} />
+        </View>
         <Text variant="heading" style={styles.value}>
           {newValueLabel}
         </Text>
@@ -28,5 +31,6 @@ const styles = StyleSheet.create({
   change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   value: { flexShrink: 1 },
   oldValue: { textDecorationLine: 'line-through' },
-  newValue: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  newValue: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  arrow: { height: textStyles.heading.lineHeight, justifyContent: 'center' },
 });

@@ -29,5 +29,5 @@ export function getStatusBadge({ status, isAwaitingModerator }: Correction): Sta
 
 /** Formats as `2 yes · 0 no`. */
 export function formatVoteCounts({ yesVoteCount, noVoteCount }: Correction): string {
-  return yesVoteCount + noVoteCount === 0 ? 'No votes' : `${yesVoteCount} yes · ${noVoteCount} no`;
+  return `${yesVoteCount} yes · ${noVoteCount} no`;
 }

@@ -23,8 +23,13 @@ import { PushCard } from './PushCard';
 import { useActivity } from './useActivity';
 import { useCorrectionPrompt } from './useCorrectionPrompt';
 
-/** The correction card follows this many notifications, or the last one of a shorter list. */
-const ROW_COUNT_ABOVE_PROMPT = 4;
+const MIN_ROW_COUNT_ABOVE_PROMPT = 4;
+
+/** Returns the index of the row that the correction card follows. The card pushes no new notification down. */
+function findPromptIndex(notifications: Notification[], highlightedIds: string[]): number {
+  const newRowCount = notifications.filter(({ id }) => highlightedIds.includes(id)).length;
+  return Math.min(notifications.length, Math.max(newRowCount, MIN_ROW_COUNT_ABOVE_PROMPT)) - 1;
+}
 
 function getSectionTitle({ createdAt }: Notification): string {
   return isToday(parseISO(createdAt)) ? 'Today' : 'Earlier';
@@ -36,7 +41,7 @@ export function ActivityScreen() {
   const { notifications, highlightedIds } = useActivity();
   const correction = useCorrectionPrompt();
   const prompt = correction && <CorrectionPrompt correction={correction} />;
-  const promptIndex = Math.min(notifications.items?.length ?? 0, ROW_COUNT_ABOVE_PROMPT) - 1;
+  const promptIndex = findPromptIndex(notifications.items ?? [], highlightedIds);
 
   function openNotification(notification: Notification): void {
     // The second tap of a double tap arrives after the screen has lost focus.

@@ -49,12 +49,12 @@ function VotableList({ onOpenNeedsModel }: ListProps) {
   return (
     <CorrectionList
       query={useVotableCorrections({ staleTime: 0 })}
-      header={<ListCaption text={`With ${CORRECTION_QUORUM} votes and a yes majority, a moderator takes a look.`} />}
+      header={<ListCaption text={`${CORRECTION_QUORUM} votes, mostly yes, send one to a moderator.`} />}
       emptyState={
         <EmptyState
           icon={CheckCheck}
           title="Nothing to vote on"
-          message="When someone thinks a spot has a detail wrong, you can back them up here."
+          message="When someone spots a wrong detail, you get your say here."
           action={{ label: 'Help name a car', onPress: onOpenNeedsModel }}
         />
       }

@@ -1,18 +1,17 @@
 import { CORRECTION_FIELD_LABELS, CORRECTION_FIELDS, type CorrectionField } from '@carspotting/domain/corrections';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSpotCorrections } from '../../../services/corrections/correctionQueries';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { ErrorText } from '../../../ui/ErrorText';
-import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { createStylesHook, radii } from '../../../ui/theme';
 import { useToast } from '../../../ui/Toast';
 import { CurrentValue } from './CurrentValue';
+import { OpenCorrectionNotice } from './OpenCorrectionNotice';
 import { ProposedValueInput } from './ProposedValueInput';
 import { useCorrectionForm, type CorrectedSpot } from './useCorrectionForm';
 
@@ -30,7 +29,8 @@ interface CorrectionSheetProps {
 /** Keeps its input while closed and after a failure, until the correction is sent. */
 export function CorrectionSheet(props: CorrectionSheetProps) {
   const { spot, isVisible, title = 'Suggest a correction', fields = CORRECTION_FIELDS, photo, onRequestClose } = props;
-  const styles = useStyles();
+  // Only the inputs stay while the keyboard is open, so that they fit above it on a small screen.
+  const isKeyboardVisible = useKeyboardState(({ isVisible: isOpen }) => isOpen);
   const showToast = useToast();
   const form = useCorrectionForm(spot, () => {
     onRequestClose();
@@ -41,6 +41,22 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   const openCorrection = openCorrections?.find(({ field, status }) => field === draft.field && status === 'open');
   const blockingCorrection = isSent ? undefined : openCorrection;
 
+  const fieldSelector = (
+    <>
+      {photo}
+      <View style={styles.fields}>
+        {fields.map((field) => (
+          <Chip
+            key={field}
+            label={CORRECTION_FIELD_LABELS[field]}
+            isSelected={field === draft.field}
+            onPress={() => form.updateDraft({ field })}
+          />
+        ))}
+      </View>
+      {!photo && <CurrentValue spot={spot} field={draft.field} />}
+    </>
+  );
   const footer = (
     <>
       <ErrorText message={blockingCorrection ? null : errors.request} />
@@ -62,26 +78,9 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
       onClosed={() => isSent && form.resetForm()}
     >
       <View style={styles.form}>
-        {photo}
-        <View style={styles.fields}>
-          {fields.map((field) => (
-            <Chip
-              key={field}
-              label={CORRECTION_FIELD_LABELS[field]}
-              isSelected={field === draft.field}
-              onPress={() => form.updateDraft({ field })}
-            />
-          ))}
-        </View>
-        {!photo && <CurrentValue spot={spot} field={draft.field} />}
+        {!isKeyboardVisible && fieldSelector}
         {blockingCorrection ? (
-          <View style={styles.notice}>
-            <ListRow
-              icon={PencilLine}
-              title={`@${blockingCorrection.proposerHandle} already suggested ${blockingCorrection.newValueLabel}`}
-              subtitle="A detail has one open correction at a time. It’s up for a vote on the spot."
-            />
-          </View>
+          <OpenCorrectionNotice correction={blockingCorrection} />
         ) : (
           <>
             <ProposedValueInput key={draft.field} spot={spot} form={form} />
@@ -94,9 +93,11 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
               error={errors.reason}
               onChangeText={(reason) => form.updateDraft({ reason })}
             />
-            <Text variant="caption" color="textSecondary">
-              Other spotters vote first, then a moderator checks it.
-            </Text>
+            {!isKeyboardVisible && (
+              <Text variant="caption" color="textSecondary">
+                Other spotters vote first, then a moderator checks it.
+              </Text>
+            )}
           </>
         )}
       </View>
@@ -104,13 +105,7 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   form: { gap: 14 },
   fields: { marginVertical: -5, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  notice: {
-    paddingHorizontal: 14,
-    paddingVertical: 4,
-    borderRadius: radii.tile,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));
+});
