@@ -65,10 +65,14 @@ export type RootStackParamList = {
   FollowList: { userId: string; handle: string; listName: 'followers' | 'following' };
   FollowRequests: undefined;
   FindPeople: undefined;
+  Leaderboard: undefined;
   EditProfile: undefined;
   Settings: undefined;
   NotificationSettings: undefined;
   BlockedUsers: undefined;
+  PrivacyZones: undefined;
+  /** Without params, a new zone. */
+  PrivacyZone: { zone: Schemas['PrivacyZone'] } | undefined;
   Licences: undefined;
   /** The target of a malformed link. */
   NotAvailable: { subject: 'spot' | 'profile' };

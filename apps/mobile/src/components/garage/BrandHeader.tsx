@@ -7,15 +7,17 @@ import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { BrandLogo } from '../BrandLogo';
-import type { BrandGroup } from './garageRows';
+import type { BrandSection } from './garageRows';
 
-export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup: BrandGroup }) {
+export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup: BrandSection }) {
   const navigation = useAppNavigation();
-  const { brandId, brandName, spotCount, modelCount } = brandGroup;
-  const summary = joinDetails([formatCount(spotCount, 'spot'), modelCount > 1 && formatCount(modelCount, 'model')]);
+  const { brandId, brandName, spotCount, goal } = brandGroup;
+  const spotCountText = formatCount(spotCount, 'spot');
+  const goalText = goal ? `${goal.collectedCount} of ${formatCount(goal.totalCount, 'model')}` : undefined;
   return (
     <Touchable
-      aria-label={`${brandName}, ${summary}`}
+      aria-label={`${brandName}, ${spotCountText}`}
+      accessibilityHint={goalText}
       onPress={() => navigation.navigate('GarageSpots', { userId, brandId, title: brandName })}
       style={styles.header}
     >
@@ -25,7 +27,7 @@ export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup
           {brandName}
         </Text>
         <Text variant="caption" color="textSecondary" style={styles.text}>
-          {summary}
+          {joinDetails([spotCountText, goalText])}
         </Text>
       </View>
       <Icon icon={ChevronRight} size={16} color="textSecondary" />

@@ -1,4 +1,5 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
+import { calculateCollectionGoal, type CollectionGoal } from '@carspotting/domain/catalog/collectionGoals';
 import type { Schemas } from '../../api/types';
 import type { QueuedSpot } from '../../services/uploadQueue/useQueuedSpots';
 import { TILE_COLUMN_COUNT } from '../tiles/TileRow';
@@ -9,6 +10,7 @@ export type ModelGroup = Schemas['GarageModelGroup'];
 /** A brand group with the spots of that brand that are not published yet. `spotCount` includes them. */
 export interface BrandSection extends BrandGroup {
   queuedSpots: QueuedSpot[];
+  goal: CollectionGoal | null;
 }
 
 export type GarageTile = { type: 'model'; modelGroup: ModelGroup } | { type: 'queued'; queuedSpot: QueuedSpot };
@@ -26,6 +28,17 @@ function isAlreadyListed({ draft, status }: QueuedSpot, group: BrandGroup): bool
   return status === 'uploading' && group.modelGroups.some(({ coverSpotId }) => coverSpotId === draft.id);
 }
 
+/** A queued spot counts before it is published. */
+export function calculateBrandGoal(
+  brandId: string,
+  modelGroups: ModelGroup[],
+  queuedSpots: QueuedSpot[],
+): CollectionGoal | null {
+  const cars = [...modelGroups, ...queuedSpots.map(({ draft }) => draft.fields)];
+  const modelNames = cars.map(({ modelName }) => modelName);
+  return calculateCollectionGoal(brandId, modelNames);
+}
+
 /** Brands with queued spots come first, so that an upload's state is in view. */
 export function buildBrandSections(brandGroups: BrandGroup[], queuedSpots: QueuedSpot[] = []): BrandSection[] {
   const groupsByBrandId = new Map(brandGroups.map((group) => [group.brandId, group]));
@@ -35,7 +48,8 @@ export function buildBrandSections(brandGroups: BrandGroup[], queuedSpots: Queue
     const brandQueuedSpots = queuedSpots.filter(
       (queuedSpot) => queuedSpot.draft.fields.brandId === brandId && !isAlreadyListed(queuedSpot, group),
     );
-    return { ...group, spotCount: group.spotCount + brandQueuedSpots.length, queuedSpots: brandQueuedSpots };
+    const goal = calculateBrandGoal(brandId, group.modelGroups, brandQueuedSpots);
+    return { ...group, spotCount: group.spotCount + brandQueuedSpots.length, queuedSpots: brandQueuedSpots, goal };
   });
 }
 

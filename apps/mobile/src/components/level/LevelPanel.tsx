@@ -1,5 +1,5 @@
 import { calculateLevelProgress } from '@carspotting/domain/hp';
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../ui/formatting';
 import { Panel } from '../../ui/Panel';
@@ -11,9 +11,11 @@ interface LevelPanelProps {
   hp: number;
   /** Shown as `48 spots · 19 brands`. `noun` is singular; a zero count is left out. */
   counts: { count: number; noun: string }[];
+  /** Drawn at the end of the counts' line. */
+  accessory?: ReactNode;
 }
 
-export function LevelPanel({ hp, counts }: LevelPanelProps) {
+export function LevelPanel({ hp, counts, accessory }: LevelPanelProps) {
   const { level, hpToNextLevel, fraction } = calculateLevelProgress(hp);
   const nonZeroCounts = counts.filter(({ count }) => count > 0);
   return (
@@ -32,15 +34,18 @@ export function LevelPanel({ hp, counts }: LevelPanelProps) {
           </Text>
         </View>
         <ProgressBar fraction={fraction} />
-        <Text variant="caption" color="textSecondary" style={styles.counts}>
-          {nonZeroCounts.length === 0 && 'Every spot earns HP'}
-          {nonZeroCounts.map(({ count, noun }, index) => (
-            <Fragment key={noun}>
-              {index > 0 && ' · '}
-              <Text variant="captionStrong">{formatNumber(count)}</Text> {count === 1 ? noun : `${noun}s`}
-            </Fragment>
-          ))}
-        </Text>
+        <View style={styles.countsRow}>
+          <Text variant="caption" color="textSecondary" style={styles.counts}>
+            {nonZeroCounts.length === 0 && 'Every spot earns HP'}
+            {nonZeroCounts.map(({ count, noun }, index) => (
+              <Fragment key={noun}>
+                {index > 0 && ' · '}
+                <Text variant="captionStrong">{formatNumber(count)}</Text> {count === 1 ? noun : `${noun}s`}
+              </Fragment>
+            ))}
+          </Text>
+          {accessory}
+        </View>
       </View>
     </Panel>
   );
@@ -56,5 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  counts: { marginTop: 4 },
+  countsRow: { marginTop: 4, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  counts: { flex: 1 },
 });

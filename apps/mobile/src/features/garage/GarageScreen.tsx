@@ -7,7 +7,6 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlphabetIndex } from '../../components/AlphabetIndex';
-import { GarageLevelPanel } from '../../components/garage/GarageLevelPanel';
 import { GarageList } from '../../components/garage/GarageList';
 import { GarageListRow } from '../../components/garage/GarageListRow';
 import { buildBrandSections, type GarageRow } from '../../components/garage/garageRows';
@@ -31,6 +30,7 @@ import { ADD_SPOT_BUTTON_CLEARANCE, AddSpotButton } from './AddSpotButton';
 import { DraftList } from './DraftList';
 import { GarageMapPreview } from './GarageMapPreview';
 import { GarageSearchBar } from './GarageSearchBar';
+import { LeaderboardLevelPanel } from './LeaderboardLevelPanel';
 import { SavedListRow } from './saved/SavedListRow';
 import { SavedPlaceholder } from './saved/SavedPlaceholder';
 import type { SavedRow } from './saved/savedRows';
@@ -98,7 +98,7 @@ export function GarageScreen() {
 
   const header = (
     <View style={styles.header}>
-      {garage.data && <GarageLevelPanel garage={garage.data} />}
+      {garage.data && <LeaderboardLevelPanel garage={garage.data} />}
       {spotPins && bounds && <GarageMapPreview spotPins={spotPins} bounds={bounds} />}
       <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />
       {isOwnView && <DraftList />}

@@ -17,6 +17,7 @@ import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatDate, joinDetails } from '../../ui/formatting';
+import { BrandGoal } from './goal/BrandGoal';
 
 function renderSpotTile(spot: SpotSummary): ReactElement {
   const caption = joinDetails([spot.trim ?? spot.localityName, formatDate(parseISO(spot.spottedAt))]);
@@ -42,6 +43,12 @@ export function GarageSpotsScreen({ route, navigation }: RootScreenProps<'Garage
       ))}
     </TileRow>
   ));
+  const header = (
+    <>
+      {modelKey === undefined && <BrandGoal userId={userId} brandId={brandId} queuedSpots={queuedSpots} />}
+      {queuedRows}
+    </>
+  );
   const emptyState = (
     <EmptyState
       icon={CarFront}
@@ -56,7 +63,7 @@ export function GarageSpotsScreen({ route, navigation }: RootScreenProps<'Garage
       <BackHeader title={title} />
       <SpotGrid
         query={spots}
-        header={queuedRows}
+        header={header}
         emptyState={queuedSpots.length === 0 && emptyState}
         renderTile={renderSpotTile}
       />

@@ -1,8 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 import { useShareProfile } from '../../components/people/useShareProfile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { RowPanel } from '../../ui/Panel';
 import { spacing } from '../../ui/theme';
 import { FollowRequestsLink } from './FollowRequestsLink';
 
@@ -28,6 +31,9 @@ export function OwnProfileActions({ isPrivate }: { isPrivate: boolean }) {
           style={styles.button}
         />
       </View>
+      <RowPanel>
+        <ListRow icon={Trophy} title="Leaderboard" onPress={() => navigation.navigate('Leaderboard')} />
+      </RowPanel>
       {isPrivate && <FollowRequestsLink />}
     </>
   );

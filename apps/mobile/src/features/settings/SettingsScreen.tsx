@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Scale from 'lucide-react-native/icons/scale';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -20,6 +21,7 @@ import { RowSection } from '../../ui/RowSection';
 import { spacing } from '../../ui/theme';
 import { AccountCard } from './AccountCard';
 import { ModerationRow } from './ModerationRow';
+import { PinDelaySwitch } from './PinDelaySwitch';
 import { PlateCoverSwitch } from './PlateCoverSwitch';
 import { PrivateAccountSwitch } from './PrivateAccountSwitch';
 
@@ -50,6 +52,13 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               onPress={() => navigation.navigate('FollowRequests')}
             />
           )}
+          <ListRow
+            icon={MapPinHouse}
+            title="Privacy zones"
+            subtitle="No pins near home, school or work"
+            onPress={() => navigation.navigate('PrivacyZones')}
+          />
+          <PinDelaySwitch />
           <PlateCoverSwitch isEnabled={me.isPlateCoverEnabled} />
           <ListRow icon={EyeOff} title="Hidden posts" onPress={() => navigation.navigate('HiddenPosts')} />
           <ListRow icon={Ban} title="Blocked accounts" onPress={() => navigation.navigate('BlockedUsers')} />

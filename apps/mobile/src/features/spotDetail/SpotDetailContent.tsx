@@ -22,6 +22,7 @@ import { useHeroSize } from './hero/useHeroSize';
 import { CarOfDayVote } from './sections/CarOfDayVote';
 import { CommentsPreview } from './sections/CommentsPreview';
 import { CorrectionCredits } from './sections/CorrectionCredits';
+import { HiddenLocationNotice } from './sections/HiddenLocationNotice';
 import { OpenCorrections } from './sections/OpenCorrections';
 import { OwnerRow } from './sections/OwnerRow';
 import { PendingDetails } from './sections/PendingDetails';
@@ -82,6 +83,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           <SpotHeadline spot={spot} />
           {queuedSpot && <UploadNotice queuedSpot={queuedSpot} />}
           <VisibilityNotice spot={spot} />
+          {publishedSpot && !queuedSpot && <HiddenLocationNotice spot={publishedSpot} />}
           {queuedSpot || publishedSpot ? <SpotSpecs spot={spot} /> : <PendingDetails error={error} onRetry={refetch} />}
           {publishedSpot && <CorrectionCredits credits={publishedSpot.correctionCredits} />}
           {spot.owner && <OwnerRow owner={spot.owner} followStatus={publishedSpot?.ownerFollowStatus} />}

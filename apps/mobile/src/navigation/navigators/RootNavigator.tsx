@@ -31,8 +31,11 @@ import { ModerationScreen } from '../../features/moderation/ModerationScreen';
 import { NewPollScreen } from '../../features/moderation/poll/NewPollScreen';
 import { NotAvailableScreen } from '../../features/notAvailable/NotAvailableScreen';
 import { HiddenPostsScreen } from '../../features/hiddenPosts/HiddenPostsScreen';
+import { LeaderboardScreen } from '../../features/leaderboards/LeaderboardScreen';
 import { LicencesScreen } from '../../features/licences/LicencesScreen';
 import { NotificationSettingsScreen } from '../../features/notificationSettings/NotificationSettingsScreen';
+import { PrivacyZoneScreen } from '../../features/privacyZones/PrivacyZoneScreen';
+import { PrivacyZonesScreen } from '../../features/privacyZones/PrivacyZonesScreen';
 import { EditProfileScreen } from '../../features/profile/EditProfileScreen';
 import { UserGarageScreen } from '../../features/profile/UserGarageScreen';
 import { UserProfileScreen } from '../../features/profile/UserProfileScreen';
@@ -90,8 +93,11 @@ const memberScreens = (
     <Stack.Screen name="FollowList" component={FollowListScreen} />
     <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
     <Stack.Screen name="FindPeople" component={FindPeopleScreen} />
+    <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="PrivacyZones" component={PrivacyZonesScreen} />
+    <Stack.Screen name="PrivacyZone" component={PrivacyZoneScreen} options={EDGE_SWIPE_OPTIONS} />
     <Stack.Screen name="Licences" component={LicencesScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="NotAvailable" component={NotAvailableScreen} />

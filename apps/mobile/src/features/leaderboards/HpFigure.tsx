@@ -1,0 +1,13 @@
+import { formatNumber } from '../../ui/formatting';
+import { Text } from '../../ui/Text';
+
+export function HpFigure({ hp }: { hp: number }) {
+  return (
+    <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      {formatNumber(hp)}{' '}
+      <Text variant="badge" color="accentText" maxFontSizeMultiplier={1.2}>
+        HP
+      </Text>
+    </Text>
+  );
+}
