@@ -16,13 +16,13 @@ export function SeenBeforeLink({ spotId, plate }: { spotId: string; plate: strin
   const latestSpot = earlierSpots?.items[0];
   if (!latestSpot) return null;
 
-  const { id, brandName, modelName, localityName, spottedAt, thumbnailUrl, thumbHash } = latestSpot;
+  const { id, localityName, spottedAt, thumbnailUrl, thumbHash } = latestSpot;
   const spotCount = earlierSpots.items.length;
   return (
     <RowPanel>
       <ListRow
         title={spotCount === 1 ? 'Seen before' : `Seen ${spotCount}${earlierSpots.nextCursor ? '+' : ''} times before`}
-        subtitle={joinDetails([modelName ?? brandName, localityName, formatDate(parseISO(spottedAt))])}
+        subtitle={joinDetails([formatDate(parseISO(spottedAt)), localityName])}
         leading={<RemoteImage url={thumbnailUrl} thumbHash={thumbHash} style={styles.thumbnail} />}
         onPress={() => navigation.push('SpotDetail', { spotId: id })}
       />

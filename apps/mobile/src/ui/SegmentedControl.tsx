@@ -6,10 +6,17 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value extends string> {
   segments: readonly { value: Value; label: string }[];
   value: Value;
+  /** Sizes each segment by its label instead of equally. */
+  isProportional?: boolean;
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ segments, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  isProportional,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
@@ -21,7 +28,7 @@ export function SegmentedControl<Value extends string>({ segments, value, onChan
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            style={styles.target}
+            style={[styles.target, isProportional ? styles.proportionalTarget : styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -42,7 +49,9 @@ export function SegmentedControl<Value extends string>({ segments, value, onChan
 
 const useStyles = createStylesHook(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surface },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  target: { minHeight: sizes.touchTarget, padding: 3 },
+  equalTarget: { flex: 1 },
+  proportionalTarget: { flexGrow: 1, flexShrink: 1 },
   segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile - 3 },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));

@@ -41,7 +41,7 @@ function describeState(status: PlateSearch['status'], maskCount: number): string
   if (status === 'notFound') return 'No plate found. Add a cover by hand.';
   if (status === 'failed') return 'That didn’t work. Try again, or cover by hand.';
   if (maskCount === 0) return 'Nobody else will see what you cover.';
-  return 'Drag a cover to move it, or its corner to resize it.';
+  return 'Drag to move. Pull the corner to resize.';
 }
 
 export function CoverPlateMode({ photo, crop, masks, search, onChange }: CoverPlateModeProps) {

@@ -80,7 +80,7 @@ function PhotoEditorContent({ photo, initialEdits, initialMode, onDone, onCancel
         />
       )}
       <View style={[styles.modes, { paddingBottom: insets.bottom + 12 }]}>
-        <SegmentedControl segments={MODES} value={mode} onChange={setMode} />
+        <SegmentedControl isProportional segments={MODES} value={mode} onChange={setMode} />
       </View>
     </>
   );

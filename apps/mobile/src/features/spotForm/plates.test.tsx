@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../../test/createTestApi';
 import { lookUpPlate, PLATE_LINES } from '../../../test/plateSteps';
 import { waitForRequestBody } from '../../../test/queueHelpers';
@@ -22,10 +22,13 @@ async function openDutchEditForm(fields = {}) {
   return openEditForm(api, user);
 }
 
-/** Returns the function that ends the next recognition with `PLATE_LINES`. */
-function holdRecognition({ textRecognizer }) {
+/** Picks a photo, and resolves to the function that ends its recognition with `PLATE_LINES`. */
+async function startPhotoImport({ textRecognizer }) {
   let resolveLines;
   textRecognizer.recognizeLines.mockReturnValueOnce(new Promise((resolve) => (resolveLines = resolve)));
+  // `pressButton` would wait for the whole import.
+  fireEvent.press(await screen.findByRole('button', { name: 'Choose from library' }));
+  await waitFor(() => expect(textRecognizer.recognizeLines).toHaveBeenCalled());
   return () => act(async () => resolveLines(PLATE_LINES));
 }
 
@@ -105,6 +108,7 @@ describe('reading a plate', () => {
 
   test('says so when a new photo shows none', async () => {
     await openNewSpotForm(DUTCH_USER);
+    await addFirstPhoto();
 
     await pressButton('Read plate from photo');
     await chooseSheetAction('Take photo');
@@ -116,9 +120,8 @@ describe('reading a plate', () => {
 describe('the Cover plates setting', () => {
   test('holds Save back until the photo has its mask', async () => {
     const { adapters, network } = await openNewSpotForm(COVERING_USER);
-    const finishRecognition = holdRecognition(adapters);
     await pressButton('Set brand to Porsche');
-    await pressButton('Choose from library');
+    const finishRecognition = await startPhotoImport(adapters);
     expect(await screen.findByRole('button', { name: 'Covering plates…' })).toBeDisabled();
 
     await finishRecognition();
@@ -145,12 +148,11 @@ describe('the Cover plates setting', () => {
 
   test('deletes the file of a photo that was still being added when its draft was discarded', async () => {
     const { adapters } = await openNewSpotForm(COVERING_USER);
-    const finishRecognition = holdRecognition(adapters);
-    await pressButton('Choose from library');
-    await waitFor(async () => expect(await adapters.photoFiles.listFileNames()).toHaveLength(1));
+    const finishRecognition = await startPhotoImport(adapters);
     await pressButton('Cancel');
     await chooseSheetAction('Discard draft');
     await screen.findByRole('button', { name: 'Add spot' });
+    expect(await adapters.photoFiles.listFileNames()).toHaveLength(1);
 
     await finishRecognition();
 
