@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { sizes } from '../../ui/theme';
-import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 
 const MIN_BUTTON_WIDTH = 110;
 
@@ -12,7 +11,7 @@ export function CardButtonRow({ children }: { children: ReactNode }) {
 }
 
 export function CardButton(props: Omit<ComponentProps<typeof Button>, 'style'>) {
-  const flexBasis = useTextScaledWidth(MIN_BUTTON_WIDTH);
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   return <Button {...props} style={[styles.button, { flexBasis }]} />;
 }
 

@@ -39,7 +39,7 @@ export function NewPollScreen({ navigation }: RootScreenProps<'NewPoll'>) {
     {
       onSuccess() {
         showToast('Your poll is open in Discover.');
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       },
     },
   );

@@ -12,8 +12,6 @@ import { TextButton } from '../../../ui/TextButton';
 import { spacing } from '../../../ui/theme';
 import { useDebouncedValue } from '../../../ui/useDebouncedValue';
 
-const SEARCH_DELAY_MS = 250;
-
 interface PollSpotPickerProps {
   /** The spot on the poll's other side. */
   excludedSpotId: string | undefined;
@@ -24,7 +22,7 @@ interface PollSpotPickerProps {
 /** The content of a `FullScreenModal`. Without a search text it lists the newest spots. */
 export function PollSpotPicker({ excludedSpotId, onSelect, onCancel }: PollSpotPickerProps) {
   const [searchText, setSearchText] = useState('');
-  const search = useSpotSearch({ query: useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS) || undefined });
+  const search = useSpotSearch({ query: useDebouncedValue(searchText.trim()) || undefined });
   return (
     <>
       <HeaderBar

@@ -1,9 +1,10 @@
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../../api/types';
-import { formatCarName, formatModelName } from '../../../components/formatCarName';
+import { formatCarName } from '../../../components/formatCarName';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';

@@ -1,7 +1,7 @@
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
-import { formatModelName } from '../../../components/formatCarName';
 import { joinDetails } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
