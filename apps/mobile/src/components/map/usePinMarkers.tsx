@@ -1,8 +1,8 @@
-import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { useMemo, useState } from 'react';
 import type { MapMarker } from '../../adapters/mapView';
 import type { MapPin } from '../../services/maps/mapPins';
 import { formatSpotCount } from '../../ui/formatting';
+import { formatCarName } from '../formatCarName';
 import { PhotoPin } from './PhotoPin';
 
 type ContentRenderer = MapMarker['renderContent'];
@@ -15,8 +15,8 @@ interface PinMarkerOptions<Pin> {
 }
 
 function buildPinLabel(pin: MapPin): string {
-  const { brandName, modelName, localityName } = pin.newestSpot;
-  const subject = pin.spotCount > 1 ? formatSpotCount(pin) : `${brandName} ${modelName ?? UNKNOWN_MODEL_LABEL}`;
+  const { localityName } = pin.newestSpot;
+  const subject = pin.spotCount > 1 ? formatSpotCount(pin) : formatCarName(pin.newestSpot);
   return `Pin: ${subject}${localityName ? ` in ${localityName}` : ''}`;
 }
 

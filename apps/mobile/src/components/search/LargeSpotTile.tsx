@@ -1,5 +1,5 @@
 import { isSpecialRarity } from '@carspotting/domain/rarityTiers';
-import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import { formatModelName } from '@carspotting/domain/spotFields';
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { formatCarName } from '../formatCarName';
 import { LikeCount } from '../likes/LikeCount';
 import { RarityDiamonds } from '../RarityDiamonds';
 import { RemoteImage } from '../RemoteImage';
@@ -17,9 +18,8 @@ const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 
 /** A full-width tile with the car's name on the photo. */
 export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (spot: SpotSummary) => void }) {
   const styles = useStyles();
-  const title = spot.modelName ?? UNKNOWN_MODEL_LABEL;
   return (
-    <Touchable aria-label={`${spot.brandName} ${title}`} onPress={() => onPress(spot)} style={styles.tile}>
+    <Touchable aria-label={formatCarName(spot)} onPress={() => onPress(spot)} style={styles.tile}>
       <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />
       {isSpecialRarity(spot.rarity) && (
         <View style={styles.rarity}>
@@ -32,7 +32,7 @@ export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (
         </Text>
         <View style={styles.titleRow}>
           <Text variant="heading" color="onPhoto" numberOfLines={1} style={styles.title}>
-            {[title, spot.trim].filter(Boolean).join(' ')}
+            {formatModelName(spot)}
           </Text>
           <LikeCount spot={spot} isOnPhoto />
         </View>
