@@ -125,7 +125,7 @@ test('Car of the Day', async ({ page, openDiscover, pressButton, captureScreensh
   await pressButton(/^Vote for /);
   await expect(page.getByText('Your vote', { exact: true })).toBeVisible();
   await captureScreenshot('carOfDay.ballot');
-  await page.getByText('Your vote', { exact: true }).locator('../..').getByRole('button').click();
+  await page.getByText('Your vote', { exact: true }).click();
   await page.getByText('This one has your vote').scrollIntoViewIfNeeded();
   await captureScreenshot('carOfDay.spotVote');
   await pressButton('Back');

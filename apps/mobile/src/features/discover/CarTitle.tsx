@@ -2,7 +2,6 @@ import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../api/types';
 import { Text } from '../../ui/Text';
-import { textStyles } from '../../ui/typography';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -20,23 +19,36 @@ export function CarTitle({ spot, variant, isOnPhoto = false }: CarTitleProps) {
       <Text variant="label" color="textSecondary" numberOfLines={1} {...textProps}>
         {spot.brandName}
       </Text>
-      <Text variant={variant} color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={1} {...textProps}>
-        {spot.modelName ?? UNKNOWN_MODEL_LABEL}
+      <View style={styles.names}>
+        <Text
+          variant={variant}
+          color={spot.modelName ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          {...textProps}
+          style={styles.model}
+        >
+          {spot.modelName ?? UNKNOWN_MODEL_LABEL}
+        </Text>
         {variant === 'figure' && !!spot.trim && (
           <Text
             variant="tileTitle"
             color="textSecondary"
+            numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             {...textProps}
             style={styles.trim}
-          >{` ${spot.trim}`}</Text>
+          >
+            {spot.trim}
+          </Text>
         )}
-      </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
-  trim: { lineHeight: textStyles.figure.lineHeight },
+  names: { flexDirection: 'row', alignItems: 'baseline', gap: 6, overflow: 'hidden' },
+  model: { maxWidth: '100%' },
+  trim: { flexShrink: 1 },
 });

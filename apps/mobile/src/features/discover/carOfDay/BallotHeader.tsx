@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { SpotRow } from '../../../components/SpotRow';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { RowPanel } from '../../../ui/Panel';
 import { SectionHeading } from '../../../ui/SectionHeading';
@@ -25,11 +24,9 @@ export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Sche
         {votedSpot ? (
           <SpotRow
             spot={votedSpot}
-            caption={`@${votedSpot.ownerHandle}`}
+            caption="Your vote"
             onPress={() => navigation.navigate('SpotDetail', { spotId: votedSpot.id })}
-          >
-            <Badge label="Your vote" variant="accent" />
-          </SpotRow>
+          />
         ) : (
           <View style={styles.prompt}>
             <Icon icon={Trophy} size={28} color="accentText" />
