@@ -6,6 +6,7 @@ const PUBLICATION = { publishedAt: NOW, privacy: { zones: [], isPinDelayEnabled:
 const amsterdamSpot = {
   brandId: 'porsche',
   modelName: '911',
+  tags: [],
   lat: 52.370216,
   lng: 4.895168,
   locationSource: 'photo',

@@ -23,7 +23,7 @@ export function PrivacyZoneScreen({ route }: RootScreenProps<'PrivacyZone'>) {
   const form = useZoneForm(savedZone);
   const footer = (
     <>
-      {form.formError && <ErrorText message={form.formError} />}
+      <ErrorText message={form.formError} />
       <Button label="Save zone" isBusy={form.isSaving} isDisabled={form.isDeleting} onPress={form.saveZone} />
     </>
   );
