@@ -40,7 +40,7 @@ export function ToolButton({ label, icon, color = 'text', isBusy, isDisabled, on
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingVertical: 8, alignItems: 'center', gap: 4 },
+  button: { flex: 1, paddingHorizontal: 6, paddingVertical: 8, alignItems: 'center', gap: 4 },
   iconArea: { height: 28, justifyContent: 'center' },
   disabled: { opacity: 0.4 },
 });
