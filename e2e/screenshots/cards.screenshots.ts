@@ -5,6 +5,7 @@ import { RARITY_TIERS } from '../../packages/domain/src/rarityTiers';
 import { getDisplayedCard, holdCardTilted, shareDisplayedCard } from '../support/cardSteps';
 import { expect, test } from '../support/screenshotFixtures';
 import { screenshotDirectory } from '../support/screenshotSettings';
+import { fillSpotForm } from '../support/spotFormSteps';
 
 const CARD_ROUTE = 'GET /v1/spots/:spotId/card';
 const COLLECTION_ROUTE = 'GET /v1/users/:userId/cards';
@@ -97,6 +98,23 @@ test('making and sharing a card', async ({ app, page, api, demo, captureScreensh
   await captureScreenshot('card.shareNotPublic');
 });
 
+test('making a card from the reward, with reduced motion', async ({ app, page, api, demo, captureScreenshot }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open({ user: await api.createUser() });
+  await fillSpotForm(app, page, { brandName: 'Ferrari', photos: await demo.loadBrandPhotos('ferrari') });
+  await getButton(page, 'Model, Optional').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('sf90');
+  await getButton(page, /^SF90/).first().click();
+  await getButton(page, 'Save spot').click();
+  await expect(page.getByText(/^Your SF90 is /)).toBeVisible();
+  await captureScreenshot('reward.cardPrompt');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Make card' }).click();
+  const reasonsPanel = page.getByRole('heading', { name: /^Why it is/ }).locator('../..');
+  await expect(reasonsPanel).toHaveCSS('opacity', '1');
+  await captureScreenshot('card.reducedMotion');
+});
+
 test("another user's card", async ({ app, page, api, demo, captureScreenshot }) => {
   const owner = demo.getUser('autobahn_anna');
   const viewer = await api.createUser();
@@ -137,6 +155,8 @@ test.describe('public web pages', () => {
     };
     for (const [name, pagePath] of Object.entries(pathsByName)) {
       await page.goto(`${api.url}${pagePath}`);
+      // A browser keeps the page below the status bar that the screenshot draws.
+      await page.addStyleTag({ content: 'html { padding-top: 47px }' });
       await captureScreenshot(name);
     }
     await page.setViewportSize({ width: 1200, height: 1100 });

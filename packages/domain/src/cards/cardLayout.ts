@@ -100,7 +100,7 @@ export function buildCardLayout(card: CardContent): CardLayout {
     texts: [
       fitCardText({ ...label, ...brandBox, text: card.brandName.toUpperCase(), color }, 14),
       { ...label, ...serialBox, text: formatSerialNumber(card.serialNumber).toUpperCase(), align: 'right' },
-      fitCardText({ ...titleBox, text: formatModelName(card), font: 'condensed', size: 64, color }, 34),
+      fitCardText({ ...titleBox, text: formatModelName(card), font: 'condensed', size: 64, color }, 30),
       { ...label, x: rarityX, y: 491, width: RIGHT - rarityX, text: card.rarity.toUpperCase() },
       ...buildFigureTexts(listCardFigures(card)),
       fitCardText({ ...ownerBox, text: ownerText, font: 'regular', size: 17, color: textSecondary }, 14),

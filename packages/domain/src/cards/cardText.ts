@@ -23,8 +23,8 @@ export interface CardText extends CardTextStyle {
   suffix?: { text: string; size: number; color: string };
 }
 
-/** Upper bounds of a character's average advance, in font sizes. */
-const CHARACTER_WIDTHS: Record<CardFont, number> = { condensed: 0.46, semiBold: 0.7, regular: 0.56 };
+/** Generous estimates of a character's average advance, in font sizes. */
+const CHARACTER_WIDTHS: Record<CardFont, number> = { condensed: 0.43, semiBold: 0.7, regular: 0.56 };
 const WIDE_CHARACTER_PATTERN = /[^ -\u024f]/;
 
 function estimateWidth(graphemes: string[], { font, size, letterSpacing = 0 }: CardTextStyle): number {

@@ -29,7 +29,11 @@ function CardTextLine({ line, scale }: { line: CardText; scale: number }) {
   return (
     <Text allowFontScaling={false} numberOfLines={1} style={style}>
       {text}
-      {suffix && <Text style={{ fontSize: suffix.size * scale, color: suffix.color }}>{suffix.text}</Text>}
+      {suffix && (
+        <Text allowFontScaling={false} style={{ fontSize: suffix.size * scale, color: suffix.color }}>
+          {suffix.text}
+        </Text>
+      )}
     </Text>
   );
 }

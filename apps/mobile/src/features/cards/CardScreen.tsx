@@ -88,7 +88,7 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
       </ScrollView>
       {displayedCard && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
-          <Button label="View spot" variant="secondary" onPress={openSpot} />
+          <Button label="View spot" variant="secondary" onPress={openSpot} style={styles.spotButton} />
           <Button
             label="Share card"
             icon={Share}
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
   stage: { flexGrow: 1, paddingTop: 16, paddingBottom: 24, alignItems: 'center', justifyContent: 'center' },
   footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 12, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  shareButton: { flexGrow: 1 },
+  spotButton: { flexGrow: 1 },
+  shareButton: { flexGrow: 8 },
 });
