@@ -47,7 +47,8 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
   const reasonError = (isDismissal ? dismissalNoteSchema : decisionReasonSchema).safeParse(reason).error;
 
   function closeWithMessage(message: string): void {
-    onRequestClose();
+    // Once this sheet is closed, another decision's can be open.
+    if (isVisible) onRequestClose();
     showToast(message);
   }
 
@@ -63,7 +64,7 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
 
   function submitDecision(): void {
     setHasSubmitted(true);
-    if (!reasonError) write.mutate();
+    if (isVisible && !reasonError) write.mutate();
   }
 
   function clearResult(): void {
@@ -78,7 +79,7 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
       <Button
         label={wording.submitLabel}
         variant={wording.isDestructive ? 'danger' : 'primary'}
-        isBusy={write.isPending || write.isSuccess}
+        isBusy={write.isPending}
         onPress={submitDecision}
       />
     </>
@@ -106,6 +107,7 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
           multiline
           label={isDismissal ? 'Note (optional)' : 'Reason'}
           placeholder={isDismissal ? 'For the log' : `@${decision.handle} will read this`}
+          hint={isDismissal ? 'They can read this note if they export their data.' : undefined}
           value={reason}
           error={hasSubmitted ? reasonError?.issues[0]?.message : null}
           onChangeText={setReason}

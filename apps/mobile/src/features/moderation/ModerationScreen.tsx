@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
@@ -7,8 +6,8 @@ import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { refetchOpenCounts, useOpenCount } from '../../services/moderation/moderationQueries';
 import { formatCompactNumber } from '../../ui/formatting';
-import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { TextButton } from '../../ui/TextButton';
 import { spacing } from '../../ui/theme';
 import { CorrectionQueue } from './CorrectionQueue';
 import { DecisionSheet } from './DecisionSheet';
@@ -38,7 +37,7 @@ export function ModerationScreen({ navigation, route }: RootScreenProps<'Moderat
   return (
     <Screen>
       <BackHeader title="Moderation">
-        <IconButton icon={ListPlus} label="New poll" onPress={() => navigation.navigate('NewPoll')} />
+        <TextButton label="New poll" onPress={() => navigation.navigate('NewPoll')} />
       </BackHeader>
       <View style={styles.segments}>
         <SegmentedControl segments={segments} value={listName} onChange={openList} />

@@ -6,7 +6,7 @@ import { createSpotScenario, renderAppFromLink } from '../../../test/socialSteps
 import { pressButton, typeText } from '../../../test/spotFormActions';
 import { startSignedInServices } from '../../../test/startServices';
 import { getNotificationRoute } from '../../navigation/notificationRoutes';
-import { queryKeys } from '../../services/cache/sharedQueries';
+import { buildMeQuery } from '../../services/cache/sharedQueries';
 import { isAccountSuspended } from '../../services/session/suspension';
 
 async function createReportedSpot() {
@@ -158,7 +158,7 @@ describe('a suspension', () => {
     const { api, user, account, draft, likedSpot } = await enqueueWhileSuspended();
     await api.updateUser(user, { suspendedAt: null });
 
-    await account.queryClient.refetchQueries({ queryKey: queryKeys.me });
+    await account.queryClient.fetchQuery(buildMeQuery(account.api));
     await waitUntilQueuesAreEmpty(account);
 
     expect(await listPublishedSpotIds(api, user)).toEqual([draft.id]);

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Gavel from 'lucide-react-native/icons/gavel';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOpenCount } from '../../services/moderation/moderationQueries';
 import { Badge } from '../../ui/Badge';
@@ -16,7 +16,7 @@ export function ModerationRow() {
   const listName = reportCount === 0 && correctionCount > 0 ? 'corrections' : 'reports';
   return (
     <ListRow
-      icon={ShieldCheck}
+      icon={Gavel}
       title="Moderation"
       trailing={
         <>
