@@ -27,6 +27,8 @@ function renderReasons(selectedReason: string | undefined): Markup[] {
 }
 
 export function buildReportFormPage(spot: SpotSummary, { reason, text, errors }: ReportFormState = {}): WebPage {
+  // The focus scrolls the page to the field's error.
+  const textFocus = errors?.text && 'autofocus';
   const content = html`
     <form class="report-form" method="post" action="/spots/${spot.id}/report">
       <div>
@@ -48,7 +50,7 @@ export function buildReportFormPage(spot: SpotSummary, { reason, text, errors }:
       </fieldset>
       <div class="field">
         <label class="label" for="text">Details (optional)</label>
-        <textarea id="text" name="text" rows="4" aria-describedby="text-hint">${text}</textarea>
+        <textarea id="text" name="text" rows="4" aria-describedby="text-hint" ${textFocus}>${text}</textarea>
         ${renderError(errors?.text)}
         <p id="text-hint" class="secondary hint">
           Only moderators read this. Up to ${LIMITS.reportTextLength.toLocaleString('en')} characters.

@@ -268,6 +268,9 @@ a {
   width: min(100%, 480px);
   margin: 0 auto;
 }
+.report-form h1 {
+  margin-bottom: 8px;
+}
 .report-form fieldset {
   min-width: 0;
   padding: 0;
@@ -325,6 +328,7 @@ a {
   resize: vertical;
 }
 .field textarea:focus {
+  scroll-margin-bottom: 140px;
   outline: 2px solid var(--accent-text);
 }
 .hint {
