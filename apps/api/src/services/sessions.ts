@@ -1,4 +1,5 @@
 import type { UserRole } from '@carspotting/domain/account';
+import { PREPARED_STATEMENT } from '../database/preparedStatements';
 import type { ApiDependencies } from '../dependencies';
 import { signToken, verifyToken } from './signedTokens';
 
@@ -13,7 +14,10 @@ export interface Session {
 }
 
 /** Creates a session and resolves to its Bearer token, which is valid until the session row is deleted. */
-export async function createSession(dependencies: ApiDependencies, userId: string): Promise<string> {
+export async function createSession(
+  dependencies: Pick<ApiDependencies, 'db' | 'settings' | 'clock'>,
+  userId: string,
+): Promise<string> {
   const session = await dependencies.db
     .insertInto('session')
     .values({ userId })
@@ -31,6 +35,7 @@ export async function findSession(dependencies: ApiDependencies, token: string):
     .select(['session.id', 'session.userId', 'user.handle', 'user.role', 'user.suspendedAt'])
     .where('session.id', '=', payload.sid)
     .where('user.deletedAt', 'is', null)
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
 }
 
