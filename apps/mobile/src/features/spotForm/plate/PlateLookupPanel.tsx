@@ -61,7 +61,7 @@ export function PlateLookupPanel() {
           <FilledStatus isPlateChanged={lookedUpPlate !== plate} onClear={lookup.clearLookup} />
         )}
         {isFound && <ConflictStatus result={state.result} onAccept={lookup.acceptResult} />}
-        <StatusLine icon={Lock} textColor="textSecondary" text="Only you see this plate">
+        <StatusLine icon={Lock} textColor="textSecondary" text="Only you see this field">
           {!isFound && (
             <Button
               isCompact
