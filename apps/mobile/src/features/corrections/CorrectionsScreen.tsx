@@ -49,7 +49,7 @@ function VotableList({ onOpenNeedsModel }: ListProps) {
   return (
     <CorrectionList
       query={useVotableCorrections({ staleTime: 0 })}
-      header={<ListCaption text={`${CORRECTION_QUORUM} votes, mostly yes, send one to a moderator.`} />}
+      header={<ListCaption text={`After ${CORRECTION_QUORUM} votes, mostly yes, a moderator decides.`} />}
       emptyState={
         <EmptyState
           icon={CheckCheck}

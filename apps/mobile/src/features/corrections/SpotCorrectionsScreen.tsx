@@ -35,7 +35,7 @@ export function SpotCorrectionsScreen({ navigation, route }: RootScreenProps<'Sp
 
   return (
     <Screen>
-      <BackHeader title="Suggested corrections" />
+      <BackHeader title="Corrections" />
       <CorrectionList query={corrections} header={isOwner && ownerNotice} emptyState={emptyState} />
     </Screen>
   );
