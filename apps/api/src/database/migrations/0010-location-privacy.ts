@@ -63,4 +63,16 @@ create function rebuild_weekly_hp() returns void language sql as $$
   where id = latest."userId"
 $$;
 select rebuild_weekly_hp();
+
+create materialized view "hpDistribution" as
+  select period, region, hp, (sum(count(*)) over (partition by period, region order by hp desc))::integer as "userCount"
+  from (
+    select 'overall' as period, country, hp from "user" where ${IS_PUBLIC_ACCOUNT}
+    union all
+    select to_char("hpWeekStartDate", 'YYYY-MM-DD'), country, "weeklyHp" from "user"
+    where ${IS_PUBLIC_ACCOUNT} and "hpWeekStartDate" = (select max("hpWeekStartDate") from "user")
+  ) as score, unnest(array['world', country]) as region
+  where hp > 0 and region is not null
+  group by period, region, hp;
+create unique index hp_distribution_key on "hpDistribution" (period, region, hp);
 `;

@@ -102,6 +102,17 @@ export interface HpEntryTable {
   createdAt: Date;
 }
 
+/** A materialized view of the public accounts' HP. */
+export interface HpDistributionView {
+  /** `overall`, or the Monday of a week as `yyyy-MM-dd`. */
+  period: string;
+  /** `world`, or a country code. */
+  region: string;
+  hp: number;
+  /** The number of accounts with at least `hp`. */
+  userCount: number;
+}
+
 export interface FirstAppearanceTable {
   modelId: string;
   spotId: string;
@@ -123,6 +134,7 @@ export interface SpotTables {
   hpEntry: HpEntryTable;
   /** One row: the time zone in which the ledger's trigger sums weeks. */
   hpCalendar: { timeZone: string };
+  hpDistribution: HpDistributionView;
   firstAppearance: FirstAppearanceTable;
   spotLike: UserSpotTable;
   savedSpot: UserSpotTable;

@@ -8,6 +8,8 @@ import { buildActiveAccountFilter, buildNoBlockFilter } from '../../services/vis
 import type { Leaderboard, LeaderboardEntry, LeaderboardQuery } from './leaderboardSchemas';
 
 const ENTRY_LIMIT = 50;
+/** Counting costs time for each user, so a lower rank comes from `hpDistribution`. */
+const EXACT_COUNT_LIMIT = 1000;
 
 interface Ranking extends LeaderboardQuery {
   viewerId: string;
@@ -19,8 +21,8 @@ function getHpColumn({ period }: Ranking) {
   return period === 'week' ? ('user.weeklyHp' as const) : ('user.hp' as const);
 }
 
-/** Selects the ranked users above `minHp` as disjoint groups, so that each group has an index of its own. */
-function selectRankedGroups(db: Database, ranking: Ranking, minHp: number) {
+/** Selects the accounts above `minHp` that the viewer may see. Public and followed ones are queried apart, each by its index. */
+function selectActiveUsers(db: Database, ranking: Ranking, minHp: number) {
   const { viewerId, viewerCountry, weekStartDate, period, scope } = ranking;
   let users = db
     .selectFrom('user')
@@ -29,17 +31,29 @@ function selectRankedGroups(db: Database, ranking: Ranking, minHp: number) {
     .where(buildNoBlockFilter(viewerId, sql.ref<string>('user.id')));
   if (period === 'week') users = users.where('user.hpWeekStartDate', '=', weekStartDate);
   if (scope === 'country') users = users.where('user.country', '=', viewerCountry);
+  return users;
+}
 
-  const viewerAndFollowees = users.where(sql<SqlBool>`"user".id = any(array(
+type UserQuery = ReturnType<typeof selectActiveUsers>;
+
+function selectPublicUsers(db: Database, ranking: Ranking, minHp: number): UserQuery {
+  return selectActiveUsers(db, ranking, minHp).where(sql<SqlBool>`not "isPrivate"`);
+}
+
+/** Selects the viewer and their followees. Outside the `friends` scope, it leaves the public ones to `selectPublicUsers`. */
+function selectFollowedUsers(db: Database, ranking: Ranking, minHp: number): UserQuery {
+  const { viewerId, scope } = ranking;
+  const users = selectActiveUsers(db, ranking, minHp).where(sql<SqlBool>`"user".id = any(array(
     select "followeeId" from follow where "followerId" = ${viewerId} and status = 'active'
   ) || ${viewerId}::uuid)`);
-  if (scope === 'friends') return [viewerAndFollowees];
-  return [users.where(sql<SqlBool>`not "isPrivate"`), viewerAndFollowees.where('user.isPrivate', '=', true)];
+  return scope === 'friends' ? users : users.where('user.isPrivate', '=', true);
 }
 
 async function listTopEntries(db: Database, publicUrl: string, ranking: Ranking): Promise<LeaderboardEntry[]> {
   const hpColumn = getHpColumn(ranking);
-  const groupQueries = selectRankedGroups(db, ranking, 0).map((group) =>
+  const groups = [selectFollowedUsers(db, ranking, 0)];
+  if (ranking.scope !== 'friends') groups.push(selectPublicUsers(db, ranking, 0));
+  const groupQueries = groups.map((group) =>
     group
       .select([...USER_SUMMARY_COLUMNS, 'user.country', sql.ref<number>(hpColumn).as('periodHp')])
       .orderBy(hpColumn, 'desc')
@@ -56,12 +70,41 @@ async function listTopEntries(db: Database, publicUrl: string, ranking: Ranking)
   }));
 }
 
+/** Reads the number of public accounts above `hp` at the last refresh of `hpDistribution`. */
+async function estimateUserCount(db: Database, ranking: Ranking, hp: number): Promise<number> {
+  const row = await db
+    .selectFrom('hpDistribution')
+    .select('userCount')
+    .where('period', '=', ranking.period === 'week' ? ranking.weekStartDate : 'overall')
+    .where('region', '=', ranking.scope === 'country' ? ranking.viewerCountry : 'world')
+    .where('hp', '>', hp)
+    .orderBy('hp')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.userCount ?? 0;
+}
+
+async function countUsers(db: Database, users: UserQuery): Promise<number> {
+  const { userCount } = await db
+    .selectFrom(users.select('user.id').as('counted'))
+    .select((eb) => eb.fn.countAll<number>().as('userCount'))
+    .executeTakeFirstOrThrow();
+  return userCount;
+}
+
+async function countPublicUsersAbove(db: Database, ranking: Ranking, hp: number): Promise<number> {
+  if (ranking.scope === 'friends') return 0;
+  const userCount = await countUsers(db, selectPublicUsers(db, ranking, hp).limit(EXACT_COUNT_LIMIT));
+  return userCount < EXACT_COUNT_LIMIT ? userCount : Math.max(userCount, await estimateUserCount(db, ranking, hp));
+}
+
 async function findRank(db: Database, ranking: Ranking, hp: number): Promise<number | null> {
   if (hp === 0) return null;
-  const countQueries = selectRankedGroups(db, ranking, hp).map((group) =>
-    group.select((eb) => eb.fn.countAll<number>().as('userCount')).executeTakeFirstOrThrow(),
-  );
-  return (await Promise.all(countQueries)).reduce((rank, { userCount }) => rank + userCount, 1);
+  const [publicUserCount, followedUserCount] = await Promise.all([
+    countPublicUsersAbove(db, ranking, hp),
+    countUsers(db, selectFollowedUsers(db, ranking, hp)),
+  ]);
+  return publicUserCount + followedUserCount + 1;
 }
 
 /** Ranks the users whose HP `viewer` may see. */

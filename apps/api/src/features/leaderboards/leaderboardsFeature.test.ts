@@ -55,6 +55,25 @@ describe('ranks', () => {
     expect([items.length, items[0].hp, viewerRank, viewerHp]).toEqual([50, 70, 61, 10]);
   });
 
+  test.each([
+    ['period=overall&scope=world', 2401],
+    ['period=overall&scope=country', 1201],
+    ['period=week&scope=world', 2201],
+    ['period=week&scope=country', 1101],
+  ])('below the first 1,000 come from the refreshed distribution for %s', async (query, expectedRank) => {
+    const { api, viewer, fetchLeaderboard } = await setUp();
+    await api.createSpot(viewer);
+    await api.pool.query(`
+      insert into "user" (handle, country, hp, "weeklyHp", "hpWeekStartDate")
+      select lower(country) || '_' || n, country, 10 + n, greatest(0, n - 90), '2027-03-01'
+      from generate_series(1, 1200) n, unnest(array['NL', 'DE']) country
+    `);
+
+    await api.runTask('refreshHpDistribution');
+
+    expect((await fetchLeaderboard(query)).viewerRank).toBe(expectedRank);
+  });
+
   test('count no user whom the viewer may not see', async () => {
     const { api, viewer, fetchLeaderboard } = await setUp();
     await api.updateUser(viewer, { hp: 10 });

@@ -23,6 +23,10 @@ function syncHpCalendar({ db, settings: { timeZone } }: ApiDependencies): Promis
   });
 }
 
+async function refreshHpDistribution({ db }: ApiDependencies): Promise<void> {
+  await sql`refresh materialized view concurrently "hpDistribution"`.execute(db);
+}
+
 function registerLeaderboardRoutes(server: ApiServer, dependencies: ApiDependencies): void {
   server.get('/v1/leaderboard', { schema: leaderboardRouteSchema }, (request) =>
     getLeaderboard(dependencies, request, request.query),
@@ -31,6 +35,10 @@ function registerLeaderboardRoutes(server: ApiServer, dependencies: ApiDependenc
 
 export const leaderboardsFeature: ApiFeature = {
   registerRoutes: registerLeaderboardRoutes,
-  createTasks: (dependencies) => ({ syncHpCalendar: () => syncHpCalendar(dependencies) }),
+  createTasks: (dependencies) => ({
+    syncHpCalendar: () => syncHpCalendar(dependencies),
+    refreshHpDistribution: () => refreshHpDistribution(dependencies),
+  }),
+  cronItems: [{ task: 'refreshHpDistribution', match: '*/5 * * * *' }],
   startupTaskNames: ['syncHpCalendar'],
 };

@@ -68,7 +68,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
     return (
       <>
         <Text variant="label" color="textSecondary" align="center" style={styles.period}>
-          {isWeekly ? formatWeekEnd(leaderboard.weekEndsAt) : 'All HP ever earned'}
+          {isWeekly ? formatWeekEnd(leaderboard.weekEndsAt) : 'Total HP'}
         </Text>
         <Podium entries={leaderboard.items} />
         {leaderboard.items.slice(PODIUM_STEPS.length).map(renderEntry)}

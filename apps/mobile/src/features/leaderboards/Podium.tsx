@@ -52,7 +52,7 @@ function PodiumStep({ entry, step }: { entry: LeaderboardEntry | undefined; step
       onPress={() => navigation.navigate('UserProfile', { userId: entry.user.id })}
       style={styles.step}
     >
-      {isLeader && <Icon icon={Crown} size={22} color="accentText" isFilled />}
+      {isLeader && <Icon icon={Crown} size={22} color="accent" isFilled />}
       <View style={[styles.ring, isLeader && styles.leaderRing]}>
         <Avatar user={entry.user} size={avatarSize} />
         <View style={styles.flag}>{entry.country && <CountryFlag countryCode={entry.country} height={14} />}</View>
