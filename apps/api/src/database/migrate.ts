@@ -4,7 +4,7 @@ import type pg from 'pg';
 import { createDatabase } from './database';
 import { migrationScripts } from './migrationList';
 
-const MIGRATION_LOCK_ID = 7_201_001;
+export const MIGRATION_LOCK_ID = 7_201_001;
 
 function buildMigrations(): Record<string, Migration> {
   const migrations: Record<string, Migration> = {};
