@@ -8,8 +8,6 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   /** Sizes each segment by its label instead of equally. */
   isProportional?: boolean;
-  /** Gives a long label more width than the others. */
-  isSizedByLabel?: boolean;
   onChange: (value: Value) => void;
 }
 

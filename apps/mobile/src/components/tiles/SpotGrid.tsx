@@ -51,7 +51,7 @@ export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
         <View style={styles.cell}>{renderTile ? renderTile(item) : <SpotTile spot={item} />}</View>
       )}
       ListHeaderComponent={<View style={styles.fullWidth}>{header}</View>}
-      ListEmptyComponent={<View style={styles.fullWidth}>{renderPlaceholder()}</View>}
+      ListEmptyComponent={<View style={[styles.fullWidth, styles.placeholder]}>{renderPlaceholder()}</View>}
       ListFooterComponent={
         <NextPageFooter
           isFetching={query.isFetchingNextPage}
@@ -65,12 +65,17 @@ export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.screenMargin - CELL_PADDING, paddingBottom: insets.bottom }}
+      contentContainerStyle={{
+        flexGrow: query.items?.length ? 0 : 1,
+        paddingHorizontal: spacing.screenMargin - CELL_PADDING,
+        paddingBottom: insets.bottom,
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: TILE_ROW_GAP },
+  placeholder: { flexGrow: 1 },
   fullWidth: { paddingHorizontal: CELL_PADDING },
 });

@@ -31,6 +31,7 @@ export function CorrectionsScreen({ navigation, route }: RootScreenProps<'Correc
       <BackHeader title="Corrections" />
       <View style={styles.segments}>
         <SegmentedControl
+          isProportional
           segments={SEGMENTS}
           value={listName}
           onChange={(value) => navigation.setParams({ listName: value })}
