@@ -7,6 +7,9 @@ import type { DatabaseSchema } from './schema';
 export type Database = Kysely<DatabaseSchema>;
 export type DatabaseTransaction = Transaction<DatabaseSchema>;
 
+/** For queries of milliseconds on indexes in memory: compiling a query or starting workers costs more than it saves. */
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_TRANSACTION_ATTEMPTS = 5;
 const DEADLOCK_ERROR_CODE = '40P01';
@@ -25,7 +28,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
     types: createTypeOverrides(),
   });
   // Without both listeners, a dropped connection is an uncaught exception. The pool replaces the connection.
