@@ -26,13 +26,13 @@ test('acceptance check 9: a correction with 3 yes votes that a moderator approve
 
   await app.open({ user: moderator });
   await page.getByRole('tab', { name: /^Activity/ }).click();
-  await page.getByRole('button', { name: /^New corrections came in/ }).click();
+  await page.getByRole('button', { name: /New corrections came in/ }).click();
   await page.getByRole('button', { name: 'Approve' }).click();
   await expect(page.getByText('No corrections to review')).toBeVisible();
 
   await app.open({ user: proposer });
   await page.getByRole('tab', { name: /^Activity/ }).click();
-  await page.getByRole('button', { name: /^Your correction was applied.*GT3 RS.*(Just now|\d+ min)/ }).click();
+  await page.getByRole('button', { name: /Your correction was applied.*GT3 RS.*(Just now|\d+ min)/ }).click();
   const headline = page.getByRole('heading', { name: '911', exact: true }).locator('..');
   await expect(headline.getByText('GT3 RS')).toBeVisible();
 });

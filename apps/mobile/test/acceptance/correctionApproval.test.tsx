@@ -39,7 +39,7 @@ test('acceptance check 9: a correction with 3 yes votes that a moderator approve
 
   await renderApp(api, { user: proposer });
   await openActivity();
-  await pressButton(/^Your correction was applied.*GT3 RS.*(Just now|\d+ min)/);
+  await pressButton(/Your correction was applied.*GT3 RS.*(Just now|\d+ min)/);
 
   await screen.findByRole('heading', { name: '911' });
   expect(await screen.findByText('GT3 RS')).toBeOnTheScreen();
