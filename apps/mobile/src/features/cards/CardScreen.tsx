@@ -86,7 +86,7 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {renderContent()}
       </ScrollView>
-      {displayedCard && (
+      {(displayedCard || !error) && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
           <Button label="View spot" variant="secondary" onPress={openSpot} style={styles.spotButton} />
           <Button
