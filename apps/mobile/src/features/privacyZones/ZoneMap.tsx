@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { fixedColors, radii, useTheme } from '../../ui/theme';
 
 const OVERVIEW_CAMERA: MapCamera = { center: { lat: 49, lng: 8 }, zoom: 3 };
-const EDITOR_PADDING = 56;
+const EDITOR_PADDING = 40;
 const PREVIEW_PADDING = 14;
 
 interface ZoneMapProps {
