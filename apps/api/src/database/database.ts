@@ -13,6 +13,7 @@ const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c rand
 const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_TRANSACTION_ATTEMPTS = 5;
 const DEADLOCK_ERROR_CODE = '40P01';
+const FOREIGN_KEY_VIOLATION_ERROR_CODE = '23503';
 const UNIQUE_VIOLATION_ERROR_CODE = '23505';
 
 function createTypeOverrides(): pg.TypeOverrides {
@@ -42,19 +43,33 @@ export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DatabaseSchema>({ dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }) });
 }
 
-/** Runs `callback` in a transaction, and again after a deadlock. `callback` must have no other side effects. */
-export async function runTransaction<Result>(
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === code;
+}
+
+/** Whether a write referred to a row that a simultaneous transaction has deleted. */
+export function isForeignKeyViolation(error: unknown): boolean {
+  return hasErrorCode(error, FOREIGN_KEY_VIOLATION_ERROR_CODE);
+}
+
+/** Runs `write`, a single statement or a transaction, again after a deadlock or a simultaneous delete. */
+export async function retryOnConflict<Result>(write: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await write();
+    } catch (error) {
+      const isConflict = hasErrorCode(error, DEADLOCK_ERROR_CODE) || isForeignKeyViolation(error);
+      if (!isConflict || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
+}
+
+/** Runs `callback` in a transaction, and again after a conflict. `callback` must have no other side effects. */
+export function runTransaction<Result>(
   db: Database,
   callback: (transaction: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await db.transaction().execute(callback);
-    } catch (error) {
-      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
-      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
-    }
-  }
+  return retryOnConflict(() => db.transaction().execute(callback));
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

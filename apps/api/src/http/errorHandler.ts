@@ -1,6 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { ApiError, InvalidInputError } from './errors';
+import { NoResultError } from 'kysely';
+import { isForeignKeyViolation } from '../database/database';
+import { ApiError, InvalidInputError, NotFoundError } from './errors';
 
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -8,6 +10,9 @@ function convertToApiError(error: FastifyError): ApiError {
     const problems = error.validation.map(({ instancePath, message }) => `${instancePath.slice(1)}: ${message}`);
     return new InvalidInputError(problems.join('; '));
   }
+  // A row that the request had already checked, such as the viewer's account, was deleted while it ran.
+  if (isForeignKeyViolation(error) || error instanceof NoResultError)
+    return new NotFoundError('This no longer exists.');
   // Fastify's own client errors: malformed JSON, an oversized body, an unsupported content type.
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);

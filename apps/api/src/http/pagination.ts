@@ -32,7 +32,8 @@ export function parseCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<So
   }
 }
 
-export const cursorTimeSchema = z.iso.datetime().regex(/^[12]/);
+/** PostgreSQL refuses the year 0 and very long fractions, which ISO 8601 allows. */
+export const cursorTimeSchema = z.iso.datetime().regex(/^[12]/).max('2000-01-01T00:00:00.000000Z'.length);
 export const timeSortKeySchema = z.tuple([cursorTimeSchema, z.uuid()]);
 
 /** Matches the rows after `cursor` in a list ordered by `timeColumn desc, idColumn desc`. */

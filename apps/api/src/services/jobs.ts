@@ -19,3 +19,13 @@ export async function enqueueJob(
     run_at => ${options.runAt ?? null}::timestamptz, job_key => ${options.jobKey ?? null}::text
   )`.execute(db);
 }
+
+/**
+ * Makes the jobs of a runner that was killed, or lost the database, available again. The library does so only after
+ * 4 hours. A job that is still running after 5 minutes starts a second time, which idempotent tasks allow.
+ */
+export async function releaseStaleJobs(db: Database): Promise<void> {
+  await sql`select graphile_worker.force_unlock_workers(array(
+    select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'
+  ))`.execute(db);
+}

@@ -5,6 +5,7 @@ import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { ApiError } from '../../http/errors';
 import { getFlags } from '../../services/flags';
+import { releaseStaleJobs } from '../../services/jobs';
 import { deleteExpiredRateLimitEvents } from '../../services/rateLimit';
 
 const healthRouteSchema = { response: { 200: z.object({ status: z.literal('ok') }) } };
@@ -42,6 +43,11 @@ export const systemFeature: ApiFeature = {
   registerRoutes: registerSystemRoutes,
   createTasks: ({ db, clock }) => ({
     deleteExpiredRateLimitEvents: () => deleteExpiredRateLimitEvents(db, clock.getCurrentTime()),
+    releaseStaleJobs: () => releaseStaleJobs(db),
   }),
-  cronItems: [{ task: 'deleteExpiredRateLimitEvents', match: '10 * * * *' }],
+  cronItems: [
+    { task: 'deleteExpiredRateLimitEvents', match: '10 * * * *' },
+    { task: 'releaseStaleJobs', match: '* * * * *' },
+  ],
+  startupTaskNames: ['releaseStaleJobs'],
 };
