@@ -3,6 +3,7 @@ import type { Box } from '@carspotting/domain/photoEdits';
 import { runTransaction, type Database, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
+import type { ContentReader } from '../../services/photos/imageBody';
 import { convertToRegion } from '../../services/photos/imageProcessing';
 import {
   cancelMediaDeletion,
@@ -41,15 +42,15 @@ async function replaceAvatarKey(
   if (user.avatarKey) await enqueueMediaDeletion(transaction, buildAvatarFileKey(userId, user.avatarKey));
 }
 
-/** Stores the central square of `crop` in the uploaded file `content`, and resolves to the new `avatarKey`. */
+/** Stores the central square of `crop` in the file of `readContent`, and resolves to the new `avatarKey`. */
 export async function saveAvatar(
   { db, mediaStore }: ApiDependencies,
   userId: string,
-  content: Buffer,
+  readContent: ContentReader,
   crop: Box | null,
 ): Promise<string> {
   await getActiveUser(db, userId);
-  const avatar = await convertUploadedImage(content, (image, photoSize) =>
+  const avatar = await convertUploadedImage(readContent, (image, photoSize) =>
     image
       .extract(convertToRegion(calculateCoverBox({ photoSize, crop, focusBox: null }, 1), photoSize))
       .resize(AVATAR_EDGE, AVATAR_EDGE)

@@ -4,7 +4,8 @@ import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { InvalidInputError } from '../../http/errors';
 import { noContentSchema, userParamsSchema } from '../../http/schemas';
-import { acceptImageBodies, sendImage } from '../../services/photos/imageTransfer';
+import { acceptImageBodies, receiveImageBody } from '../../services/photos/imageBody';
+import { sendImage } from '../../services/photos/imageTransfer';
 import { versionKeySchema } from '../../services/photos/mediaDeletion';
 import { buildAvatarUrl } from '../../services/photos/photoUrls';
 import { deleteAvatar, readAvatar, saveAvatar } from './avatarStorage';
@@ -29,11 +30,17 @@ function parseCropQuery(query: z.infer<typeof cropQuerySchema>): Box | null {
 function registerAvatarRoutes(server: ApiServer, dependencies: ApiDependencies): void {
   server.register(async (imageScope: ApiServer) => {
     acceptImageBodies(imageScope);
-    imageScope.put('/v1/me/avatar', { config: { access: 'session' }, schema: saveRouteSchema }, async (request) => {
-      const { viewerId, publicUrl, query, body } = request;
-      const avatarKey = await saveAvatar(dependencies, viewerId, body as Buffer, parseCropQuery(query));
-      return { avatarUrl: buildAvatarUrl(publicUrl, viewerId, avatarKey) };
-    });
+    imageScope.put(
+      '/v1/me/avatar',
+      { config: { access: 'session' }, schema: saveRouteSchema },
+      async (request, reply) => {
+        const { viewerId, publicUrl, query } = request;
+        const avatarKey = await receiveImageBody(reply, (readContent) =>
+          saveAvatar(dependencies, viewerId, readContent, parseCropQuery(query)),
+        );
+        return { avatarUrl: buildAvatarUrl(publicUrl, viewerId, avatarKey) };
+      },
+    );
   });
 
   server.delete(

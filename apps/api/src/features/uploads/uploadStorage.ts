@@ -5,6 +5,7 @@ import type { Database, DatabaseTransaction } from '../../database/database';
 import { acquireTransactionLock } from '../../database/locks';
 import type { ApiDependencies } from '../../dependencies';
 import { LimitExceededError } from '../../http/errors';
+import type { ContentReader } from '../../services/photos/imageBody';
 import { enqueueOriginalDeletion, getCommitDeadline, isOriginalReferenced } from '../../services/photos/mediaDeletion';
 import { buildOriginalKey } from '../../services/photos/mediaKeys';
 import { createOriginal } from '../../services/photos/uploadedImage';
@@ -45,14 +46,18 @@ async function detectCarOrNull({ carDetector, logger }: ApiDependencies, image: 
   }
 }
 
-/** Stores `content` as the original of `target`. The first file for a photo id stays; a repeat changes nothing. */
-export async function storeUpload(dependencies: ApiDependencies, target: UploadTarget, content: Buffer): Promise<void> {
+/** Stores the file of `readContent` as the original of `target`. The first file for a photo id stays; a repeat changes nothing. */
+export async function storeUpload(
+  dependencies: ApiDependencies,
+  target: UploadTarget,
+  readContent: ContentReader,
+): Promise<void> {
   const { db, mediaStore, clock } = dependencies;
   const { ownerId, spotId, photoId } = target;
   if (await isOriginalReferenced(db, spotId, photoId)) return;
   await assertUploadQuota(db, ownerId, 1);
 
-  const original = await createOriginal(content);
+  const original = await createOriginal(readContent);
   const detectedBox = await detectCarOrNull(dependencies, original.content);
 
   // Removes the file when the transaction fails after writing it.

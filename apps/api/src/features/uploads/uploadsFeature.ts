@@ -3,7 +3,7 @@ import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { noContentSchema } from '../../http/schemas';
-import { acceptImageBodies } from '../../services/photos/imageTransfer';
+import { acceptImageBodies, receiveImageBody } from '../../services/photos/imageBody';
 import { photoParamsSchema } from '../../services/photos/photoFiles';
 import { lockWritableSpot } from '../../services/spots/spotClaims';
 import { deleteAbandonedUploads } from './uploadCleanup';
@@ -32,13 +32,14 @@ function registerUploadRoutes(server: ApiServer, dependencies: ApiDependencies):
       {
         config: { access: 'public' },
         schema: uploadRouteSchema,
-        // Runs before the body is read, so that only the holder of an upload URL can make the server buffer a file.
+        // Runs before the body is read, so that only the holder of an upload URL can make the server store a file.
         async onRequest(request) {
           request.viewerId = await verifyUploadToken(dependencies, String(request.query.token), request.params);
         },
       },
-      async ({ params, viewerId, body }, reply) => {
-        await storeUpload(dependencies, { ...params, ownerId: viewerId }, body as Buffer);
+      async ({ params, viewerId }, reply) => {
+        const target = { ...params, ownerId: viewerId };
+        await receiveImageBody(reply, (readContent) => storeUpload(dependencies, target, readContent));
         return reply.code(204).send();
       },
     );

@@ -2,6 +2,7 @@ import { LIMITS } from '@carspotting/domain/limits';
 import type { Size } from '@carspotting/domain/photoEdits';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors';
+import type { ContentReader } from './imageBody';
 import { runImageTask } from './imageProcessing';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
@@ -35,17 +36,18 @@ function throwDamagedImageError(): never {
 }
 
 /**
- * Decodes the untrusted file `content` and passes it, upright and opaque, to `encode`. The result is in sRGB and has
+ * Decodes the untrusted file of `readContent` and passes it, upright and opaque, to `encode`. The result is in sRGB and has
  * no metadata. Throws a 4xx error that names the cause when the file is not an acceptable photo.
  */
 export async function convertUploadedImage(
-  content: Buffer,
+  readContent: ContentReader,
   encode: (image: Sharp, uprightSize: Size) => Sharp,
 ): Promise<EncodedImage> {
-  if (content.length === 0) throwDamagedImageError();
-  assertAcceptedFormat(content);
-
   return runImageTask(async () => {
+    const content = await readContent();
+    if (content.length === 0) throwDamagedImageError();
+    assertAcceptedFormat(content);
+
     // Some cameras write harmless irregularities, which `failOn: 'warning'` would refuse.
     const image = sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: false });
     const { autoOrient: uprightSize } = await image.metadata().catch(throwDamagedImageError);
@@ -61,9 +63,9 @@ export async function convertUploadedImage(
 }
 
 /** Converts an uploaded file to the JPEG that is stored as a photo's original. */
-export function createOriginal(content: Buffer): Promise<EncodedImage> {
+export function createOriginal(readContent: ContentReader): Promise<EncodedImage> {
   const longEdge = LIMITS.photoLongEdgePixels;
-  return convertUploadedImage(content, (image) =>
+  return convertUploadedImage(readContent, (image) =>
     image
       .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
       .jpeg({ quality: 90, optimiseCoding: false }),
