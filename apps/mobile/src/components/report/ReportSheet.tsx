@@ -1,5 +1,4 @@
 import {
-  REPORT_REASON_LABELS,
   REPORT_REASONS_BY_TARGET_TYPE,
   reportTextSchema,
   type ReportReason,
@@ -12,12 +11,12 @@ import { getErrorMessage } from '../../api/apiError';
 import { useApi } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
-import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { TextField } from '../../ui/TextField';
 import { ReportConfirmation } from './ReportConfirmation';
+import { ReportReasonRow } from './ReportReasonRow';
 
 const TITLES: Record<ReportTargetType, string> = {
   spot: 'Report this spot',
@@ -76,9 +75,11 @@ function ReportSteps(props: { target: ReportTarget; isVisible: boolean; onReques
     if (!reason) {
       return (
         <>
-          <Text color="textSecondary">What’s wrong? They won’t know it was you.</Text>
+          <Text color="textSecondary" style={styles.prompt}>
+            What’s wrong? They won’t know it was you.
+          </Text>
           {REPORT_REASONS_BY_TARGET_TYPE[target.type].map((option) => (
-            <ListRow key={option} title={REPORT_REASON_LABELS[option]} onPress={() => setReason(option)} />
+            <ReportReasonRow key={option} reason={option} onPress={() => setReason(option)} />
           ))}
         </>
       );
@@ -88,7 +89,7 @@ function ReportSteps(props: { target: ReportTarget; isVisible: boolean; onReques
     );
     return (
       <View style={styles.form}>
-        <ListRow title={REPORT_REASON_LABELS[reason]} trailing={changeButton} />
+        <ReportReasonRow reason={reason} trailing={changeButton} />
         <TextField
           isOnSurface
           multiline
@@ -121,4 +122,4 @@ function ReportSteps(props: { target: ReportTarget; isVisible: boolean; onReques
   );
 }
 
-const styles = StyleSheet.create({ form: { marginTop: -12, gap: 12 } });
+const styles = StyleSheet.create({ prompt: { marginBottom: 6 }, form: { marginTop: -12, gap: 12 } });

@@ -29,7 +29,7 @@ export function ProfileMenu({ profile }: { profile: Profile }) {
   const actions: SheetAction[] = [
     { title: 'Share profile', icon: Share, onPress: () => shareProfile(profile) },
     ...(profile.followerStatus === 'active' ? [removeAction] : []),
-    { title: 'Report', icon: Flag, isDestructive: true, onPress: () => setOpenSheet('report') },
+    { title: 'Report', icon: Flag, onPress: () => setOpenSheet('report') },
     { title: 'Block', icon: Ban, isDestructive: true, onPress: () => void blockAndGoBack() },
   ];
 
