@@ -34,8 +34,10 @@ export function NotificationRow({ notification, isHighlighted, onPress }: Notifi
         onPress={onPress}
         style={[styles.content, isStacked && styles.stackedContent]}
       >
-        {isHighlighted && <View style={styles.unreadDot} />}
-        <NotificationIcon notification={notification} />
+        <View>
+          <NotificationIcon notification={notification} />
+          {isHighlighted && <View style={styles.unreadDot} />}
+        </View>
         <Text style={styles.text}>
           {segments.map(({ text, isStrong }, index) => (
             <Text key={index} variant={isStrong ? 'bodyStrong' : 'body'}>
@@ -59,11 +61,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   highlightedRow: { backgroundColor: colors.surface },
   unreadDot: {
     position: 'absolute',
-    left: -11,
-    width: 6,
-    height: 6,
+    top: -2,
+    right: -2,
+    width: 14,
+    height: 14,
     borderRadius: radii.pill,
-    backgroundColor: colors.accentText,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
   },
   stackedContent: { flexBasis: '100%' },
   content: {

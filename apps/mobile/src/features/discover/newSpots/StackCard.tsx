@@ -30,7 +30,7 @@ interface StackCardProps {
 export function StackCard({ spot, depth, onRead }: StackCardProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { gesture, cardStyle, readHintStyle, hasDragged } = useCardMotion(depth, onRead);
+  const { gesture, cardStyle, footerStyle, readHintStyle, hasDragged } = useCardMotion(depth, onRead);
   const isTopCard = depth === 0;
 
   function openSpot(): void {
@@ -61,7 +61,7 @@ export function StackCard({ spot, depth, onRead }: StackCardProps) {
             </Animated.View>
           </Thumbnail>
         </LikeablePhoto>
-        <View style={styles.footer}>
+        <Animated.View style={[styles.footer, footerStyle]}>
           <View style={styles.texts}>
             <CarTitle spot={spot} variant="figure" />
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -70,7 +70,7 @@ export function StackCard({ spot, depth, onRead }: StackCardProps) {
           </View>
           <IconButton icon={Check} label="Mark read" variant="raised" diameter={48} onPress={onRead} />
           <LikeButton spot={spot} variant="accent" />
-        </View>
+        </Animated.View>
       </Animated.View>
     </GestureDetector>
   );

@@ -66,9 +66,11 @@ export function useCardMotion(depth: number, onSwipe: () => void) {
       { scale: 1 - animatedDepth.get() * SCALE_STEP },
     ],
   }));
+  // The footer of a lower card extends below the top card, so it is blank until that card is uncovered.
+  const footerStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedDepth.get(), [0, 1], [1, 0], 'clamp') }));
   const readHintStyle = useAnimatedStyle(() => ({
     opacity: interpolate(Math.abs(translateX.get()), [SWIPE_DISTANCE / 4, SWIPE_DISTANCE], [0, 1], 'clamp'),
   }));
 
-  return { gesture, cardStyle, readHintStyle, hasDragged };
+  return { gesture, cardStyle, footerStyle, readHintStyle, hasDragged };
 }
