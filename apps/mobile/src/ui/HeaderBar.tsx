@@ -25,6 +25,7 @@ export function HeaderBar({ title, leading, trailing }: HeaderBarProps) {
 const styles = StyleSheet.create({
   header: {
     minHeight: 52,
+    marginBottom: 4,
     paddingHorizontal: spacing.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,7 +59,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         </View>
         <Text role="heading" variant="display" style={styles.headline}>
           Spot it.{'\n'}
-          <Text variant="display" color="accentText" style={styles.headline}>
+          <Text variant="display" color="accentText">
             Park it in your garage.
           </Text>
         </Text>
@@ -97,7 +97,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   illustration: { flex: 1, minHeight: 120, marginHorizontal: -spacing.screenMargin },
-  headline: { lineHeight: 54 },
+  headline: { marginBottom: 10, lineHeight: 54 },
   rulesLink: { minHeight: sizes.touchTarget, marginBottom: -12, justifyContent: 'center' },
   closeButton: { position: 'absolute', left: spacing.screenMargin },
 }));

@@ -16,18 +16,25 @@ interface SpecPanelProps {
   unit?: string;
   note?: string;
   accessibilityLabel: string;
+  /** Lays the panel out as one line, for a spot with a single figure. */
+  isInline: boolean;
 }
 
-function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel }: SpecPanelProps) {
+function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel, isInline }: SpecPanelProps) {
   return (
-    <Panel accessible role="group" aria-label={accessibilityLabel} style={styles.panel}>
-      <View style={styles.labelRow}>
+    <Panel
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      style={[styles.panel, isInline && styles.inlinePanel]}
+    >
+      <View style={[styles.labelRow, isInline && styles.inlineLabelRow]}>
         <Icon icon={icon} size={13} color="textSecondary" />
         <Text variant="label" color="textSecondary" style={styles.label}>
           {label}
         </Text>
       </View>
-      <Text variant="figure">
+      <Text variant={isInline ? 'heading' : 'figure'}>
         {figure}
         {unit && (
           <Text variant="tileTitle" color="textSecondary" maxFontSizeMultiplier={1.4}>
@@ -44,11 +51,16 @@ function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel }: Spec
   );
 }
 
-function PowerPanel({ icon, label, powerKw }: { icon: LucideIcon; label: string; powerKw: number }) {
+interface PowerPanelProps extends Pick<SpecPanelProps, 'icon' | 'label' | 'isInline'> {
+  powerKw: number;
+}
+
+function PowerPanel({ icon, label, powerKw, isInline }: PowerPanelProps) {
   return (
     <SpecPanel
       icon={icon}
       label={label}
+      isInline={isInline}
       figure={convertKwToHorsepower(powerKw)}
       unit="hp"
       note={`${Math.round(powerKw)} kW`}
@@ -59,14 +71,23 @@ function PowerPanel({ icon, label, powerKw }: { icon: LucideIcon; label: string;
 
 /** The figures that are known. Combustion and electric power are never summed. */
 export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }: { spot: DisplayedSpot }) {
-  if (!powerCombustionKw && !powerElectricKw && !year) return null;
+  const figureCount = [powerCombustionKw, powerElectricKw, year].filter(Boolean).length;
+  if (figureCount === 0) return null;
+  const isInline = figureCount === 1;
   const note = powerCombustionKw && powerElectricKw ? 'Hybrid' : undefined;
   return (
     <View style={styles.specs}>
-      {!!powerCombustionKw && <PowerPanel icon={Fuel} label="Engine" powerKw={powerCombustionKw} />}
-      {!!powerElectricKw && <PowerPanel icon={Zap} label="Electric" powerKw={powerElectricKw} />}
+      {!!powerCombustionKw && <PowerPanel icon={Fuel} label="Engine" powerKw={powerCombustionKw} isInline={isInline} />}
+      {!!powerElectricKw && <PowerPanel icon={Zap} label="Electric" powerKw={powerElectricKw} isInline={isInline} />}
       {!!year && (
-        <SpecPanel icon={Calendar} label="Year" figure={year} note={note} accessibilityLabel={`Year: ${year}`} />
+        <SpecPanel
+          icon={Calendar}
+          label="Year"
+          figure={year}
+          note={note}
+          isInline={isInline}
+          accessibilityLabel={`Year: ${year}`}
+        />
       )}
     </View>
   );
@@ -75,6 +96,8 @@ export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }
 const styles = StyleSheet.create({
   specs: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   panel: { flexGrow: 1, minWidth: '31%', padding: 12, paddingRight: 4 },
+  inlinePanel: { paddingRight: 12, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  inlineLabelRow: { flex: 1 },
   label: { letterSpacing: 0.6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });
