@@ -91,6 +91,7 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>) {
           refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{
+            flexGrow: rows.length > 0 ? 0 : 1,
             paddingLeft: spacing.screenMargin,
             paddingRight: rows.length > 0 ? ALPHABET_INDEX_WIDTH + 4 : spacing.screenMargin,
             paddingBottom: insets.bottom,

@@ -43,7 +43,11 @@ export function CountriesScreen({ navigation }: RootScreenProps<'Countries'>) {
         )}
         ListEmptyComponent={renderPlaceholder()}
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
-        contentContainerStyle={{ paddingHorizontal: spacing.screenMargin, paddingBottom: insets.bottom }}
+        contentContainerStyle={{
+          flexGrow: data?.items.length ? 0 : 1,
+          paddingHorizontal: spacing.screenMargin,
+          paddingBottom: insets.bottom,
+        }}
       />
     </Screen>
   );
