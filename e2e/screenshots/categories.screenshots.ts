@@ -45,5 +45,5 @@ test('brands', async ({ app, page, demo, captureScreenshot }) => {
   await page.getByRole('tab', { name: 'All brands' }).click();
   await captureScreenshot('brands.all');
   await page.getByRole('button', { name: 'Acura', exact: true }).click();
-  await captureScreenshot('brands.empty-brand');
+  await captureScreenshot('brands.emptyBrand');
 });

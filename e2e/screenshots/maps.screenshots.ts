@@ -20,7 +20,7 @@ test('garage map', async ({ app, page, demo, captureScreenshot }) => {
 
   await app.updateScenario({ position: 'denied' });
   await page.getByRole('button', { name: 'Show my location' }).click();
-  await captureScreenshot('garageMap.location-denied');
+  await captureScreenshot('garageMap.locationDenied');
   await app.updateScenario({ position: { lat: 53.2, lng: 6.9 } });
   await page.getByRole('button', { name: 'Show my location' }).click();
   await expect(page.getByText(/^None of your spots is here/)).toBeVisible();
@@ -29,7 +29,7 @@ test('garage map', async ({ app, page, demo, captureScreenshot }) => {
 
 test('map unavailable', async ({ app, page, demo, captureScreenshot }) => {
   await app.open({ user: demo.mainUser, scenario: { isMapFailing: true } });
-  await captureScreenshot('garageMap.preview-unavailable');
+  await captureScreenshot('garageMap.previewUnavailable');
   await page.getByRole('button', { name: /^Open your map/ }).click();
   await captureScreenshot('garageMap.unavailable');
 });

@@ -89,7 +89,7 @@ test('moderation corrections and extremes', async ({
   await api.pool.query('delete from report; delete from "moderationDecision"; delete from correction');
   const author = await api.createUser({ handle: 'twenty_characters_xx' });
   const spotId = crypto.randomUUID();
-  const contents = await demo.loadPhotos(3);
+  const contents = await demo.loadBrandPhotos('porsche', 3);
   const photoIds = await Promise.all(contents.map((content) => api.uploadPhoto(author, spotId, { content })));
   const photos = photoIds.map((id) => ({ id }));
   const modelName = 'Competizione Speciale Anniversary';

@@ -24,7 +24,7 @@ test('search', async ({ app, page, demo, captureScreenshot }) => {
   await captureScreenshot('search.term');
   await field.fill('night');
   await expect(page.getByText('No spots match')).toBeVisible();
-  await captureScreenshot('search.no-match');
+  await captureScreenshot('search.noMatch');
   await page.getByRole('button', { name: 'Search spotters' }).click();
   await expect(page.getByText('@night_shift')).toBeVisible();
   await captureScreenshot('search.spotters');

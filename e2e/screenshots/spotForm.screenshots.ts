@@ -81,7 +81,7 @@ test('new spot and its pickers', async ({ app, page, demo, loadPorschePhotos, ca
 test('photos and the editor', async ({ app, page, demo, captureScreenshot }) => {
   await app.open({ user: demo.mainUser });
   await getButton(page, 'Add spot').click();
-  await app.pickPhotos(getButton(page, 'Choose from library'), await demo.loadPhotos(10));
+  await app.pickPhotos(getButton(page, 'Choose from library'), await demo.loadBrandPhotos('porsche', 10));
   await expect(getButton(page, 'Photo 10')).toBeVisible();
   await captureScreenshot('spotForm.tenPhotos');
   await getButton(page, 'Photo 3').click();
@@ -101,7 +101,7 @@ test('photos and the editor', async ({ app, page, demo, captureScreenshot }) => 
 test('location', async ({ app, page, demo, captureScreenshot }) => {
   await app.open({ user: demo.mainUser, scenario: { position: 'denied' } });
   await getButton(page, 'Add spot').click();
-  await app.pickPhotos(getButton(page, 'Take photo'), await demo.loadPhotos(1));
+  await app.pickPhotos(getButton(page, 'Take photo'), await demo.loadBrandPhotos('porsche'));
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await captureScreenshot('spotForm.locationDenied');
 
@@ -128,7 +128,10 @@ test('errors', async ({ app, page, demo, captureScreenshot }) => {
   await captureScreenshot('spotForm.cameraDenied');
 
   await app.updateScenario({ photoAccess: 'granted' });
-  await app.pickPhotos(getButton(page, 'Use library'), [Buffer.from('not an image'), ...(await demo.loadPhotos(1))]);
+  await app.pickPhotos(getButton(page, 'Use library'), [
+    Buffer.from('not an image'),
+    ...(await demo.loadBrandPhotos('porsche')),
+  ]);
   await expect(page.getByText(/couldn’t be opened/)).toBeVisible();
   await getButton(page, /^Details/).click();
   await page.getByLabel('Year', { exact: true }).fill('203');
@@ -173,7 +176,7 @@ test('avatar', async ({ app, api, page, demo, captureScreenshot }) => {
   await app.open({ user: await api.createUser({ handle: null, country: null }) });
   await getButton(page, 'Add profile photo').click();
   await captureScreenshot('avatarPicker.menu');
-  await app.pickPhotos(getButton(page, 'Choose from library'), await demo.loadPhotos(1));
+  await app.pickPhotos(getButton(page, 'Choose from library'), await demo.loadBrandPhotos('porsche'));
   await getButton(page, 'Zoom in').click();
   await captureScreenshot('avatarPicker.crop');
 

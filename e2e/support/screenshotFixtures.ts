@@ -14,9 +14,7 @@ interface Demo extends DemoData {
   /** The account with the largest garage. */
   mainUser: DemoUser;
   getUser(handle: string): DemoUser;
-  /** Resolves to JPEGs of demo cars, for `app.pickPhotos`. */
-  loadPhotos(photoCount: number): Promise<Buffer[]>;
-  /** Like `loadPhotos`, with landscape photos of one brand, newest first and repeated as needed. */
+  /** Resolves to landscape JPEGs of one brand for `app.pickPhotos`, newest first and repeated as needed. */
   loadBrandPhotos(brandId: string, photoCount?: number): Promise<Buffer[]>;
 }
 
@@ -52,7 +50,6 @@ export const test = base.extend<ScreenshotFixtures, { demoTemplate: DemoTemplate
       spots,
       getUser,
       mainUser: getUser(MAIN_DEMO_ACCOUNT.handle),
-      loadPhotos: (photoCount) => Promise.all(spots.slice(0, photoCount).map(loadPhoto)),
       loadBrandPhotos(brandId, photoCount = 1) {
         const brandSpots = spots
           .filter((spot) => spot.brandId === brandId && spot.photos[0].width > spot.photos[0].height)
