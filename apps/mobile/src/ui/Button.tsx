@@ -5,6 +5,9 @@ import { Text } from './Text';
 import { radii, sizes, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
+/** At twice its size, a short label wraps on a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 const COLORS_BY_VARIANT = {
   primary: { fill: 'accent', content: 'onAccent' },
   secondary: { fill: 'surfaceRaised', content: 'text' },
@@ -45,11 +48,17 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon icon={icon} size={isCompact ? 16 : 20} color={content} />
       )}
-      <Text variant={isCompact ? 'captionStrong' : 'button'} color={content} align="center" style={styles.label}>
+      <Text
+        variant={isCompact ? 'captionStrong' : 'button'}
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {detail && (
-        <Text variant="button" color={content} style={styles.detail}>
+        <Text variant="button" color={content} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.detail}>
           {detail}
         </Text>
       )}
@@ -70,5 +79,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: 16, gap: 6 },
   label: { flexShrink: 1 },
-  detail: { opacity: 0.7 },
+  detail: { flexShrink: 0, opacity: 0.7 },
 });

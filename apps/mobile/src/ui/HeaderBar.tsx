@@ -14,7 +14,7 @@ export function HeaderBar({ title, leading, trailing }: HeaderBarProps) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
-      <Text role="heading" variant="navigationTitle" numberOfLines={1} style={styles.title}>
+      <Text role="heading" variant="navigationTitle" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, styles.trailingSide]}>{trailing}</View>

@@ -22,7 +22,7 @@ export function SectionHeading({ title, badge, note, action }: SectionHeadingPro
         {badge}
       </View>
       {note && (
-        <Text variant="captionStrong" color="textSecondary" numberOfLines={1} style={styles.note}>
+        <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {note}
         </Text>
       )}
@@ -32,8 +32,14 @@ export function SectionHeading({ title, badge, note, action }: SectionHeadingPro
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titleGroup: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 12,
+  },
+  titleGroup: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexShrink: 1 },
-  note: { maxWidth: '45%' },
 });

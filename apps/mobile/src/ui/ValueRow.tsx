@@ -5,9 +5,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { sizes } from './theme';
 import { Touchable } from './Touchable';
+import { useTextScaledWidth } from './useTextScaledWidth';
 
 /** With larger text, the note would leave no room for the value. Screen readers still get it. */
 const MAX_FONT_SCALE_WITH_NOTE = 1.3;
+/** Below this text-scaled width, the value moves under the label. */
+const MIN_INLINE_WIDTH = 240;
 
 interface ValueRowProps {
   label: string;
@@ -33,15 +36,18 @@ export function ValueRow({
   onPress,
 }: ValueRowProps) {
   const hasRoomForNote = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_NOTE;
+  const isStacked = useTextScaledWidth() < MIN_INLINE_WIDTH;
   const shownValue = value ?? placeholder;
   return (
     <Touchable
       aria-label={[label, shownValue, note].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
     >
-      <Text color="textSecondary">{label}</Text>
-      <View style={styles.value}>
+      <Text color="textSecondary" style={isStacked && styles.stackedLabel}>
+        {label}
+      </Text>
+      <View style={[styles.value, isStacked && styles.stackedValue]}>
         {adornment}
         <Text
           variant={value ? 'bodyStrong' : 'body'}
@@ -65,5 +71,8 @@ export function ValueRow({
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: 8 },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
+  stackedRow: { paddingVertical: 8, flexWrap: 'wrap', rowGap: 0 },
+  stackedLabel: { width: '100%' },
+  stackedValue: { justifyContent: 'flex-start' },
   valueText: { flexShrink: 1 },
 });

@@ -54,7 +54,9 @@ export function FocusMode({ photo, crop, focusBox, plateMasks, onChange }: Focus
       <View style={styles.row}>
         <ThumbnailPreview photo={photo} crop={crop} focusBox={box} plateMasks={plateMasks} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{focusBox ? 'Preview' : 'Automatic'}</Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+            {focusBox ? 'Preview' : 'Automatic'}
+          </Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {focusBox
               ? 'The box stays in view.'
