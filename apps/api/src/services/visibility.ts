@@ -1,5 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/database';
+import { PREPARED_STATEMENT } from '../database/preparedStatements';
 import { NotFoundError } from '../http/errors';
 
 /** No user has this id, so it owns, follows and blocks nothing. */
@@ -15,12 +16,13 @@ export type UserIdOperand = string | Expression<string>;
  */
 export type SpotScope = 'viewable' | 'listed' | 'featured';
 
-/** Matches when neither user blocks the other. */
+/** Matches when neither user blocks the other. The blocks are read once for each `firstUserId`, so pass the viewer there. */
 export function buildNoBlockFilter(firstUserId: UserIdOperand, secondUserId: UserIdOperand): Expression<SqlBool> {
-  return sql<SqlBool>`(
-    not exists (select from block where "blockerId" = ${firstUserId} and "blockedId" = ${secondUserId})
-    and not exists (select from block where "blockedId" = ${firstUserId} and "blockerId" = ${secondUserId})
-  )`;
+  return sql<SqlBool>`${secondUserId} <> all(array(
+    select "blockedId" from block where "blockerId" = ${firstUserId}
+    union all
+    select "blockerId" from block where "blockedId" = ${firstUserId}
+  ))`;
 }
 
 export function buildActiveFollowFilter(followerId: UserIdOperand, followeeId: UserIdOperand): Expression<SqlBool> {
@@ -88,7 +90,7 @@ export async function getVisibleSpot(
   spotId: string,
   scope: SpotScope = 'viewable',
 ): Promise<{ id: string; ownerId: string }> {
-  const spot = await selectSpotKeys(db, viewerId, spotId, scope).executeTakeFirst();
+  const spot = await selectSpotKeys(db, viewerId, spotId, scope).modifyEnd(PREPARED_STATEMENT).executeTakeFirst();
   if (!spot) throw createSpotNotFoundError(spotId);
   return spot;
 }
@@ -100,7 +102,10 @@ export async function lockVisibleSpot(
   spotId: string,
   scope: SpotScope = 'viewable',
 ): Promise<{ id: string; ownerId: string }> {
-  const spot = await selectSpotKeys(transaction, viewerId, spotId, scope).forKeyShare('spot').executeTakeFirst();
+  const spot = await selectSpotKeys(transaction, viewerId, spotId, scope)
+    .forKeyShare('spot')
+    .modifyEnd(PREPARED_STATEMENT)
+    .executeTakeFirst();
   if (!spot) throw createSpotNotFoundError(spotId);
   return spot;
 }
@@ -120,6 +125,7 @@ export async function getVisibleUser(
     .select(['id', 'isPrivate'])
     .where('id', '=', userId)
     .where(buildUserVisibilityFilter(viewerId))
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   if (!user) throw createUserNotFoundError(userId);
   return user;

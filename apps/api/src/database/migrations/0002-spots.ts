@@ -46,7 +46,7 @@ create table spot (
   check (("publicLatThousandths" is null) = ("publicLngThousandths" is null)),
   check (lat is not null or num_nonnulls("publicLatThousandths", "countryCode", "publicCountryCode", "localityName") = 0)
 );
-create index spot_owner_created on spot ("ownerId", "createdAt", id);
+create index spot_owner_created on spot ("ownerId", "createdAt", id) include (visibility, hidden, "removedAt", "brandId");
 create index spot_owner_model on spot ("ownerId", "brandId", "modelKey", "createdAt", id);
 create index spot_model_created on spot ("modelId", "createdAt", id) where "modelId" is not null;
 

@@ -14,6 +14,7 @@ create index spot_listed_model on spot ("modelKey", "createdAt", id)
   include (${PREDICATE_COLUMNS}, "brandId") where ${IS_LISTED};
 create index spot_listed_country on spot ("publicCountryCode", "createdAt", id)
   include (${PREDICATE_COLUMNS}, "publicLatThousandths", "publicLngThousandths") where ${IS_LISTED};
+create index spot_listed_brand_country on spot ("brandId", "publicCountryCode", "createdAt", id) where ${IS_LISTED};
 create index spot_listed_coordinates on spot ("publicLatThousandths", "publicLngThousandths", "createdAt", id)
   include (${PREDICATE_COLUMNS}) where ${IS_LISTED} and "publicLatThousandths" is not null;
 create index spot_listed_model_year on spot ("modelId", year, "createdAt") where ${IS_LISTED} and year is not null;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, buildTimeCursorFilter, PAGE_SIZE, type Page, type PageRequest } from '../../http/pagination';
 import { buildSpot, selectSpots } from '../../services/spots/spotDetails';
 import type { Spot, SpotSummary } from '../../services/spots/spotSchemas';
@@ -21,7 +22,8 @@ export async function listFirstAppearances(
     .where(buildTimeCursorFilter(cursor, 'award.createdAt', 'award.spotId'))
     .orderBy('award.createdAt', 'desc')
     .orderBy('award.spotId', 'desc')
-    .limit(pageSize + 1)
+    .limit(sql.lit(pageSize + 1))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,
@@ -42,7 +44,8 @@ export async function listUpCloseSpots(
     .where(buildTimeCursorFilter(cursor, 'spot.createdAt', 'spot.id'))
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
-    .limit(pageSize + 1)
+    .limit(sql.lit(pageSize + 1))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,

@@ -1,4 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { DAY_MS } from '../../services/rateLimit';
 import { buildCappedCount, SMALL_COUNT_LIMIT } from '../../services/spots/spotCounts';
@@ -44,6 +45,7 @@ export async function getNewSpots(
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
     .limit(sql.lit(CANDIDATE_COUNT))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   const spotIds = interleaveByOwner(candidates.filter(({ id }) => !excludedIds.includes(id)))
     .slice(0, STACK_SIZE)

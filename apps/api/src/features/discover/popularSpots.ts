@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
@@ -30,7 +31,8 @@ async function listRankedSpotIds(
     .orderBy('score', 'desc')
     .orderBy('createdAt', 'desc')
     .orderBy('id')
-    .limit(spotLimit)
+    .limit(sql.lit(spotLimit))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return rows.map((row) => row.id);
 }

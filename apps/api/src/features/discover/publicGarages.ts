@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, buildTimeCursorFilter, PAGE_SIZE, type Page, type PageRequest } from '../../http/pagination';
 import { buildBoundedCount, buildCappedCount, LARGE_COUNT_LIMIT } from '../../services/spots/spotCounts';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
@@ -49,7 +50,8 @@ export async function listPublicGarages(
 ): Promise<Page<PublicGarage>> {
   const rows = await selectGarages(db, viewer.viewerId)
     .where(buildTimeCursorFilter(cursor, 'latest.createdAt', 'latest.id'))
-    .limit(pageSize + 1)
+    .limit(sql.lit(pageSize + 1))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   const spotIds = rows.flatMap((row) => row.spotIds);
   const spotsById = await fetchSpotSummariesById(db, viewer, spotIds, 'featured');

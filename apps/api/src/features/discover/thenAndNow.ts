@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { getCalendarDay } from '../../services/calendarDays';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
@@ -34,7 +35,8 @@ export async function listThenAndNowPairs(dependencies: ApiDependencies, viewer:
       lateral ${selectFirstSpotByYear(db, viewer.viewerId, 'asc')} as older,
       lateral ${selectFirstSpotByYear(db, viewer.viewerId, 'desc')} as newer
     where newer.year - older.year >= ${MIN_YEAR_COUNT}
-    order by model."sortKey" limit ${PAIR_LIMIT}
+    order by model."sortKey" limit ${sql.lit(PAIR_LIMIT)}
+    ${PREPARED_STATEMENT}
   `.execute(db);
 
   const spotIds = rows.flatMap((row) => [row.olderId, row.newerId]);

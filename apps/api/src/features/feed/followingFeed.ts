@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { buildSpot, selectSpots } from '../../services/spots/spotDetails';
 import type { Spot } from '../../services/spots/spotSchemas';
@@ -25,6 +26,7 @@ async function listPageSpotIds(db: Database, viewerId: string, cursor?: string):
     )
     select candidate.id from recent_followee followee, lateral ${followeeSpots.limit(PAGE_QUERY_LIMIT)} candidate
     order by candidate."createdAt" desc, candidate.id desc limit ${PAGE_QUERY_LIMIT}
+    ${PREPARED_STATEMENT}
   `.execute(db);
   return rows.map((row) => row.id);
 }
@@ -36,6 +38,7 @@ export async function fetchFollowingFeedPage(db: Database, viewer: Viewer, curso
     .where('spot.id', '=', sql<string>`any(${spotIds}::uuid[])`)
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,

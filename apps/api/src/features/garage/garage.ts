@@ -1,6 +1,7 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { countCards } from '../../services/cards/cardCollection';
 import { buildRenditionUrl } from '../../services/photos/photoUrls';
 import { buildUserSummary, USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';
@@ -99,10 +100,14 @@ export async function getGarage(db: Database, { viewerId, publicUrl }: Viewer, o
     .select(sql<boolean>`${buildActiveFollowFilter(viewerId, ownerId)}`.as('isFollowed'))
     .where('user.id', '=', ownerId)
     .where(buildUserVisibilityFilter(viewerId))
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   if (!owner) throw createUserNotFoundError(ownerId);
 
-  const brandGroups = buildBrandGroups(publicUrl, await selectModelGroups(db, viewerId, ownerId).execute());
+  const brandGroups = buildBrandGroups(
+    publicUrl,
+    await selectModelGroups(db, viewerId, ownerId).modifyEnd(PREPARED_STATEMENT).execute(),
+  );
   const isHpVisible = !owner.isPrivate || owner.isFollowed || ownerId === viewerId;
   return {
     owner: buildUserSummary(publicUrl, owner),

@@ -1,5 +1,6 @@
 import { brandIdSchema } from '@carspotting/domain/catalog/catalog';
 import { z } from 'zod';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { buildPageSchema, pageQuerySchema } from '../../http/pagination';
@@ -36,7 +37,7 @@ function registerGarageRoutes(server: ApiServer, { db }: ApiDependencies): void 
     let query = selectSpotSummaries(db, viewerId).where('spot.ownerId', '=', params.userId);
     if (brandId !== undefined) query = query.where('spot.brandId', '=', brandId);
     if (modelKey !== undefined) query = query.where('spot.modelKey', '=', modelKey);
-    return fetchSpotPage(request, query, cursor);
+    return fetchSpotPage(request, query.modifyEnd(PREPARED_STATEMENT), cursor);
   });
 }
 

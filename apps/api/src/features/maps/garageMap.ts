@@ -1,5 +1,6 @@
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { GarageMap } from '../../services/maps/mapSchemas';
 import { buildMapSpot } from '../../services/maps/mapSpots';
 import { selectSpotSummaries } from '../../services/spots/spotSummaries';
@@ -14,6 +15,7 @@ export async function getGarageMap(db: Database, viewer: Viewer): Promise<Garage
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return {
     type: 'FeatureCollection',

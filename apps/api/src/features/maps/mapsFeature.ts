@@ -1,6 +1,7 @@
 import { roundToPublicCoordinates, wrapLongitude } from '@carspotting/domain/coordinates';
 import { countryCodeSchema } from '@carspotting/domain/countries';
 import { z } from 'zod';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { buildPageSchema, pageQuerySchema } from '../../http/pagination';
@@ -50,7 +51,7 @@ function registerMapRoutes(server: ApiServer, { db }: ApiDependencies): void {
     const query = selectSpotSummaries(db, request.viewerId, 'listed')
       .where('spot.publicLatThousandths', '=', latThousandths)
       .where('spot.publicLngThousandths', '=', lngThousandths);
-    return fetchSpotPage(request, query, cursor);
+    return fetchSpotPage(request, query.modifyEnd(PREPARED_STATEMENT), cursor);
   });
 }
 

@@ -2,6 +2,7 @@ import { calculateLevel } from '@carspotting/domain/hp';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { countCards, fetchCardPage } from '../../services/cards/cardCollection';
 import { cardSummarySchema } from '../../services/cards/cardSchemas';
 import { spotSummarySchema, type SpotSummary } from '../../services/spots/spotSchemas';
@@ -71,6 +72,7 @@ async function listRecentSpots(db: Database, viewer: Viewer, userId: string): Pr
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
     .limit(sql.lit(RECENT_SPOT_COUNT))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return rows.map((row) => buildSpotSummary(viewer, row));
 }
@@ -81,6 +83,7 @@ export async function getProfile(db: Database, viewer: Viewer, userId: string): 
   const user = await selectListedUsers(db, viewerId)
     .select(['user.country', buildFollowStatus(userId, viewerId).as('followerStatus')])
     .where('user.id', '=', userId)
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   if (!user) throw createUserNotFoundError(userId);
 
@@ -88,7 +91,7 @@ export async function getProfile(db: Database, viewer: Viewer, userId: string): 
   const header = { id, handle, avatarUrl, isPrivate, followStatus, followerStatus: user.followerStatus };
   if (!canSeeAccountDetails(viewerId, user)) return { ...header, details: null };
 
-  const counts = await selectCounts(db, viewerId, userId).executeTakeFirstOrThrow();
+  const counts = await selectCounts(db, viewerId, userId).modifyEnd(PREPARED_STATEMENT).executeTakeFirstOrThrow();
   const recentSpots = await listRecentSpots(db, viewer, userId);
   const cardCount = await countCards(db, viewerId, userId);
   const topCards = cardCount > 0 ? (await fetchCardPage(db, viewer, userId, { pageSize: TOP_CARD_COUNT })).items : [];

@@ -2,6 +2,7 @@ import { brandIdSchema, findBrand, getBrandName, OTHER_BRAND_ID } from '@carspot
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, PAGE_QUERY_LIMIT, pageQuerySchema, parseCursor, timeSortKeySchema } from '../../http/pagination';
 import type { Page } from '../../http/pagination';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
@@ -67,6 +68,7 @@ export async function fetchSavedSpotPage(
     .orderBy('saved.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
     .limit(PAGE_QUERY_LIMIT)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
 
   const { items: spotIds, nextCursor } = buildPage(
@@ -84,6 +86,7 @@ export async function listSavedBrands(db: Database, viewerId: string): Promise<z
     .select((eb) => ['spot.brandId', eb.fn.countAll<number>().as('spotCount')])
     .groupBy('spot.brandId')
     .orderBy(brandSortKey)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return rows.map(({ brandId, spotCount }) => ({
     brandId,

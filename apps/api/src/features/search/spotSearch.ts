@@ -1,6 +1,7 @@
 import { OTHER_BRAND_ID, resolveModel } from '@carspotting/domain/catalog/catalog';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildTimeCursorFilter, PAGE_SIZE, type Page } from '../../http/pagination';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
 import { fetchSpotPage, selectSpotSummaries, type SpotSummaryQuery } from '../../services/spots/spotSummaries';
@@ -58,7 +59,11 @@ export async function searchSpots(
 ): Promise<Page<SpotSummary>> {
   const { query = '', cursor } = parameters;
   const spots = selectFilteredSpots(db, viewer.viewerId, parameters);
-  if (BLANK_QUERY_PATTERN.test(query)) return fetchSpotPage(viewer, spots, cursor);
+  if (BLANK_QUERY_PATTERN.test(query)) {
+    // Every other combination of filters has an index of its own, so one plan suits all its values.
+    const needsCustomPlan = parameters.modelName && parameters.countryCode;
+    return fetchSpotPage(viewer, needsCustomPlan ? spots : spots.modifyEnd(PREPARED_STATEMENT), cursor);
+  }
 
   const words = splitSearchWords(query);
   if (words.length === 0) return { items: [], nextCursor: null };

@@ -1,4 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { getCalendarDay } from '../calendarDays';
 import type { Spot } from '../spots/spotSchemas';
@@ -23,9 +24,9 @@ function buildVotedFilter(viewerId: string, date: string) {
 export async function getBallot(dependencies: ApiDependencies, viewer: Viewer, cursor?: string): Promise<Ballot> {
   const { date } = getCalendarDay(dependencies);
   const closesAt = getCalendarDay(dependencies, 1).startTime.toISOString();
-  const candidates = selectSpotSummaries(dependencies.db, viewer.viewerId, 'featured').where(
-    buildCandidateFilter(dependencies),
-  );
+  const candidates = selectSpotSummaries(dependencies.db, viewer.viewerId, 'featured')
+    .where(buildCandidateFilter(dependencies))
+    .modifyEnd(PREPARED_STATEMENT);
   const page = await fetchSpotPage(viewer, candidates, cursor);
   const votedRow = await candidates.where(buildVotedFilter(viewer.viewerId, date)).executeTakeFirst();
   return { ...page, date, closesAt, votedSpot: votedRow ? buildSpotSummary(viewer, votedRow) : null };
@@ -42,6 +43,7 @@ export async function getVoteStatus(
     .select(buildVotedFilter(viewerId, getCalendarDay(dependencies).date).as('hasVoted'))
     .where('spot.id', '=', spot.id)
     .where(buildCandidateFilter(dependencies))
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   if (!candidate) return 'unavailable';
   return candidate.hasVoted ? 'cast' : 'available';

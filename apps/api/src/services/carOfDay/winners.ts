@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor, type Page } from '../../http/pagination';
 import { buildSpotSummary, fetchSpotSummariesById, selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
@@ -28,6 +29,7 @@ export async function findVisibleWinner(db: Database, viewer: Viewer, date: stri
     .innerJoin('carOfDay', 'carOfDay.spotId', 'spot.id')
     .select('carOfDay.voteCount')
     .where('carOfDay.date', '=', date)
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   return row ? { date, voteCount: row.voteCount, spot: buildSpotSummary(viewer, row) } : null;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import {
   buildPage,
   cursorTimeSchema,
@@ -23,6 +24,7 @@ export async function countCards(db: Database, viewerId: string, ownerId: string
     .innerJoin('card', 'card.spotId', 'spot.id')
     .where('card.ownerId', '=', ownerId)
     .select((eb) => eb.fn.countAll<number>().as('cardCount'))
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirstOrThrow();
   return cardCount;
 }
@@ -46,6 +48,7 @@ export async function fetchCardPage(
     .orderBy('card.createdAt', 'desc')
     .orderBy('card.id', 'desc')
     .limit(sql.lit(pageSize + 1))
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,

@@ -1,6 +1,7 @@
 import type { PublicCoordinates } from '@carspotting/domain/coordinates';
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildBoundedCount, buildCappedCount, SMALL_COUNT_LIMIT } from '../spots/spotCounts';
 import { selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
@@ -75,6 +76,7 @@ export async function getMapGroups(db: Database, viewer: Viewer, filter: MapGrou
     .select(buildBoundedCount(groupSpots, SMALL_COUNT_LIMIT).as('spotCount'))
     .orderBy('newest.createdAt', 'desc')
     .orderBy('newest.id', 'desc')
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
 
   return {

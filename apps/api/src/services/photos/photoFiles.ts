@@ -1,5 +1,6 @@
 import type { Expression, SqlBool } from 'kysely';
 import { z } from 'zod';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { idSchema } from '../../http/schemas';
 import { versionKeySchema } from './mediaDeletion';
@@ -31,6 +32,7 @@ export async function readRendition(
     .where('photo.id', '=', params.photoId)
     .where('photo.renditionKey', '=', params.renditionKey)
     .where(accessFilter)
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   return photo ? mediaStore.readFile(buildRenditionFileKey(params, params.renditionName)) : null;
 }

@@ -2,6 +2,7 @@ import { sql, type InferResult, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database';
 import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildRowExists } from '../../database/rowExistence';
 import type { PhotoTable } from '../../database/tables/spotTables';
 import { buildCommentCount } from '../comments/commentVisibility';
 import { buildCorrectionCredits } from '../corrections/correctionCredits';
@@ -41,8 +42,8 @@ export function selectSpots(db: Database, viewerId: string, scope: SpotScope = '
     buildCommentCount(viewerId).as('commentCount'),
     buildCorrectionCredits(db, viewerId).as('correctionCredits'),
     sql<boolean>`${buildSpotVisibilityFilter(ANONYMOUS_VIEWER_ID, 'featured')}`.as('isPublic'),
-    sql<boolean>`exists (select from "firstAppearance" where "spotId" = spot.id)`.as('isFirstAppearance'),
-    sql<boolean>`exists (select from card where "spotId" = spot.id)`.as('hasCard'),
+    buildRowExists(sql`select from "firstAppearance" where "spotId" = spot.id`).as('isFirstAppearance'),
+    buildRowExists(sql`select from card where "spotId" = spot.id`).as('hasCard'),
     sql<string | null>`(select date from "carOfDay" where "spotId" = spot.id)`.as('carOfDayDate'),
     jsonArrayFrom(
       eb.selectFrom('photo').selectAll('photo').whereRef('photo.spotId', '=', 'spot.id').orderBy('photo.sortIndex'),

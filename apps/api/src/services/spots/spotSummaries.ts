@@ -1,6 +1,8 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildRowExists } from '../../database/rowExistence';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import type { Viewer } from '../viewer';
@@ -34,8 +36,8 @@ export function selectSpotSummaries(db: Database, viewerId: string, scope: SpotS
       'cover.id as coverPhotoId',
       'cover.renditionKey',
       'cover.thumbHash',
-      sql<boolean>`exists (select from "spotLike" where "userId" = ${viewerId} and "spotId" = spot.id)`.as('isLiked'),
-      sql<boolean>`exists (select from "savedSpot" where "userId" = ${viewerId} and "spotId" = spot.id)`.as('isSaved'),
+      buildRowExists(sql`select from "spotLike" where "userId" = ${viewerId} and "spotId" = spot.id`).as('isLiked'),
+      buildRowExists(sql`select from "savedSpot" where "userId" = ${viewerId} and "spotId" = spot.id`).as('isSaved'),
     ]);
 }
 
@@ -98,6 +100,7 @@ export async function fetchSpotSummariesById(
   if (spotIds.length === 0) return new Map();
   const rows = await selectSpotSummaries(db, viewer.viewerId, scope)
     .where('spot.id', '=', sql<string>`any(${spotIds}::uuid[])`)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return new Map(rows.map((row) => [row.id, buildSpotSummary(viewer, row)]));
 }
