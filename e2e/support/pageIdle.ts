@@ -1,18 +1,18 @@
 import { expect, type Page, type Request } from '@playwright/test';
 import type { ApiFaults } from './apiFaults';
 
-const QUIET_PERIOD_MS = 300;
+const IDLE_PERIOD_MS = 300;
 /** Ends the wait on a screen that animates without end. */
 const MAX_MUTATION_WAIT_MS = 4000;
 
 /** Runs in the page. */
-function waitUntilDomIsQuiet([quietPeriodMs, maxWaitMs]: number[]): Promise<void> {
+function waitUntilDomIsIdle([idlePeriodMs, maxWaitMs]: number[]): Promise<void> {
   return new Promise((resolve) => {
     const endWait = () => resolve(observer.disconnect());
-    let quietTimer = setTimeout(endWait, quietPeriodMs);
+    let idleTimer = setTimeout(endWait, idlePeriodMs);
     const observer = new MutationObserver(() => {
-      clearTimeout(quietTimer);
-      quietTimer = setTimeout(endWait, quietPeriodMs);
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(endWait, idlePeriodMs);
     });
     observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
     setTimeout(endWait, maxWaitMs);
@@ -42,7 +42,7 @@ export function createIdleWaiter(page: Page, faults: ApiFaults): () => Promise<v
   }
 
   return async function waitUntilIdle() {
-    const waitForDom = () => page.evaluate(waitUntilDomIsQuiet, [QUIET_PERIOD_MS, MAX_MUTATION_WAIT_MS]);
+    const waitForDom = () => page.evaluate(waitUntilDomIsIdle, [IDLE_PERIOD_MS, MAX_MUTATION_WAIT_MS]);
     await waitForDom();
     if (await isLoaded()) return;
     await expect.poll(isLoaded, { message: 'Requests, images or a map are still loading' }).toBe(true);

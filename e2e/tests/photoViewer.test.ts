@@ -9,11 +9,11 @@ type Point = [x: number, y: number];
 async function moveFingers(page: Page, ...fingers: { start: Point; end: Point }[]) {
   const devTools = await page.context().newCDPSession(page);
   for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
-    const interpolate = (start: number, end: number) => start + ((end - start) * step) / GESTURE_STEP_COUNT;
+    const interpolateCoordinate = (start: number, end: number) => start + ((end - start) * step) / GESTURE_STEP_COUNT;
     const touchPoints = fingers.map(({ start, end }, id) => ({
       id,
-      x: interpolate(start[0], end[0]),
-      y: interpolate(start[1], end[1]),
+      x: interpolateCoordinate(start[0], end[0]),
+      y: interpolateCoordinate(start[1], end[1]),
     }));
     await devTools.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
   }

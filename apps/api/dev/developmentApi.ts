@@ -58,7 +58,7 @@ export async function startDevelopmentApi(options: DevelopmentApiOptions): Promi
   const logger = createLogger('warn');
   const closeCallbacks: (() => Promise<unknown>)[] = [];
 
-  async function close(): Promise<void> {
+  async function closeApi(): Promise<void> {
     for (const closeResource of closeCallbacks.splice(0).reverse()) await closeResource();
   }
 
@@ -95,9 +95,9 @@ export async function startDevelopmentApi(options: DevelopmentApiOptions): Promi
     await server.listen({ host, port });
 
     const apiPort = (server.server.address() as AddressInfo).port;
-    return { apiPort, mailboxUrl: mailbox.url, demoAccounts: DEMO_ACCOUNTS, close };
+    return { apiPort, mailboxUrl: mailbox.url, demoAccounts: DEMO_ACCOUNTS, close: closeApi };
   } catch (error) {
-    await close();
+    await closeApi();
     throw error;
   }
 }

@@ -37,10 +37,10 @@ test.each([
   ['MAP_STYLE_URL_DARK', 'dark.json'],
   ['LOG_LEVEL', 'verbose'],
 ])('refuses %s=%s without quoting the value', (name, value) => {
-  const parse = () => parseConfiguration({ ...requiredVariables, [name]: value });
+  const parseVariables = () => parseConfiguration({ ...requiredVariables, [name]: value });
 
-  expect(parse).toThrow(`${name}: expected`);
-  expect(parse).not.toThrow(value);
+  expect(parseVariables).toThrow(`${name}: expected`);
+  expect(parseVariables).not.toThrow(value);
 });
 
 test('uses the default for an empty optional variable', () => {

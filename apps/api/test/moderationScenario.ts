@@ -32,7 +32,7 @@ function createModerationRequests(api: TestApi, moderator: TestUser) {
     },
 
     /** Sends a decision that must succeed. */
-    decide(action: string, targetType: string, target: Target, reason?: string) {
+    recordDecision(action: string, targetType: string, target: Target, reason?: string) {
       const request = buildDecisionRequest(action, targetType, target, reason);
       return api.fetchJson(moderator, request.url, request);
     },

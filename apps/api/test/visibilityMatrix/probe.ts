@@ -2,7 +2,7 @@ import type { LightMyRequestResponse } from 'fastify';
 import type { Audience } from './audiences';
 import type { Subject, World } from './world';
 
-/** One thing that a GET route can reveal about a subject. */
+/** One kind of data that a GET route can reveal about a subject. */
 export interface Probe {
   /** The route's pattern, as it is registered. */
   route: string;

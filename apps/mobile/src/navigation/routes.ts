@@ -43,7 +43,7 @@ export type RootStackParamList = {
   Brand: { brandId: string };
   /** `focus` starts the map at one spot, and selects its pin. */
   GarageMap: { focus: { spotId: string; coordinates: Coordinates } } | undefined;
-  /** `countryCode` limits the pins to that country. `focus` starts the map at one place, and lists its spots. */
+  /** `countryCode` limits the pins to that country. `focus` starts the map at one coordinate, and lists its spots. */
   DiscoverMap: { bounds?: Bounds; countryCode?: string; focus?: Coordinates } | undefined;
 
   PopularSpots: undefined;

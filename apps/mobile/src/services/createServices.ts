@@ -40,7 +40,7 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
   let unsubscribeFunctions: (() => void)[] = [];
   let startup: Promise<void> | undefined;
 
-  function synchronize(): void {
+  function synchronizeWithApi(): void {
     void session.getValue().account?.drainQueues();
     void revoker.drain();
     void appConfig.refresh();
@@ -49,13 +49,13 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
   function handleHealthChange(): void {
     const isHealthy = connection.isHealthy.getValue();
     onlineManager.setOnline(isHealthy);
-    if (isHealthy) synchronize();
+    if (isHealthy) synchronizeWithApi();
   }
 
   function handleForegroundChange(isInForeground: boolean): void {
     connection.reportForeground(isInForeground);
     focusManager.setFocused(isInForeground);
-    if (isInForeground) synchronize();
+    if (isInForeground) synchronizeWithApi();
     else void session.getValue().account?.saveCache();
   }
 
@@ -68,7 +68,7 @@ export function createServices(adapters: AppAdapters, timing: Timing = DEFAULT_T
       linkInbox.subscribeToDevice(),
     ];
     onlineManager.setOnline(connection.isHealthy.getValue());
-    synchronize();
+    synchronizeWithApi();
   }
 
   return {

@@ -21,10 +21,10 @@ export function createQueueRunner(runPass: () => Promise<number | null>, errorDe
       delayMs = await runPass().catch(() => errorDelayMs);
     } while (isPassRequested && !isStopped);
     currentRun = null;
-    if (delayMs !== null && !isStopped) timer = setTimeout(drain, delayMs);
+    if (delayMs !== null && !isStopped) timer = setTimeout(drainQueue, delayMs);
   }
 
-  async function drain(): Promise<void> {
+  async function drainQueue(): Promise<void> {
     if (isStopped) return;
     clearTimeout(timer);
     isPassRequested = true;
@@ -33,7 +33,7 @@ export function createQueueRunner(runPass: () => Promise<number | null>, errorDe
   }
 
   return {
-    drain,
+    drain: drainQueue,
     stop() {
       isStopped = true;
       clearTimeout(timer);

@@ -12,7 +12,7 @@ const RIGHT = 466;
 const BRAND_NAME_RIGHT = 340;
 const OWNER_LINE_WIDTH = 296;
 const FIGURE_WIDTH = 132;
-const CROWDED_FIGURE_WIDTH = 106;
+const COMPACT_FIGURE_WIDTH = 106;
 
 export interface CardContent {
   brandName: string;
@@ -68,12 +68,12 @@ function listCardFigures(card: CardContent): Figure[] {
 }
 
 function buildFigureTexts(figures: Figure[]): CardText[] {
-  const isCrowded = figures.length > 2;
-  const width = isCrowded ? CROWDED_FIGURE_WIDTH : FIGURE_WIDTH;
+  const isCompact = figures.length > 2;
+  const width = isCompact ? COMPACT_FIGURE_WIDTH : FIGURE_WIDTH;
   const color = CARD_COLORS.textSecondary;
   return figures.flatMap(({ label, value, unit, detail }, index): CardText[] => {
     const box = { x: LEFT + index * width, width };
-    const size = isCrowded ? 42 : 50;
+    const size = isCompact ? 42 : 50;
     const suffix = unit ? { text: ` ${unit}`, size: 24, color } : undefined;
     return [
       { ...box, y: 537, text: label.toUpperCase(), font: 'semiBold', size: 13, letterSpacing: 1.5, color },

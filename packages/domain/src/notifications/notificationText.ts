@@ -39,7 +39,7 @@ function buildExcerpt(text: string, maxLength: number): string {
   return excerpt;
 }
 
-function emphasize(text: string): TextSegment {
+function emphasizeText(text: string): TextSegment {
   return { text, isStrong: true };
 }
 
@@ -49,8 +49,8 @@ function formatOtherActors(count: number): string {
 }
 
 function listParts(event: NotificationEvent, context: NotificationContext): (string | TextSegment)[] {
-  const actor = context.actorHandle === null ? 'Someone' : emphasize(`@${context.actorHandle}`);
-  const car = context.carName === null ? 'spot' : emphasize(context.carName);
+  const actor = context.actorHandle === null ? 'Someone' : emphasizeText(`@${context.actorHandle}`);
+  const car = context.carName === null ? 'spot' : emphasizeText(context.carName);
   switch (event.type) {
     case 'like':
       return [actor, `${formatOtherActors(context.otherActorCount)} liked your spot.`];
@@ -65,15 +65,22 @@ function listParts(event: NotificationEvent, context: NotificationContext): (str
     case 'codWin':
       return ['Your ', car, ' is Car of the Day.'];
     case 'correctionProposed':
-      return [actor, ` suggests that the ${event.fieldLabel} of your `, car, ' is ', emphasize(event.valueLabel), '.'];
+      return [
+        actor,
+        ` suggests that the ${event.fieldLabel} of your `,
+        car,
+        ' is ',
+        emphasizeText(event.valueLabel),
+        '.',
+      ];
     case 'correctionApplied': {
       const opening = event.recipient === 'proposer' ? 'Your correction was applied' : 'Your spot was corrected';
-      return [`${opening}: ${event.fieldLabel} is now `, emphasize(event.valueLabel), '.'];
+      return [`${opening}: ${event.fieldLabel} is now `, emphasizeText(event.valueLabel), '.'];
     }
     case 'correctionClosed':
       return [
         `Your correction of the ${event.fieldLabel} to `,
-        emphasize(event.valueLabel),
+        emphasizeText(event.valueLabel),
         ` ${OUTCOME_PHRASES[event.outcome]}.`,
       ];
     case 'contentRemoved':
@@ -89,7 +96,7 @@ function listParts(event: NotificationEvent, context: NotificationContext): (str
     case 'accountReinstated':
       return ['Your account is active again', event.reason ? `: ${event.reason}` : '.'];
     case 'moderationWork':
-      return ['New ', emphasize(event.queue), ' came in for review.'];
+      return ['New ', emphasizeText(event.queue), ' came in for review.'];
   }
 }
 

@@ -9,7 +9,7 @@ const DEFAULT_TIMEOUT_MS = 5000;
 const POLL_INTERVAL_MS = 250;
 
 const STATUS_OK = 200;
-const STATUS_STILL_RUNNING = 202;
+const STATUS_QUERY_PENDING = 202;
 const STATUS_TOKEN_REJECTED = 403;
 
 export interface OpenDataRegistryOptions {
@@ -30,7 +30,7 @@ export function createOpenDataVehicleRegistry(options: OpenDataRegistryOptions):
     if (response.status === STATUS_OK) return response.json();
 
     await response.body?.cancel();
-    if (response.status === STATUS_STILL_RUNNING) {
+    if (response.status === STATUS_QUERY_PENDING) {
       await sleep(POLL_INTERVAL_MS, undefined, { signal });
       return fetchJson(url, signal, appToken);
     }

@@ -15,7 +15,7 @@ describe('a dismissal', () => {
     const { requests, owner, spot, fetchSpotStatus } = await createReportedSpot();
     await requests.reportTarget('spot', spot);
 
-    await requests.decide('dismissReport', 'spot', spot, '');
+    await requests.recordDecision('dismissReport', 'spot', spot, '');
 
     expect(await requests.listReportGroups()).toEqual([]);
     expect(await fetchSpotStatus()).toBe(200);
@@ -26,7 +26,7 @@ describe('a dismissal', () => {
     const { api, requests, owner, spot } = await createReportedSpot();
     await api.fetchJson(owner, `/v1/spots/${spot.id}`, { method: 'DELETE' });
 
-    await requests.decide('dismissReport', 'spot', spot);
+    await requests.recordDecision('dismissReport', 'spot', spot);
 
     expect(await requests.listReportGroups()).toEqual([]);
   });
@@ -36,7 +36,7 @@ describe('a removal', () => {
   test('hides the spot from others and closes its reports', async () => {
     const { requests, spot, fetchSpotStatus } = await createReportedSpot();
 
-    await requests.decide('removeContent', 'spot', spot);
+    await requests.recordDecision('removeContent', 'spot', spot);
 
     expect(await fetchSpotStatus()).toBe(404);
     expect(await requests.listReportGroups()).toEqual([]);
@@ -45,7 +45,7 @@ describe('a removal', () => {
   test('tells the owner the reason', async () => {
     const { api, requests, owner, spot } = await createReportedSpot();
 
-    await requests.decide('removeContent', 'spot', spot, '  Not  your photo ');
+    await requests.recordDecision('removeContent', 'spot', spot, '  Not  your photo ');
 
     expect((await api.fetchJson(owner, `/v1/spots/${spot.id}`)).removalReason).toBe('Not your photo');
     expect(await requests.listNotificationTexts(owner)).toEqual([
@@ -57,7 +57,7 @@ describe('a removal', () => {
     const { api, requests, owner, reporter, spot } = await createReportedSpot();
     await api.createSpot(reporter, { modelName: '911' });
 
-    await requests.decide('removeContent', 'spot', spot);
+    await requests.recordDecision('removeContent', 'spot', spot);
 
     expect((await api.fetchJson(owner, '/v1/me')).hp).toBe(10);
     expect((await api.fetchJson(reporter, '/v1/me')).hp).toBe(10 + 20);
@@ -65,9 +65,9 @@ describe('a removal', () => {
 
   test('is lifted by a restoration, which grants a vacant first appearance again', async () => {
     const { api, requests, owner, spot } = await createReportedSpot();
-    await requests.decide('removeContent', 'spot', spot);
+    await requests.recordDecision('removeContent', 'spot', spot);
 
-    await requests.decide('restoreContent', 'spot', spot, 'Our mistake');
+    await requests.recordDecision('restoreContent', 'spot', spot, 'Our mistake');
 
     const restoredSpot = await api.fetchJson(null, `/v1/spots/${spot.id}`);
     expect(restoredSpot).toMatchObject({ isRemoved: false, removalReason: null, isFirstAppearance: true });
@@ -80,11 +80,11 @@ describe('a removal', () => {
     const listComments = () => requests.listItems(owner, `/v1/spots/${spot.id}/comments`);
     await requests.reportTarget('comment', comment);
 
-    await requests.decide('removeContent', 'comment', comment);
+    await requests.recordDecision('removeContent', 'comment', comment);
     expect(await listComments()).toEqual([]);
     expect(await requests.listNotificationTexts(author)).toEqual(['A moderator removed your comment: Spam']);
 
-    await requests.decide('restoreContent', 'comment', comment);
+    await requests.recordDecision('restoreContent', 'comment', comment);
     expect(await listComments()).toHaveLength(1);
   });
 
@@ -101,7 +101,7 @@ describe('a suspension', () => {
   test("hides the user's spots, refuses their requests and gives them the reason", async () => {
     const { api, requests, owner, fetchSpotStatus } = await createReportedSpot();
 
-    await requests.decide('suspendUser', 'user', owner, 'Repeated spam');
+    await requests.recordDecision('suspendUser', 'user', owner, 'Repeated spam');
 
     expect(await fetchSpotStatus()).toBe(404);
     expect((await api.sendRequest(owner, { url: '/v1/feed' })).json().code).toBe('account_suspended');
@@ -115,7 +115,7 @@ describe('a suspension', () => {
     const { api, requests, owner } = await createReportedSpot();
     await requests.registerDevice(owner);
 
-    await requests.decide('suspendUser', 'user', owner, 'Repeated spam');
+    await requests.recordDecision('suspendUser', 'user', owner, 'Repeated spam');
     await api.runJobs();
 
     expect(api.pushSender.sentMessages).toMatchObject([{ body: 'Your account was suspended: Repeated spam' }]);
@@ -125,16 +125,16 @@ describe('a suspension', () => {
     const { requests, owner } = await createReportedSpot();
     await requests.reportTarget('user', owner);
 
-    await requests.decide('suspendUser', 'user', owner);
+    await requests.recordDecision('suspendUser', 'user', owner);
 
     expect(await requests.listReportGroups()).toMatchObject([{ targetType: 'spot', author: { isSuspended: true } }]);
   });
 
   test('is lifted by a reinstatement', async () => {
     const { api, requests, owner, fetchSpotStatus } = await createReportedSpot();
-    await requests.decide('suspendUser', 'user', owner);
+    await requests.recordDecision('suspendUser', 'user', owner);
 
-    await requests.decide('reinstateUser', 'user', owner, 'Appeal accepted');
+    await requests.recordDecision('reinstateUser', 'user', owner, 'Appeal accepted');
 
     expect(await fetchSpotStatus()).toBe(200);
     expect(await api.fetchJson(owner, '/v1/me')).toMatchObject({ isSuspended: false, suspensionReason: null });
@@ -146,10 +146,10 @@ describe('a suspension', () => {
     const user = await api.createUser();
     const laterSpot = await api.createSpot(user, { modelName: '911' });
     await requests.reportTarget('user', user);
-    await requests.decide('suspendUser', 'user', user);
+    await requests.recordDecision('suspendUser', 'user', user);
     await api.fetchJson(owner, `/v1/spots/${spot.id}`, { method: 'DELETE' });
 
-    await requests.decide('reinstateUser', 'user', user);
+    await requests.recordDecision('reinstateUser', 'user', user);
 
     expect((await api.fetchJson(user, `/v1/spots/${laterSpot.id}`)).isFirstAppearance).toBe(true);
   });

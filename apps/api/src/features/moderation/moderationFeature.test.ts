@@ -26,7 +26,7 @@ describe('the decision log', () => {
   async function createRemovedSpot() {
     const scenario = await createModerationScenario();
     await scenario.requests.reportTarget('spot', scenario.spot);
-    await scenario.requests.decide('removeContent', 'spot', scenario.spot, 'Not a car');
+    await scenario.requests.recordDecision('removeContent', 'spot', scenario.spot, 'Not a car');
     return scenario;
   }
 
@@ -48,9 +48,9 @@ describe('the decision log', () => {
 
   test('offers to undo only the removal that is in force', async () => {
     const { requests, spot } = await createRemovedSpot();
-    await requests.decide('restoreContent', 'spot', spot);
+    await requests.recordDecision('restoreContent', 'spot', spot);
     await requests.reportTarget('spot', spot);
-    await requests.decide('removeContent', 'spot', spot);
+    await requests.recordDecision('removeContent', 'spot', spot);
 
     expect((await requests.listDecisions()).map(({ canUndo }) => canUndo)).toEqual([true, false, false]);
   });
@@ -58,8 +58,8 @@ describe('the decision log', () => {
   test('filters the decisions that are in force', async () => {
     const { requests, owner, spot } = await createRemovedSpot();
     await requests.reportTarget('user', owner);
-    await requests.decide('suspendUser', 'user', owner);
-    await requests.decide('restoreContent', 'spot', spot);
+    await requests.recordDecision('suspendUser', 'user', owner);
+    await requests.recordDecision('restoreContent', 'spot', spot);
 
     expect(await requests.listDecisions('inForce')).toMatchObject([{ action: 'suspendUser', targetId: owner.id }]);
   });
@@ -78,7 +78,7 @@ describe('the decision log', () => {
     const reasons = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => `Note ${index}`);
     for (const reason of reasons) {
       await requests.reportTarget('spot', spot);
-      await requests.decide('dismissReport', 'spot', spot, reason);
+      await requests.recordDecision('dismissReport', 'spot', spot, reason);
     }
 
     expect((await requests.listDecisions()).map(({ reason }) => reason)).toEqual(reasons.toReversed());

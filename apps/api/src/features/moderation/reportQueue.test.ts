@@ -113,7 +113,7 @@ describe('the images of reported content', () => {
   test('refuses the photo once the report is dismissed', async () => {
     const { requests, spot, fetchStatus } = await reportAndHideSpot();
 
-    await requests.decide('dismissReport', 'spot', spot);
+    await requests.recordDecision('dismissReport', 'spot', spot);
 
     expect(await fetchStatus()).toBe(404);
   });
@@ -121,9 +121,9 @@ describe('the images of reported content', () => {
   test('serves the photo while the spot is removed, and not after its restoration', async () => {
     const { requests, spot, fetchStatus } = await reportAndHideSpot();
 
-    await requests.decide('removeContent', 'spot', spot);
+    await requests.recordDecision('removeContent', 'spot', spot);
     const removedStatus = await fetchStatus();
-    await requests.decide('restoreContent', 'spot', spot);
+    await requests.recordDecision('restoreContent', 'spot', spot);
 
     expect([removedStatus, await fetchStatus()]).toEqual([200, 404]);
   });

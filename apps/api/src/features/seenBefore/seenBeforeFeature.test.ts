@@ -4,7 +4,7 @@ import { createTestApi } from '../../../test/createTestApi';
 import { patchSpot } from '../../../test/spotRequests';
 import { createLogger } from '../../logger';
 
-async function setUp(options = {}) {
+async function setUpOwner(options = {}) {
   const api = await createTestApi(options);
   const owner = await api.createUser();
 
@@ -22,7 +22,7 @@ async function setUp(options = {}) {
 }
 
 test('lists the own spots with the plate, newest first', async () => {
-  const { createSpot, listSpotIds } = await setUp();
+  const { createSpot, listSpotIds } = await setUpOwner();
   const firstSpot = await createSpot();
   await createSpot({ plate: 'GB123D' });
   const secondSpot = await createSpot({ hidden: true });
@@ -34,14 +34,14 @@ test.each([
   ['12-ABC-3', ' 12 abc 3'],
   ['MÜ-XY 1234', 'müxy1234'],
 ])('matches the plate "%s" when it is typed as "%s"', async (storedPlate, typedPlate) => {
-  const { createSpot, listSpotIds } = await setUp();
+  const { createSpot, listSpotIds } = await setUpOwner();
   const spot = await createSpot({ plate: storedPlate });
 
   expect(await listSpotIds({ plate: typedPlate })).toEqual([spot.id]);
 });
 
 test('lists only the spots before beforeSpotId', async () => {
-  const { createSpot, listSpotIds } = await setUp();
+  const { createSpot, listSpotIds } = await setUpOwner();
   const firstSpot = await createSpot();
   const secondSpot = await createSpot();
   await createSpot();
@@ -50,7 +50,7 @@ test('lists only the spots before beforeSpotId', async () => {
 });
 
 test("treats another user's beforeSpotId as an unpublished one", async () => {
-  const { api, createSpot, listSpotIds } = await setUp();
+  const { api, createSpot, listSpotIds } = await setUpOwner();
   const otherSpot = await createSpot({}, await api.createUser());
   const spot = await createSpot();
 
@@ -59,14 +59,14 @@ test("treats another user's beforeSpotId as an unpublished one", async () => {
 });
 
 test("does not match another user's public spot", async () => {
-  const { api, createSpot, listSpotIds } = await setUp();
+  const { api, createSpot, listSpotIds } = await setUpOwner();
   await createSpot();
 
   expect(await listSpotIds({ plate: '12ABC3' }, await api.createUser())).toEqual([]);
 });
 
 test('stops matching a spot whose plate was removed', async () => {
-  const { api, owner, createSpot, listSpotIds } = await setUp();
+  const { api, owner, createSpot, listSpotIds } = await setUpOwner();
 
   await patchSpot(api, owner, await createSpot(), { plate: null });
 
@@ -74,7 +74,7 @@ test('stops matching a spot whose plate was removed', async () => {
 });
 
 test.each(['', '--', 'A'.repeat(100)])('answers 400 for plate="%s"', async (plate) => {
-  const { api, owner } = await setUp();
+  const { api, owner } = await setUpOwner();
 
   const response = await api.sendRequest(owner, { url: `/v1/me/seen-before?plate=${plate}` });
 
@@ -84,7 +84,7 @@ test.each(['', '--', 'A'.repeat(100)])('answers 400 for plate="%s"', async (plat
 test('logs the route without the plate', async () => {
   const lines: string[] = [];
   const logger = createLogger('trace', { write: (line) => lines.push(line) });
-  const { api, owner, createSpot, listSpotIds } = await setUp({ dependencies: { logger } });
+  const { api, owner, createSpot, listSpotIds } = await setUpOwner({ dependencies: { logger } });
   await createSpot();
 
   await listSpotIds({ plate: '12ABC3' });

@@ -36,7 +36,7 @@ async function revokeInvalidAwards(transaction: DatabaseTransaction, modelIds: s
   `.execute(transaction);
 }
 
-async function grantVacantAwards(transaction: DatabaseTransaction, modelIds: string[], now: Date): Promise<void> {
+async function grantUnassignedAwards(transaction: DatabaseTransaction, modelIds: string[], now: Date): Promise<void> {
   const earliestPublicSpot = selectVisibleSpots(transaction, ANONYMOUS_VIEWER_ID, 'featured')
     .select(['spot.id', 'spot.ownerId'])
     .where('spot.modelId', '=', sql.ref<string>('model.id'))
@@ -69,7 +69,7 @@ export async function settleFirstAppearances(
   if (catalogModelIds.length === 0) return;
   await lockModels(transaction, catalogModelIds);
   await revokeInvalidAwards(transaction, catalogModelIds);
-  await grantVacantAwards(transaction, catalogModelIds, now);
+  await grantUnassignedAwards(transaction, catalogModelIds, now);
 }
 
 /** Settles every model that `userId` has spotted. Call it after the account turned public, was reinstated or deleted. */

@@ -10,7 +10,7 @@ export interface Explanation {
   text: string;
 }
 
-/** The points to know before an action in a sheet. */
+/** Lists the consequences of the action that a sheet confirms. */
 export function ExplanationList({ explanations }: { explanations: Explanation[] }) {
   const styles = useStyles();
   return (

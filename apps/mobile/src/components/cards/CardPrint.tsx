@@ -8,7 +8,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { CardSummary } from '../../services/cards/cardQueries';
 import { fontFamilies } from '../../ui/typography';
 import { BrandLogo } from '../BrandLogo';
-import { buildBoxStyle, calculateCardSize } from './cardStyles';
+import { buildCardBoxStyle, calculateCardSize } from './cardStyles';
 
 /** A card is a picture, so its text does not follow the system's text size. */
 function CardTextLine({ line, scale }: { line: CardText; scale: number }) {
@@ -45,7 +45,7 @@ export function CardPrint({ card, width }: { card: CardSummary; width: number })
   return (
     <View aria-hidden style={styles.layer}>
       {card.brandLogo && (
-        <View style={buildBoxStyle(CARD_LOGO_BOX, scale)}>
+        <View style={buildCardBoxStyle(CARD_LOGO_BOX, scale)}>
           <BrandLogo brandId={card.brandId} size={CARD_LOGO_BOX.w * scale} tintColor={CARD_COLORS.text} />
         </View>
       )}

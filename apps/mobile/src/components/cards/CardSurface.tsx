@@ -4,7 +4,7 @@ import { isSpecialRarity, type Rarity } from '@carspotting/domain/rarityTiers';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { buildBoxStyle } from './cardStyles';
+import { buildCardBoxStyle } from './cardStyles';
 
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
@@ -22,7 +22,10 @@ export function CardSurface({ rarity, width }: { rarity: Rarity; width: number }
       <LinearGradient
         {...DIAGONAL}
         colors={bodyColors}
-        style={[buildBoxStyle(CARD_BODY_BOX, scale), { borderRadius: CARD_BODY_RADIUS * scale, overflow: 'hidden' }]}
+        style={[
+          buildCardBoxStyle(CARD_BODY_BOX, scale),
+          { borderRadius: CARD_BODY_RADIUS * scale, overflow: 'hidden' },
+        ]}
       >
         {isSpecialRarity(rarity) && (
           <Svg width={w * scale} height={h * scale} viewBox={`0 0 ${w} ${h}`}>

@@ -5,7 +5,7 @@ import type { CardSummary } from '../../services/cards/cardQueries';
 import { Touchable } from '../../ui/Touchable';
 import { RemoteImage } from '../RemoteImage';
 import { CardPrint } from './CardPrint';
-import { buildBoxStyle, calculateCardSize } from './cardStyles';
+import { buildCardBoxStyle, calculateCardSize } from './cardStyles';
 import { CardSurface } from './CardSurface';
 
 /** A static card for lists, which opens Card View. */
@@ -21,7 +21,7 @@ export function CardTile({ card, width }: { card: CardSummary; width: number }) 
       <RemoteImage
         url={card.thumbnailUrl}
         thumbHash={card.thumbHash}
-        style={buildBoxStyle(CARD_PHOTO_BOX, width / CARD_SIZE.width)}
+        style={buildCardBoxStyle(CARD_PHOTO_BOX, width / CARD_SIZE.width)}
       />
       <CardPrint card={card} width={width} />
     </Touchable>

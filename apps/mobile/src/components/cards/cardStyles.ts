@@ -8,6 +8,6 @@ export function calculateCardSize(width: number): Size {
 }
 
 /** Positions a view at `box`, which is in card units. `scale` is the number of points in a card unit. */
-export function buildBoxStyle({ x, y, w, h }: Box, scale: number) {
+export function buildCardBoxStyle({ x, y, w, h }: Box, scale: number) {
   return { position: 'absolute', left: x * scale, top: y * scale, width: w * scale, height: h * scale } as const;
 }

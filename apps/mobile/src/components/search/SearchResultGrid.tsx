@@ -36,7 +36,7 @@ export function SearchResultGrid({ filters, header, emptyState, hasLargeFirstTil
     [navigation, filters],
   );
 
-  function refresh(): void {
+  function refreshResults(): void {
     results.refresh();
     onRefresh?.();
   }
@@ -44,7 +44,7 @@ export function SearchResultGrid({ filters, header, emptyState, hasLargeFirstTil
   return (
     <SpotGrid
       listRef={listRef}
-      query={{ ...results, items, refresh }}
+      query={{ ...results, items, refresh: refreshResults }}
       header={
         <>
           {header}

@@ -21,7 +21,7 @@ const PRESENTATION_DELAY_MS = 600;
 /** Shows the HP of every spot published since it last closed, once the queue is idle and nothing else is open. */
 export function RewardSheet({ routeName = '' }: { routeName?: string }) {
   const { haptics } = useAdapters();
-  const { rewards, dismiss } = usePendingRewards();
+  const { rewards, dismissRewards } = usePendingRewards();
   const isUploading = useQueuedSpots().some(({ status }) => status === 'uploading');
   const isAnyModalOpen = useIsAnyModalOpen();
   const [isVisible, setIsVisible] = useState(false);
@@ -42,7 +42,7 @@ export function RewardSheet({ routeName = '' }: { routeName?: string }) {
 
   function closeSheet(): void {
     setIsVisible(false);
-    dismiss(displayedRewards.map(({ spot }) => spot.id));
+    dismissRewards(displayedRewards.map(({ spot }) => spot.id));
   }
 
   return (

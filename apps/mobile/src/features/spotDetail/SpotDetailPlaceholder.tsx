@@ -11,7 +11,7 @@ import { radii, spacing } from '../../ui/theme';
 import { PageRoleContext } from './pager/pageRole';
 import { DetailBlocks } from './sections/PendingDetails';
 
-/** The screen while the phone knows nothing of the spot: loading, failed or not available. */
+/** The screen while no data of the spot is cached: loading, failed or not available. */
 export function SpotDetailPlaceholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const isStandalone = use(PageRoleContext) === 'standalone';
 

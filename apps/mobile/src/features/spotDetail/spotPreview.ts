@@ -25,7 +25,7 @@ function findCachedGarageTile(queryClient: QueryClient, spotId: string): SpotPre
   return garages.map(([, garage]) => garage && findGarageTile(garage, spotId)).find(Boolean);
 }
 
-/** Returns what a cached list or garage knows of the spot, with its thumbnail as the only photo. */
+/** Returns the spot's summary from a cached list or garage, with its thumbnail as the only photo. */
 export function findSpotPreview(queryClient: QueryClient, spotId: string): DisplayedSpot | undefined {
   const preview = findCachedSpotSummary(queryClient, spotId) ?? findCachedGarageTile(queryClient, spotId);
   if (!preview) return undefined;

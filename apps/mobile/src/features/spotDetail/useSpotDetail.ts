@@ -9,7 +9,7 @@ import { convertPublishedSpot, convertQueuedDraft, type DisplayedSpot } from './
 import { findSpotPreview } from './spotPreview';
 
 export interface SpotDetail {
-  /** The queued spot, else the published one, else what a cached list knows of it. */
+  /** The queued spot, else the published one, else its summary from a cached list. */
   spot: DisplayedSpot | undefined;
   queuedSpot: QueuedSpot | undefined;
   publishedSpot: Spot | undefined;

@@ -24,7 +24,7 @@ export function createDraftAutosave(
   let isPaused = form.mode !== 'draft';
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function flush(): Promise<boolean> {
+  async function flushDraft(): Promise<boolean> {
     clearTimeout(timer);
     const { draft } = form.getValue();
     if (isPaused || draft === savedDraft) return true;
@@ -37,29 +37,29 @@ export function createDraftAutosave(
     return isSaved;
   }
 
-  function start(): () => void {
+  function startAutosave(): () => void {
     let previousDraft = form.getValue().draft;
     const unsubscribe = form.subscribe(() => {
       const { draft } = form.getValue();
       if (draft === previousDraft) return;
       clearTimeout(timer);
-      if (draft.photos === previousDraft.photos) timer = setTimeout(flush, TYPING_DELAY_MS);
-      else void flush();
+      if (draft.photos === previousDraft.photos) timer = setTimeout(flushDraft, TYPING_DELAY_MS);
+      else void flushDraft();
       previousDraft = draft;
     });
     return () => {
       unsubscribe();
-      void flush();
+      void flushDraft();
     };
   }
 
   return {
-    start,
-    flush,
+    start: startAutosave,
+    flush: flushDraft,
     pause: () => (isPaused = true),
     resume() {
       isPaused = form.mode !== 'draft';
-      void flush();
+      void flushDraft();
     },
   };
 }

@@ -76,7 +76,7 @@ export function persistQueries(
     }
   }
 
-  async function flush(): Promise<void> {
+  async function flushChanges(): Promise<void> {
     if (changedQueryHashes.size === 0) return;
     for (const queryHash of changedQueryHashes) writeRow(queryHash);
     evictQueries();
@@ -90,14 +90,14 @@ export function persistQueries(
     const hasNewData = event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
     if (!hasNewData && !['removed', 'observerAdded', 'observerRemoved'].includes(event.type)) return;
     changedQueryHashes.add(event.query.queryHash);
-    timer ??= setTimeout(flush, saveDelayMs);
+    timer ??= setTimeout(flushChanges, saveDelayMs);
   }
 
   restoreQueries();
   const unsubscribe = queryCache.subscribe(handleCacheEvent);
 
   return {
-    flush,
+    flush: flushChanges,
     stop() {
       unsubscribe();
       clearTimeout(timer);

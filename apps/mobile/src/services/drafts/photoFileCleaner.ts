@@ -14,19 +14,19 @@ export interface PhotoFileCleaner {
 export function createPhotoFileCleaner(photoFiles: PhotoFiles, store: DurableStore, userId: string): PhotoFileCleaner {
   const retentions = new Set<{ photos: DraftPhoto[] }>();
 
-  async function deleteUnused(fileNames: string[]): Promise<void> {
+  async function deleteUnusedByName(fileNames: string[]): Promise<void> {
     if (!store.isLoaded()) return;
-    const holders = [
+    const photoReferences = [
       ...store.drafts.getValue(),
       ...store.queuedSpots.getValue().map(({ draft }) => draft),
       ...retentions,
     ];
-    const usedFileNames = new Set(holders.flatMap(({ photos }) => photos.map(({ fileName }) => fileName)));
+    const usedFileNames = new Set(photoReferences.flatMap(({ photos }) => photos.map(({ fileName }) => fileName)));
     const unusedFileNames = fileNames.filter((fileName) => !usedFileNames.has(fileName));
     await Promise.allSettled(unusedFileNames.map((fileName) => photoFiles.deleteFile(fileName)));
   }
 
-  const deleteUnusedFiles = (photos: DraftPhoto[]) => deleteUnused(photos.map(({ fileName }) => fileName));
+  const deleteUnusedFiles = (photos: DraftPhoto[]) => deleteUnusedByName(photos.map(({ fileName }) => fileName));
 
   return {
     deleteUnusedFiles,
@@ -43,7 +43,7 @@ export function createPhotoFileCleaner(photoFiles: PhotoFiles, store: DurableSto
     },
     async sweepFiles() {
       const fileNames = await photoFiles.listFileNames().catch(() => []);
-      await deleteUnused(fileNames.filter((fileName) => fileName.startsWith(userId)));
+      await deleteUnusedByName(fileNames.filter((fileName) => fileName.startsWith(userId)));
     },
   };
 }

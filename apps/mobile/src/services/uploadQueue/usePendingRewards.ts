@@ -6,7 +6,7 @@ import { useObservable } from '../useObservable';
 export interface PendingRewards {
   /** In the order of publication. */
   rewards: RewardRecord[];
-  dismiss: (spotIds: string[]) => void;
+  dismissRewards: (spotIds: string[]) => void;
 }
 
 /** Returns the reward of each published spot until it is dismissed, also after a restart. */
@@ -20,12 +20,12 @@ export function usePendingRewards(): PendingRewards {
     [records, dismissedSpotIds],
   );
 
-  const dismiss = useCallback(
+  const dismissRewards = useCallback(
     (spotIds: string[]) => {
       setDismissedSpotIds((earlierSpotIds) => [...earlierSpotIds, ...spotIds]);
       store.write(() => spotIds.forEach((spotId) => store.rewards.deleteRow(spotId))).catch(() => undefined);
     },
     [store],
   );
-  return { rewards, dismiss };
+  return { rewards, dismissRewards };
 }

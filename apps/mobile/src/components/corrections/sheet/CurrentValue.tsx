@@ -7,7 +7,7 @@ import { RemoteImage } from '../../RemoteImage';
 import { EMPTY_VALUE_LABEL } from '../ValueChange';
 import type { CorrectedSpot } from './useCorrectionForm';
 
-/** The spot's thumbnail beside what `field` says now. */
+/** The spot's thumbnail beside the current value of `field`. */
 export function CurrentValue({ spot, field }: { spot: CorrectedSpot; field: CorrectionField }) {
   const styles = useStyles();
   const value = spot[field];

@@ -35,8 +35,8 @@ export function ReportedContent({ content, authorHandle }: ReportedContentProps)
   }
 
   const { brandName, year, colour, localityName, lat, lng, caption, tags } = content;
-  const place = localityName ?? (lat !== null && lng !== null && `${lat}, ${lng}`);
-  const details = joinDetails([year, colour, place]);
+  const locationText = localityName ?? (lat !== null && lng !== null && `${lat}, ${lng}`);
+  const details = joinDetails([year, colour, locationText]);
   return (
     <>
       <ReportedPhotos photos={content.photos} />

@@ -25,13 +25,13 @@ export function HeroPage({ photo, heroSize, isLoadDeferred }: HeroPageProps) {
   const topInset = useSafeAreaInsets().top;
   const pageSize = { width: heroSize.width, height: heroSize.height + topInset };
   const photoSize = calculateContainedSize(photo.aspectRatio, pageSize);
-  const spareHeight = pageSize.height - photoSize.height;
-  const hasReflection = spareHeight > LAYOUT_TOLERANCE && spareHeight < topInset + LAYOUT_TOLERANCE;
+  const remainingHeight = pageSize.height - photoSize.height;
+  const hasReflection = remainingHeight > LAYOUT_TOLERANCE && remainingHeight < topInset + LAYOUT_TOLERANCE;
   return (
-    <View style={[styles.page, pageSize, { paddingTop: Math.min(spareHeight, topInset) }]}>
+    <View style={[styles.page, pageSize, { paddingTop: Math.min(remainingHeight, topInset) }]}>
       <PhotoBackdrop photo={photo} />
       {!isLoadDeferred && hasReflection && (
-        <View style={[styles.reflection, { top: spareHeight - photoSize.height }]}>
+        <View style={[styles.reflection, { top: remainingHeight - photoSize.height }]}>
           <SpotPhoto photo={photo} size={photoSize} blurRadius={REFLECTION_BLUR_RADIUS} />
         </View>
       )}

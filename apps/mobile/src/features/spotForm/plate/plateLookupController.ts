@@ -76,7 +76,7 @@ export function createPlateLookupController(form: SpotFormStore, api: ApiClient)
     }
   }
 
-  function start(): () => void {
+  function subscribeToPlate(): () => void {
     let previousPlate = getPlate();
     return form.subscribe(() => {
       if (getPlate() === previousPlate) return;
@@ -88,7 +88,7 @@ export function createPlateLookupController(form: SpotFormStore, api: ApiClient)
   return {
     getValue,
     subscribe,
-    start,
+    start: subscribeToPlate,
     lookUpPlate,
     readPlate,
     deferLookup: () => setValue({ status: 'deferred' }),
