@@ -6,7 +6,7 @@ import type { TestUser } from './userFactories';
 
 export const RED = [255, 0, 0];
 export const BLUE = [0, 0, 255];
-export const PRIVATE_TEXT = 'private-metadata';
+const PRIVATE_TEXT = 'private-metadata';
 
 export function createSolidImage(width: number, height: number, background: string | object = 'red') {
   return sharp({ create: { width, height, channels: 4, background } });

@@ -25,7 +25,6 @@ export const privacyZoneFieldsSchema = z.object({
   lng: z.number().min(-180).max(180),
   radiusMeters: z.int().min(MIN_ZONE_RADIUS_METERS).max(MAX_ZONE_RADIUS_METERS),
 });
-export type PrivacyZoneFields = z.infer<typeof privacyZoneFieldsSchema>;
 
 export function isInsideAnyZone({ lat, lng }: Coordinates, zones: ZoneCircle[]): boolean {
   return zones.some((zone) => distance([lng, lat], [zone.lng, zone.lat], { units: 'meters' }) <= zone.radiusMeters);

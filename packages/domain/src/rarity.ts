@@ -2,7 +2,7 @@ import { findBrand, getBrandName } from './catalog/catalog';
 import { findLeadingModel, findModelByTrim, findTrim } from './catalog/nameMatching';
 import { getRarityRank, type Rarity } from './rarityTiers';
 
-export const CLASSIC_AGE_YEARS = 30;
+const CLASSIC_AGE_YEARS = 30;
 const UNKNOWN_MODEL_MAX_RARITY: Rarity = 'uncommon';
 
 /** Age never makes a car legendary, so epic has no entry. */

@@ -4,8 +4,7 @@ import { buildTextSchema } from './text';
 export const REPORT_TARGET_TYPES = ['spot', 'comment', 'user'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
-export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
-export type ReportStatus = (typeof REPORT_STATUSES)[number];
+export type ReportStatus = 'open' | 'actioned' | 'dismissed';
 
 export const REPORT_REASONS = [
   'myCar',

@@ -2,7 +2,7 @@ import { createStore, type Store } from 'tinybase/store';
 import type { StorePersistence } from '../adapters/storePersistence';
 
 /** Raise it when a cached response changes shape: content of any other version is dropped. */
-export const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 1;
 
 /** A store of data that the API can send again, so a failed load or save costs only a refetch and is ignored. */
 export interface CacheStore {

@@ -43,7 +43,7 @@ interface Figure {
 }
 
 /** Formats as `No. 007`. */
-export function formatSerialNumber(serialNumber: number): string {
+function formatSerialNumber(serialNumber: number): string {
   return `No. ${String(serialNumber).padStart(3, '0')}`;
 }
 

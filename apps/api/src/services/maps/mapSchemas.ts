@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { cappedCountSchema } from '../spots/spotCounts';
 import { spotSummarySchema } from '../spots/spotSchemas';
 
-export const mapSpotSchema = spotSummarySchema
+const mapSpotSchema = spotSummarySchema
   .pick({
     id: true,
     ownerId: true,

@@ -6,7 +6,7 @@ import { idSchema } from '../../http/schemas';
 import { DAY_MS } from '../rateLimit';
 import { ANONYMOUS_VIEWER_ID, getVisibleSpot } from '../visibility';
 
-export const POLL_DURATION_MS = DAY_MS;
+const POLL_DURATION_MS = DAY_MS;
 
 export const newPollSchema = z.object({
   spotAId: idSchema,

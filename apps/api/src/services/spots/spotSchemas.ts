@@ -39,7 +39,7 @@ export type SpotSummary = z.infer<typeof spotSummarySchema>;
 
 export const boxResponseSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
 
-export const photoSchema = z
+const photoSchema = z
   .object({
     id: z.string(),
     sortIndex: z.int(),

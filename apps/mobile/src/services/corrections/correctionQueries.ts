@@ -8,7 +8,7 @@ import { usePagedQuery, type PagedQuery, type PagedQueryOptions } from '../usePa
 export type Correction = Schemas['Correction'];
 
 /** The start of the key of every list of corrections. */
-export const CORRECTIONS_QUERY_KEY = 'corrections';
+const CORRECTIONS_QUERY_KEY = 'corrections';
 
 export function useVotableCorrections(options?: PagedQueryOptions): PagedQuery<Correction> {
   const api = useApi();
