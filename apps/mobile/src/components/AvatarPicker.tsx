@@ -68,7 +68,11 @@ export function AvatarPicker({ user }: { user: { handle: string | null; avatarUr
         actions={[...buildPhotoSourceActions(avatar.choosePhoto), ...(user.avatarUrl || photo ? [removeAction] : [])]}
         onRequestClose={() => setIsMenuVisible(false)}
       />
-      <FullScreenModal isVisible={photo !== null && crop === null} onRequestClose={avatar.discardPhoto}>
+      <FullScreenModal
+        accessibilityLabel="Profile photo editor"
+        isVisible={photo !== null && crop === null}
+        onRequestClose={avatar.discardPhoto}
+      >
         {photo && <AvatarCropper photo={photo} onDone={avatar.uploadAvatar} onCancel={avatar.discardPhoto} />}
       </FullScreenModal>
     </View>

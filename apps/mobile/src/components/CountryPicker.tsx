@@ -25,7 +25,7 @@ function searchCountries(query: string): Country[] {
 
 export function CountryPicker({ isVisible, countryCode, onSelect, onRequestClose }: CountryPickerProps) {
   return (
-    <FullScreenModal isVisible={isVisible} onRequestClose={onRequestClose}>
+    <FullScreenModal accessibilityLabel="Country picker" isVisible={isVisible} onRequestClose={onRequestClose}>
       <SearchablePicker
         title="Country"
         searchLabel="Search countries"

@@ -32,7 +32,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   }
 
   return (
-    <Sheet {...sheetProps} onClosed={runChosenAction}>
+    <Sheet {...sheetProps} accessibilityLabel="Menu" onClosed={runChosenAction}>
       {actions.map((action) => (
         <ListRow
           key={action.title}

@@ -8,6 +8,7 @@ import { useTheme } from './theme';
 import { useAndroidDismissal } from './useAndroidDismissal';
 
 interface FullScreenModalProps {
+  accessibilityLabel: string;
   isVisible: boolean;
   children: ReactNode;
   onRequestClose: () => void;
@@ -16,7 +17,8 @@ interface FullScreenModalProps {
 }
 
 /** A picker or editor that returns its result through a callback. Its children mount each time it opens. */
-export function FullScreenModal({ isVisible, children, onRequestClose, onClosed }: FullScreenModalProps) {
+export function FullScreenModal(props: FullScreenModalProps) {
+  const { accessibilityLabel, isVisible, children, onRequestClose, onClosed } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -24,6 +26,7 @@ export function FullScreenModal({ isVisible, children, onRequestClose, onClosed 
   useAndroidDismissal(isVisible, onClosed);
   return (
     <Modal
+      aria-label={accessibilityLabel}
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'fade' : 'slide'}

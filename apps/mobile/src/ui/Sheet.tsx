@@ -17,6 +17,8 @@ const SPRING = { duration: 320, dampingRatio: 1 };
 interface SheetProps {
   isVisible: boolean;
   title?: string;
+  /** Names a sheet that shows no `title`. */
+  accessibilityLabel?: string;
   children: ReactNode;
   /** The submit button and its error. It stays above the keyboard while the content scrolls. */
   footer?: ReactNode;
@@ -26,7 +28,15 @@ interface SheetProps {
 }
 
 /** A bottom sheet as high as its content. */
-export function Sheet({ isVisible, title, children, footer, onRequestClose, onClosed }: SheetProps) {
+export function Sheet({
+  isVisible,
+  title,
+  accessibilityLabel,
+  children,
+  footer,
+  onRequestClose,
+  onClosed,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = insets.bottom + 12;
@@ -63,6 +73,7 @@ export function Sheet({ isVisible, title, children, footer, onRequestClose, onCl
 
   return (
     <Modal
+      aria-label={title ?? accessibilityLabel}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

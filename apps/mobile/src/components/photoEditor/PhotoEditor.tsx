@@ -30,7 +30,7 @@ interface PhotoEditorProps {
 /** Edits a photo's metadata; the file stays unchanged. */
 export function PhotoEditor({ isVisible, ...props }: PhotoEditorProps & { isVisible: boolean }) {
   return (
-    <FullScreenModal isVisible={isVisible} onRequestClose={props.onCancel}>
+    <FullScreenModal accessibilityLabel="Photo editor" isVisible={isVisible} onRequestClose={props.onCancel}>
       <PhotoEditorContent {...props} />
     </FullScreenModal>
   );

@@ -59,7 +59,12 @@ export function BrandPicker({ isVisible, brandId, onSelect, onClear, onRequestCl
   }
 
   return (
-    <FullScreenModal isVisible={isVisible} onRequestClose={onRequestClose} onClosed={onClosed}>
+    <FullScreenModal
+      accessibilityLabel="Brand picker"
+      isVisible={isVisible}
+      onRequestClose={onRequestClose}
+      onClosed={onClosed}
+    >
       <SearchablePicker
         title="Brand"
         searchLabel="Search brands"

@@ -76,7 +76,7 @@ export function ModelPicker(props: ModelPickerProps) {
   }
 
   return (
-    <FullScreenModal isVisible={isVisible} onRequestClose={onRequestClose}>
+    <FullScreenModal accessibilityLabel="Model picker" isVisible={isVisible} onRequestClose={onRequestClose}>
       <SearchablePicker
         title={getBrandName(brandId)}
         searchLabel="Search or type a model"

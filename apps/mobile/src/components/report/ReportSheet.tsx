@@ -112,6 +112,7 @@ function ReportSteps(props: { target: ReportTarget; isVisible: boolean; onReques
 
   return (
     <Sheet
+      accessibilityLabel="Report sent"
       isVisible={isVisible}
       title={report.isSuccess ? undefined : TITLES[target.type]}
       onRequestClose={onRequestClose}

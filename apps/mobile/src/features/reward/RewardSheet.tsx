@@ -46,7 +46,7 @@ export function RewardSheet({ routeName = '' }: { routeName?: string }) {
   }
 
   return (
-    <Sheet isVisible={isVisible} onRequestClose={closeSheet}>
+    <Sheet accessibilityLabel="Reward" isVisible={isVisible} onRequestClose={closeSheet}>
       <RewardDetails summary={summarizeRewards(displayedRewards)} />
       <RewardActions spots={displayedRewards.map(({ spot }) => spot)} onClose={closeSheet} />
     </Sheet>

@@ -96,7 +96,11 @@ export function NewPollScreen({ navigation }: RootScreenProps<'NewPoll'>) {
           onChangeText={setQuestion}
         />
       </FormLayout>
-      <FullScreenModal isVisible={isPickerVisible} onRequestClose={() => setIsPickerVisible(false)}>
+      <FullScreenModal
+        accessibilityLabel="Spot picker"
+        isVisible={isPickerVisible}
+        onRequestClose={() => setIsPickerVisible(false)}
+      >
         <PollSpotPicker
           excludedSpotId={(pickedSide === 'spotA' ? spotB : spotA)?.id}
           onSelect={selectSpot}

@@ -86,6 +86,7 @@ export function PhotoViewer({ isVisible, onClosed, ...contentProps }: PhotoViewe
   useAndroidDismissal(isVisible, onClosed);
   return (
     <Modal
+      aria-label="Photo viewer"
       transparent
       statusBarTranslucent
       navigationBarTranslucent

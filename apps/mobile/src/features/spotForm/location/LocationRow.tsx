@@ -94,7 +94,7 @@ export function LocationRow({ chooser }: { chooser: LocationChooser }) {
         actions={actions}
         onRequestClose={closeView}
       />
-      <FullScreenModal isVisible={openView === 'map'} onRequestClose={closeView}>
+      <FullScreenModal accessibilityLabel="Location picker" isVisible={openView === 'map'} onRequestClose={closeView}>
         <LocationPinPicker
           initialCoordinates={location?.coordinates ?? photoCoordinates}
           onCancel={closeView}
