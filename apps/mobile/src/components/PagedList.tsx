@@ -1,15 +1,11 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isNotFoundError } from '../api/apiError';
 import type { PagedQuery } from '../services/usePagedQuery';
-import { RefreshControl } from '../ui/RefreshControl';
 import { spacing } from '../ui/theme';
-import { NextPageFooter } from './NextPageFooter';
-import { NotAvailableState } from './NotAvailableState';
-import { RetryState } from './RetryState';
+import { ListPlaceholder } from './ListPlaceholder';
+import { usePagingProps } from './usePagingProps';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -29,38 +25,19 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, renderItem, skeleton, emptyState, header, hasScreenMargin = true, isAboveBottomBar = false } = props;
   const insets = useSafeAreaInsets();
-  const ownListRef = useRef<FlashListRef<Item>>(null);
-  const listRef = props.listRef ?? ownListRef;
-  useScrollToTop(listRef);
-
-  function renderPlaceholder(): ReactNode {
-    if (query.items) return emptyState;
-    if (isNotFoundError(query.error)) return <NotAvailableState subject="page" />;
-    return query.error ? <RetryState error={query.error} onRetry={query.refresh} /> : skeleton;
-  }
+  const pagingProps = usePagingProps(query, props.listRef);
 
   return (
     <FlashList
-      ref={listRef}
-      data={query.items}
-      keyExtractor={(item) => item.id}
+      {...pagingProps}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={<View>{header}</View>}
-      ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
-      ListFooterComponent={
-        <NextPageFooter
-          isFetching={query.isFetchingNextPage}
-          hasFailed={query.isFetchNextPageError}
-          onRetry={query.fetchNextPage}
-        />
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          <ListPlaceholder query={query} skeleton={skeleton} emptyState={emptyState} />
+        </View>
       }
-      onEndReached={query.fetchNextPage}
-      onEndReachedThreshold={1.5}
-      refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.refresh} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       automaticallyAdjustKeyboardInsets={!isAboveBottomBar}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: query.items?.length ? 0 : 1,
         paddingHorizontal: hasScreenMargin ? spacing.screenMargin : 0,

@@ -1,16 +1,12 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isNotFoundError } from '../../api/apiError';
 import type { SpotSummary } from '../../api/types';
 import type { PagedQuery } from '../../services/usePagedQuery';
-import { RefreshControl } from '../../ui/RefreshControl';
 import { spacing } from '../../ui/theme';
-import { NextPageFooter } from '../NextPageFooter';
-import { NotAvailableState } from '../NotAvailableState';
-import { RetryState } from '../RetryState';
+import { ListPlaceholder } from '../ListPlaceholder';
+import { usePagingProps } from '../usePagingProps';
 import { SpotTile } from './SpotTile';
 import { TileGridSkeleton } from './TileGridSkeleton';
 import { TILE_COLUMN_COUNT, TILE_ROW_GAP } from './TileRow';
@@ -31,40 +27,22 @@ interface SpotGridProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'o
 export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
   const { query, emptyState, header, renderTile, listRef, ...listProps } = props;
   const insets = useSafeAreaInsets();
-  const ownListRef = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(listRef ?? ownListRef);
-
-  function renderPlaceholder(): ReactNode {
-    if (query.items) return emptyState;
-    if (isNotFoundError(query.error)) return <NotAvailableState subject="page" />;
-    return query.error ? <RetryState error={query.error} onRetry={query.refresh} /> : <TileGridSkeleton />;
-  }
+  const pagingProps = usePagingProps(query, listRef);
 
   return (
     <FlashList
       {...listProps}
-      ref={listRef ?? ownListRef}
-      data={query.items}
+      {...pagingProps}
       numColumns={TILE_COLUMN_COUNT}
-      keyExtractor={(spot) => spot.id}
       renderItem={({ item }) => (
         <View style={styles.cell}>{renderTile ? renderTile(item) : <SpotTile spot={item} />}</View>
       )}
       ListHeaderComponent={<View style={styles.fullWidth}>{header}</View>}
-      ListEmptyComponent={<View style={[styles.fullWidth, styles.placeholder]}>{renderPlaceholder()}</View>}
-      ListFooterComponent={
-        <NextPageFooter
-          isFetching={query.isFetchingNextPage}
-          hasFailed={query.isFetchNextPageError}
-          onRetry={query.fetchNextPage}
-        />
+      ListEmptyComponent={
+        <View style={[styles.fullWidth, styles.placeholder]}>
+          <ListPlaceholder query={query} skeleton={<TileGridSkeleton />} emptyState={emptyState} />
+        </View>
       }
-      onEndReached={query.fetchNextPage}
-      onEndReachedThreshold={1.5}
-      refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.refresh} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: query.items?.length ? 0 : 1,
         paddingHorizontal: spacing.screenMargin - CELL_PADDING,
