@@ -5,10 +5,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { BrandPicker } from '../../components/pickers/BrandPicker';
 import { ModelPicker } from '../../components/pickers/ModelPicker';
-import { ScrollingRow } from '../../components/search/ScrollingRow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SearchFilters } from '../../services/search/useSpotSearch';
 import { Chip } from '../../ui/Chip';
+import { ScrollingRow } from '../../ui/ScrollingRow';
 
 export type CarFilter = Pick<SearchFilters, 'brandId' | 'modelName'>;
 

@@ -1,7 +1,7 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { POPULAR_BRAND_IDS } from '@carspotting/domain/catalog/typeAhead';
 import { BrandLogo } from '../../components/BrandLogo';
-import { ScrollingRow } from '../../components/search/ScrollingRow';
+import { ScrollingRow } from '../../ui/ScrollingRow';
 import { createStylesHook, fixedColors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
