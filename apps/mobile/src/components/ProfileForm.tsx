@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getData } from '../api/apiClient';
 import { ApiRequestError, getErrorMessage } from '../api/apiError';
 import type { Me } from '../api/types';
+import { queryKeys } from '../services/cache/sharedQueries';
 import { useAdapters, useApi } from '../services/ServicesContext';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -45,7 +46,7 @@ export function ProfileForm({ me, header, submitLabel, onEdited, onSaved }: Prof
   const saveProfile = useMutation({
     mutationFn: (body: { handle: string; country: string }) => getData(api.PATCH('/v1/me', { body })),
     onSuccess: (savedMe) => {
-      queryClient.setQueryData(['me'], savedMe);
+      queryClient.setQueryData(queryKeys.me, savedMe);
       void queryClient.invalidateQueries({ refetchType: 'active' });
       onSaved?.();
     },

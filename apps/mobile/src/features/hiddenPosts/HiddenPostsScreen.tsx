@@ -1,10 +1,10 @@
-import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { parseISO } from 'date-fns/parseISO';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet } from 'react-native';
 import { getData } from '../../api/apiClient';
 import type { SpotSummary } from '../../api/types';
 import { BackHeader } from '../../components/BackHeader';
+import { formatCarName } from '../../components/formatCarName';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SpotRow, SpotRowBlocks } from '../../components/SpotRow';
@@ -32,7 +32,7 @@ function HiddenSpotRow({ spot }: { spot: SpotSummary }) {
       <Button
         isCompact
         label="Unhide"
-        accessibilityLabel={`Unhide ${spot.brandName} ${spot.modelName ?? UNKNOWN_MODEL_LABEL}`}
+        accessibilityLabel={`Unhide ${formatCarName(spot)}`}
         variant="secondary"
         isBusy={isPending}
         onPress={() => setHidden(false)}

@@ -1,11 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { getData } from '../../api/apiClient';
 import { getErrorMessage } from '../../api/apiError';
-import { queryKeys } from '../../services/cache/sharedQueries';
 import { useApi } from '../../services/ServicesContext';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useToast } from '../../ui/Toast';
+import { saveSettings } from './saveSettings';
 
 /** Moves at once, and back again when the change cannot be saved. */
 export function PlateCoverSwitch({ isEnabled }: { isEnabled: boolean }) {
@@ -14,11 +13,7 @@ export function PlateCoverSwitch({ isEnabled }: { isEnabled: boolean }) {
   const showToast = useToast();
 
   const change = useMutation({
-    async mutationFn(isPlateCoverEnabled: boolean) {
-      const savedMe = await getData(api.PATCH('/v1/me', { body: { isPlateCoverEnabled } }));
-      await queryClient.cancelQueries({ queryKey: queryKeys.me });
-      queryClient.setQueryData(queryKeys.me, savedMe);
-    },
+    mutationFn: (isPlateCoverEnabled: boolean) => saveSettings(api, queryClient, { isPlateCoverEnabled }),
     onError: (error) => showToast(getErrorMessage(error)),
   });
 

@@ -1,12 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ConfirmationOptions } from '../../adapters/dialogs';
-import { getData } from '../../api/apiClient';
 import { getErrorMessage } from '../../api/apiError';
-import { queryKeys } from '../../services/cache/sharedQueries';
 import { useAdapters, useApi } from '../../services/ServicesContext';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useToast } from '../../ui/Toast';
+import { saveSettings } from './saveSettings';
 
 const PRIVATE_CONFIRMATION: ConfirmationOptions = {
   title: 'Make your account private?',
@@ -31,9 +30,7 @@ export function PrivateAccountSwitch({ isPrivate }: { isPrivate: boolean }) {
   const change = useMutation({
     async mutationFn(newIsPrivate: boolean) {
       if (!(await dialogs.requestConfirmation(newIsPrivate ? PRIVATE_CONFIRMATION : PUBLIC_CONFIRMATION))) return;
-      const savedMe = await getData(api.PATCH('/v1/me', { body: { isPrivate: newIsPrivate } }));
-      await queryClient.cancelQueries({ queryKey: queryKeys.me });
-      queryClient.setQueryData(queryKeys.me, savedMe);
+      await saveSettings(api, queryClient, { isPrivate: newIsPrivate });
       void queryClient.invalidateQueries();
     },
     onError: (error) => showToast(getErrorMessage(error)),
