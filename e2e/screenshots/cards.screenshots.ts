@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import { RARITY_TIERS } from '../../packages/domain/src/rarityTiers';
 import { getDisplayedCard, holdCardTilted, shareDisplayedCard } from '../support/cardSteps';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/screenshotFixtures';
 import { screenshotDirectory } from '../support/screenshotSettings';
 import { fillSpotForm } from '../support/spotFormSteps';
@@ -10,10 +10,6 @@ import { fillSpotForm } from '../support/spotFormSteps';
 const CARD_ROUTE = 'GET /v1/spots/:spotId/card';
 const COLLECTION_ROUTE = 'GET /v1/users/:userId/cards';
 const SERVER_ERROR = { message: 'Something went wrong. Please try again.' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 for (const rarity of [...RARITY_TIERS].reverse()) {
   test(`${rarity} card`, async ({ app, page, api, demo, captureScreenshot }) => {

@@ -1,10 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { getButton } from '../support/locators';
 import { addPlate, PLATE_LINES } from '../support/platePhoto';
 import { expect, test } from '../support/screenshotFixtures';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function lookUpPlate(page: Page, plate: string) {
   await page.getByLabel('Dutch plate').fill(plate);

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/screenshotFixtures';
 
 const PROFILE_ROUTE = /GET .*\/v1\/users\/[0-9a-f-]+$/;
 const GARAGE_ROUTE = 'GET /v1/users/:userId/garage';
 const SERVER_ERROR = { message: 'Something went wrong. Please try again.' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
+import { getButton } from '../support/locators';
 import { expect, test as base } from '../support/screenshotFixtures';
 
 const ROTTERDAM_GPS = {
@@ -19,10 +20,6 @@ const test = base.extend<{ loadPorschePhotos: () => Promise<Buffer[]> }>({
     await use(() => Promise.all(photos.slice(0, 2).map(loadPhoto)));
   },
 });
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function addGpsPosition(photo: Buffer): Promise<Buffer> {
   return sharp(photo).withExif({ IFD3: ROTTERDAM_GPS }).jpeg().toBuffer();

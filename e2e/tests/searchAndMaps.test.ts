@@ -1,12 +1,9 @@
 import { COPY_NUMBERED_SPOTS_SQL } from '../../apps/api/test/numberedSpots';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const AMSTERDAM = { lat: 52.37, lng: 4.89, locationSource: 'manual', localityName: 'Amsterdam' };
 const FERRARI_PIN = 'Pin: Ferrari F40 in Amsterdam';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openDiscoverMap(page) {
   await page.getByRole('tab', { name: 'Discover' }).click();

@@ -11,7 +11,7 @@ export async function createNumberedSpots(api: TestApi, owner: TestUser, spotCou
   await api.queryRows(COPY_NUMBERED_SPOTS_SQL, [spot.id, spotCount]);
 }
 
-export async function selectTab(name: string) {
+export async function selectTab(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('tab', { name }));
 }
 

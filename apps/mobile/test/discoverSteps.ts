@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { selectTab } from './browseSteps';
 import { createTestApi, type TestApi, type TestUser } from './createTestApi';
 import { renderApp } from './renderApp';
 
@@ -20,7 +21,7 @@ export async function createCommunity(cars: object[]) {
 }
 
 export async function openDiscoverTab() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Discover' }));
+  await selectTab('Discover');
 }
 
 export async function renderDiscover(api: TestApi, user: TestUser) {

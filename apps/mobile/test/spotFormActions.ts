@@ -42,3 +42,17 @@ export async function addFirstPhoto(sourceLabel: 'Choose from library' | 'Take p
   await pressButton(sourceLabel);
   await screen.findByRole('button', { name: 'Photo 1, cover' });
 }
+
+/** Opens the form from the Garage and enters one photo and the brand Porsche. */
+export async function fillSpotForm() {
+  await pressButton('Add spot');
+  await addFirstPhoto();
+  await pressButton('Set brand to Porsche');
+}
+
+/** Adds a Porsche from the Garage, and ends on its detail screen. */
+export async function addPhotoAndBrandSpot() {
+  await fillSpotForm();
+  await pressButton('Save spot');
+  await screen.findByRole('heading', { name: 'Unknown model' });
+}

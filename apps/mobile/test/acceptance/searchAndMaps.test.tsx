@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AMSTERDAM, createNumberedSpots, listLabels, renderSearch, scrollList, selectTab } from '../browseSteps';
 import { createTestApi } from '../createTestApi';
 import { renderApp } from '../renderApp';
-import { pressButton } from '../spotFormActions';
-import { addPhotoAndBrandSpot } from '../spotSteps';
+import { addPhotoAndBrandSpot, pressButton } from '../spotFormActions';
 
 const RESULT_PATTERN = /^Porsche Result/;
 

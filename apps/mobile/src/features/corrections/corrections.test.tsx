@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { selectTab } from '../../../test/browseSteps';
 import { renderApp } from '../../../test/renderApp';
 import { renderRoute } from '../../../test/renderRoute';
 import { createSpotScenario, renderSpotDetail } from '../../../test/socialSteps';
@@ -25,10 +26,6 @@ async function renderSheet(fieldLabel: string) {
   await pressButton(fieldLabel);
   const listCorrections = () => api.queryRows('select field, "newValue", "newModelName", reason from correction');
   return { ...app, listCorrections };
-}
-
-async function selectTab(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
 describe('correction sheet', () => {

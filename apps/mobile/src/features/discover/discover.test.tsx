@@ -11,8 +11,7 @@ import {
 } from '../../../test/discoverSteps';
 import { renderApp } from '../../../test/renderApp';
 import { renderSpotDetail } from '../../../test/socialSteps';
-import { chooseSheetAction } from '../../../test/spotFormActions';
-import { addPhotoAndBrandSpot, pressButton } from '../../../test/spotSteps';
+import { addPhotoAndBrandSpot, chooseSheetAction, pressButton } from '../../../test/spotFormActions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
