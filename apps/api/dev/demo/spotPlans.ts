@@ -4,6 +4,7 @@ import { MAIN_GARAGE_SIZE, type DemoCar } from './demoCar';
 import { calculatePastTime, getCyclicItem, type DemoContext } from './demoContext';
 import { listDemoLocations, type DemoLocation } from './demoLocations';
 import { DEMO_STORIES, type DemoStory } from './demoStories';
+import { addRepeatedSighting } from './repeatedSighting';
 
 const OTHER_ACCOUNTS = DEMO_ACCOUNTS.filter((account) => account !== MAIN_DEMO_ACCOUNT);
 
@@ -44,7 +45,7 @@ function assignCar(carIndex: number): Assignment {
   };
 }
 
-/** Plans one spot for each of `cars`, oldest first. */
+/** Plans one spot for each of `cars` and a second one for one car, oldest first. */
 export function planSpots(context: DemoContext, cars: DemoCar[]): SpotPlan[] {
   const plans = cars.map((car, index): SpotPlan => {
     const { owner, locationIndex, daysAgo } = assignCar(index);
@@ -61,5 +62,5 @@ export function planSpots(context: DemoContext, cars: DemoCar[]): SpotPlan[] {
       story: getCyclicItem(DEMO_STORIES, index),
     };
   });
-  return plans.sort((first, second) => first.time.getTime() - second.time.getTime());
+  return addRepeatedSighting(context, plans).sort((first, second) => first.time.getTime() - second.time.getTime());
 }

@@ -33,15 +33,6 @@ async function seedFollows(context: DemoContext): Promise<void> {
   await context.sendRequest(getDemoUser(context, 'night_shift'), 'POST', acceptUrl);
 }
 
-/** Only a private account gets requests, and the route that turns it public accepts them, so this sets the column. */
-async function seedFollowRequest(context: DemoContext, followee: DemoUser): Promise<void> {
-  const update = context.dependencies.db.updateTable('user').where('id', '=', followee.id);
-  context.clock.setTime(calculatePastTime(context, 0, 0.8));
-  await update.set({ isPrivate: true }).execute();
-  await followUser(context, getDemoUser(context, 'canyon_carla'), followee);
-  await update.set({ isPrivate: false }).execute();
-}
-
 /** The blocked account has no spots, so the block hides no other demo data. */
 async function seedBlock({ dependencies, sendRequest }: DemoContext, blocker: DemoUser): Promise<void> {
   const blockedUser = await dependencies.db
@@ -52,12 +43,11 @@ async function seedBlock({ dependencies, sendRequest }: DemoContext, blocker: De
   await sendRequest(blocker, 'PUT', `/v1/users/${blockedUser.id}/block`);
 }
 
-/** Adds follows, and gives the main account a follow request, a blocked user and a hidden spot. */
+/** Adds follows, and gives the main account a blocked user and a hidden spot. */
 export async function seedRelationships(context: DemoContext): Promise<void> {
   const mainUser = getDemoUser(context, MAIN_DEMO_ACCOUNT.handle);
   await seedFollows(context);
   await seedBlock(context, mainUser);
-  await seedFollowRequest(context, mainUser);
 
   const oldestSpot = context.spots.find((spot) => spot.ownerId === mainUser.id);
   if (!oldestSpot) return;
