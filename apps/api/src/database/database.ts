@@ -11,6 +11,8 @@ export type DatabaseTransaction = Transaction<DatabaseSchema>;
 const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** A new connection has to plan every prepared statement again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 180_000;
 const MAX_TRANSACTION_ATTEMPTS = 5;
 const DEADLOCK_ERROR_CODE = '40P01';
 const FOREIGN_KEY_VIOLATION_ERROR_CODE = '23503';
@@ -29,6 +31,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     options: PLANNER_OPTIONS,
     types: createTypeOverrides(),
   });

@@ -16,13 +16,18 @@ export type UserIdOperand = string | Expression<string>;
  */
 export type SpotScope = 'viewable' | 'listed' | 'featured';
 
-/** Matches when neither user blocks the other. The blocks are read once for each `firstUserId`, so pass the viewer there. */
-export function buildNoBlockFilter(firstUserId: UserIdOperand, secondUserId: UserIdOperand): Expression<SqlBool> {
-  return sql<SqlBool>`${secondUserId} <> all(array(
-    select "blockedId" from block where "blockerId" = ${firstUserId}
+/** Builds the array of the users who block `userId` or whom `userId` blocks. */
+export function buildBlockedUserIds(userId: UserIdOperand): Expression<string[]> {
+  return sql<string[]>`array(
+    select "blockedId" from block where "blockerId" = ${userId}
     union all
-    select "blockerId" from block where "blockedId" = ${firstUserId}
-  ))`;
+    select "blockerId" from block where "blockedId" = ${userId}
+  )`;
+}
+
+/** Matches when neither user blocks the other. The blocks are read once per `firstUserId`, so pass the viewer there. */
+export function buildNoBlockFilter(firstUserId: UserIdOperand, secondUserId: UserIdOperand): Expression<SqlBool> {
+  return sql<SqlBool>`${secondUserId} <> all(${buildBlockedUserIds(firstUserId)})`;
 }
 
 export function buildActiveFollowFilter(followerId: UserIdOperand, followeeId: UserIdOperand): Expression<SqlBool> {
@@ -66,6 +71,11 @@ export function buildSpotVisibilityFilter(viewerId: UserIdOperand, scope: SpotSc
   if (scope === 'listed') return sql<SqlBool>`(spot.visibility = 'public' and ${isShared} and ${isViewable})`;
   return sql<SqlBool>`(${isPublic} and ${isShared} and ${isViewable})`;
 }
+
+/** The condition of the `spot_listed_*` indexes. It selects candidates, which still need the visibility rule. */
+export const LISTED_CANDIDATE_FILTER = sql<SqlBool>`(
+  spot.visibility = 'public' and not spot.hidden and spot."removedAt" is null
+)`;
 
 /** Starts every query that reads spots for a viewer. */
 export function selectVisibleSpots(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {

@@ -1,6 +1,7 @@
 import { CORRECTION_QUORUM } from '@carspotting/domain/corrections';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import {
   buildPage,
   buildTimeCursorFilter,
@@ -21,6 +22,7 @@ async function fetchPage(viewer: Viewer, query: CorrectionQuery, order: 'asc' | 
     .orderBy('correction.createdAt', order)
     .orderBy('correction.id', order)
     .limit(PAGE_QUERY_LIMIT)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,
@@ -86,5 +88,5 @@ export function listSpotsWithoutModel(db: Database, viewer: Viewer, cursor?: str
     .where('spot.modelName', 'is', null)
     .where('spot.ownerId', '!=', viewer.viewerId)
     .where((eb) => eb.not(hasProposedModel));
-  return fetchSpotPage(viewer, query, cursor);
+  return fetchSpotPage(viewer, query.modifyEnd(PREPARED_STATEMENT), cursor);
 }

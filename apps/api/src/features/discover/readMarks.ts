@@ -1,5 +1,6 @@
 import { min } from 'date-fns/min';
 import { sql } from 'kysely';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { createSpotNotFoundError, getVisibleSpot, selectVisibleSpots } from '../../services/visibility';
 import { NEW_SPOT_MAX_AGE_MS } from './newSpots';
@@ -16,6 +17,7 @@ export async function markSpotRead({ db, clock }: ApiDependencies, userId: strin
     .expression(mark)
     .onConflict((conflict) => conflict.columns(['userId', 'spotId']).doUpdateSet({ createdAt }))
     .returning('spotId')
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   if (!row) throw createSpotNotFoundError(spotId);
 }

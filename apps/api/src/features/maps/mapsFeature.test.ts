@@ -165,6 +165,15 @@ test('shows an older group beside one of 700 newer spots', async () => {
   ]);
 });
 
+test('shows an older group behind 700 newer spots that the viewer may not see', async () => {
+  const { api, owner, viewer, fetchPins } = await createScenario();
+  const visibleSpot = await api.createSpot(await api.createUser(), TOKYO);
+  await copySpot(api, await api.createSpot(owner, AMSTERDAM), 699);
+  await api.blockUser({ blocker: viewer, blocked: owner });
+
+  expect(await fetchPins()).toMatchObject([{ properties: { newestSpot: { id: visibleSpot.id } } }]);
+});
+
 test("previews the viewer's country when it has pins", async () => {
   const { api, owner, viewer } = await createScenario();
   for (const location of [AMSTERDAM, UTRECHT, TOKYO]) await api.createSpot(owner, location);

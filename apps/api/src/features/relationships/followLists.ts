@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import {
   buildListedUser,
@@ -28,7 +29,10 @@ export async function fetchFollowPage(
   { viewerId, publicUrl }: Viewer,
   { listName, userId, cursor }: FollowListRequest,
 ): Promise<Page<ListedUser>> {
-  const listOwner = await selectListedUsers(db, viewerId).where('user.id', '=', userId).executeTakeFirst();
+  const listOwner = await selectListedUsers(db, viewerId)
+    .where('user.id', '=', userId)
+    .modifyEnd(PREPARED_STATEMENT)
+    .executeTakeFirst();
   if (!listOwner) throw createUserNotFoundError(userId);
   if (!canSeeAccountDetails(viewerId, listOwner)) return { items: [], nextCursor: null };
 
@@ -42,6 +46,7 @@ export async function fetchFollowPage(
     .orderBy('link.createdAt', 'desc')
     .orderBy(listedColumn, 'desc')
     .limit(PAGE_QUERY_LIMIT)
+    .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildPage(
     rows,

@@ -1,6 +1,6 @@
 import { findBrand, getBrandName, listBrands, resolveModel } from '@carspotting/domain/catalog/catalog';
 import { getCountryName, listCountries } from '@carspotting/domain/countries';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import { findCountryPreview } from '../../services/maps/mapPreview';
 import {
@@ -12,23 +12,41 @@ import {
   type VisibleSpotQuery,
 } from '../../services/spots/spotCounts';
 import type { Viewer } from '../../services/viewer';
-import { selectVisibleSpots } from '../../services/visibility';
+import { buildBlockedUserIds, selectVisibleSpots } from '../../services/visibility';
 import type { BrandCategory, BrandPage, CountryCategory, CountryPage } from './categorySchemas';
 
 const COUNTRIES = listCountries();
 
 type CategoryColumn = 'spot.publicCountryCode' | 'spot.brandId' | 'spot.modelKey';
 
+/** Twice the count limit, so that spots withdrawn since the last refresh of `categoryReach` do not matter. */
+const MIN_CAPPED_OWNER_COUNT = 2 * SMALL_COUNT_LIMIT;
+
+export async function refreshCategoryReach(db: Database): Promise<void> {
+  await sql`refresh materialized view concurrently "categoryReach"`.execute(db);
+}
+
+/** Matches a `category` with so many owners that its count is capped, whichever of them `viewerId` may not see. */
+function buildCappedCategoryFilter(viewerId: string, column: CategoryColumn): Expression<SqlBool> {
+  return sql<SqlBool>`(
+    select "ownerCount" from "categoryReach" reach where reach."columnName" = ${column} and reach.key = category.key
+  ) >= ${MIN_CAPPED_OWNER_COUNT} + cardinality(${buildBlockedUserIds(viewerId)})`;
+}
+
 /** Adds to each of `categories` the number of `spots` whose `column` equals its `key`. Omits those without spots. */
 async function countSpotsByCategory<Category extends { key: string }>(
   db: Database,
+  viewerId: string,
   spots: VisibleSpotQuery,
   column: CategoryColumn,
   categories: Category[],
 ): Promise<(Category & CappedCount)[]> {
   const spotCount = buildBoundedCount(spots.where(column, '=', sql.ref<string>('category.key')), SMALL_COUNT_LIMIT);
   const { rows } = await sql<{ key: string; spotCount: number }>`
-    select key, ${spotCount} as "spotCount" from unnest(${categories.map(({ key }) => key)}::text[]) as category (key)
+    select key, case
+      when ${buildCappedCategoryFilter(viewerId, column)} then ${sql.lit(SMALL_COUNT_LIMIT + 1)} else ${spotCount}
+    end as "spotCount"
+    from unnest(${categories.map(({ key }) => key)}::text[]) as category (key)
   `.execute(db);
   const countsByKey = new Map(rows.map((row) => [row.key, row.spotCount]));
   return categories
@@ -46,13 +64,19 @@ async function countSpots(db: Database, spots: VisibleSpotQuery): Promise<Capped
 /** Lists the countries that have listed spots, in alphabetical order. */
 export function listCountryCategories(db: Database, viewerId: string): Promise<CountryCategory[]> {
   const countries = COUNTRIES.map(({ code, name }) => ({ key: code, countryCode: code, name }));
-  return countSpotsByCategory(db, selectVisibleSpots(db, viewerId, 'listed'), 'spot.publicCountryCode', countries);
+  return countSpotsByCategory(
+    db,
+    viewerId,
+    selectVisibleSpots(db, viewerId, 'listed'),
+    'spot.publicCountryCode',
+    countries,
+  );
 }
 
 /** Lists the brands that have listed spots, in the catalog's order. */
 export function listBrandCategories(db: Database, viewerId: string): Promise<BrandCategory[]> {
   const brands = listBrands().map(({ id, name }) => ({ key: id, brandId: id, name }));
-  return countSpotsByCategory(db, selectVisibleSpots(db, viewerId, 'listed'), 'spot.brandId', brands);
+  return countSpotsByCategory(db, viewerId, selectVisibleSpots(db, viewerId, 'listed'), 'spot.brandId', brands);
 }
 
 export async function getCountryPage(db: Database, viewer: Viewer, countryCode: string): Promise<CountryPage> {
@@ -69,7 +93,7 @@ export async function getBrandPage(db: Database, viewerId: string, brandId: stri
   }));
   const [count, models] = await Promise.all([
     countSpots(db, spots),
-    countSpotsByCategory(db, spots, 'spot.modelKey', catalogModels),
+    countSpotsByCategory(db, viewerId, spots, 'spot.modelKey', catalogModels),
   ]);
   models.sort((first, second) => second.spotCount - first.spotCount);
   return { brandId, name: getBrandName(brandId), ...count, models };

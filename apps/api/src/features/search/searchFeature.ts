@@ -7,7 +7,13 @@ import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { buildPageSchema, pageQuerySchema } from '../../http/pagination';
 import { buildFilterSchema } from '../../http/querySchemas';
 import { spotSummarySchema } from '../../services/spots/spotSchemas';
-import { getBrandPage, getCountryPage, listBrandCategories, listCountryCategories } from './categories';
+import {
+  getBrandPage,
+  getCountryPage,
+  listBrandCategories,
+  listCountryCategories,
+  refreshCategoryReach,
+} from './categories';
 import { brandCategorySchema, brandPageSchema, countryCategorySchema, countryPageSchema } from './categorySchemas';
 import { deleteUnusedSearchWords } from './searchTerms';
 import { searchSpots } from './spotSearch';
@@ -58,6 +64,12 @@ function registerSearchRoutes(server: ApiServer, { db }: ApiDependencies): void 
 
 export const searchFeature: ApiFeature = {
   registerRoutes: registerSearchRoutes,
-  createTasks: ({ db }) => ({ deleteUnusedSearchWords: () => deleteUnusedSearchWords(db) }),
-  cronItems: [{ task: 'deleteUnusedSearchWords', match: '40 2 * * *' }],
+  createTasks: ({ db }) => ({
+    deleteUnusedSearchWords: () => deleteUnusedSearchWords(db),
+    refreshCategoryReach: () => refreshCategoryReach(db),
+  }),
+  cronItems: [
+    { task: 'deleteUnusedSearchWords', match: '40 2 * * *' },
+    { task: 'refreshCategoryReach', match: '35 * * * *' },
+  ],
 };

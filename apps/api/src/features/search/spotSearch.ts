@@ -6,6 +6,7 @@ import { buildTimeCursorFilter, PAGE_SIZE, type Page } from '../../http/paginati
 import type { SpotSummary } from '../../services/spots/spotSchemas';
 import { fetchSpotPage, selectSpotSummaries, type SpotSummaryQuery } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
+import { LISTED_CANDIDATE_FILTER } from '../../services/visibility';
 import { buildTextQuery, listSimilarWords, splitSearchWords } from './searchTerms';
 
 /** A lone `#` is the start of a tag that is still being typed. */
@@ -43,7 +44,7 @@ async function fetchMatches(
   const isMatch = sql<SqlBool>`spot."searchVector" @@ ${textQuery}::tsquery`;
   const isNewestMatch = sql<SqlBool>`spot.id = any(array(
     select id from spot
-    where ${isMatch} and visibility = 'public' and not hidden and "removedAt" is null
+    where ${isMatch} and ${LISTED_CANDIDATE_FILTER}
       and ${buildTimeCursorFilter(cursor, 'spot.createdAt', 'spot.id')}
     order by "createdAt" desc, id desc limit ${sql.lit(CANDIDATE_COUNT)}
   ))`;

@@ -5,7 +5,7 @@ import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildBoundedCount, buildCappedCount, SMALL_COUNT_LIMIT } from '../spots/spotCounts';
 import { selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
-import { selectVisibleSpots } from '../visibility';
+import { buildSpotVisibilityFilter, LISTED_CANDIDATE_FILTER, selectVisibleSpots } from '../visibility';
 import { buildBoundingBoxFilter, type BoundingBox } from './boundingBox';
 import type { DiscoverMap } from './mapSchemas';
 import { buildMapSpot } from './mapSpots';
@@ -27,13 +27,19 @@ function buildGroupId({ latThousandths, lngThousandths }: PublicCoordinates): st
   return `${latThousandths},${lngThousandths}`;
 }
 
+/** Visibility is a column, not a filter, so that only the rows within the limit are joined with their owners. */
 function selectLocatedSpots(db: Database, viewerId: string, { boundingBox, countryCode }: MapGroupFilter) {
-  let query = selectVisibleSpots(db, viewerId, 'listed').where('spot.publicLatThousandths', 'is not', null);
+  const isVisible = sql<boolean>`(
+    select ${buildSpotVisibilityFilter(viewerId, 'listed')} from "user" owner where owner.id = spot."ownerId"
+  )`;
+  let query = db.selectFrom('spot').where(LISTED_CANDIDATE_FILTER).where('spot.publicLatThousandths', 'is not', null);
   if (boundingBox) query = query.where(buildBoundingBoxFilter(boundingBox));
   if (countryCode) query = query.where('spot.publicCountryCode', '=', countryCode);
   return query
     .select([
       'spot.id as newestSpotId',
+      'spot.createdAt',
+      isVisible.as('isVisible'),
       'spot.publicLatThousandths as latThousandths',
       'spot.publicLngThousandths as lngThousandths',
     ])
@@ -42,20 +48,25 @@ function selectLocatedSpots(db: Database, viewerId: string, { boundingBox, count
     .orderBy('spot.id', 'desc');
 }
 
-/** Reads spots newest first. A further batch, without the groups found so far, is needed only after large groups. */
+/** Reads spots newest first. A further batch, without the groups found so far, follows large groups or invisible spots. */
 async function listGroupLocations(db: Database, viewerId: string, filter: MapGroupFilter): Promise<GroupLocation[]> {
   const batchSize = filter.groupLimit * BATCH_SIZE_FACTOR;
   const locationsById = new Map<string, GroupLocation>();
-  while (locationsById.size < filter.groupLimit) {
+  let lastRow: { createdAt: Date; newestSpotId: string } | undefined;
+  do {
     let query = selectLocatedSpots(db, viewerId, filter).limit(batchSize);
-    if (locationsById.size > 0) {
+    if (lastRow) {
       const groupId = sql`spot."publicLatThousandths" || ',' || spot."publicLngThousandths"`;
-      query = query.where(sql<SqlBool>`${groupId} <> all(${[...locationsById.keys()]}::text[])`);
+      query = query
+        .where(sql<SqlBool>`(spot."createdAt", spot.id) < (${lastRow.createdAt}, ${lastRow.newestSpotId})`)
+        .where(sql<SqlBool>`${groupId} <> all(${[...locationsById.keys()]}::text[])`);
     }
     const rows = await query.execute();
-    for (const row of rows) if (!locationsById.has(buildGroupId(row))) locationsById.set(buildGroupId(row), row);
-    if (rows.length < batchSize) break;
-  }
+    for (const row of rows) {
+      if (row.isVisible && !locationsById.has(buildGroupId(row))) locationsById.set(buildGroupId(row), row);
+    }
+    lastRow = rows[batchSize - 1];
+  } while (lastRow && locationsById.size < filter.groupLimit);
   return [...locationsById.values()].slice(0, filter.groupLimit);
 }
 
