@@ -36,6 +36,7 @@ export function createFakeAdapters(apiUrl: string) {
       shareLink: jest.fn(async () => {}),
       shareImage: jest.fn(async () => {}),
       shareDownload: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
     },
     textRecognizer: { recognizeLines: jest.fn(async () => []) },
   } satisfies AppAdapters;

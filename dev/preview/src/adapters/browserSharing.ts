@@ -20,4 +20,7 @@ export const browserSharing: Sharing = {
   async shareDownload(url, headers, fileName) {
     downloadBlob(await fetchBlob(url, headers), fileName);
   },
+
+  // A browser download belongs to the user, and leaves no temporary file.
+  async deleteSharedFiles() {},
 };

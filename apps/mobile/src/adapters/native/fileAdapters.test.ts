@@ -190,6 +190,15 @@ describe('sharing', () => {
     expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/data\.zip$/), { mimeType: 'application/zip' });
   });
 
+  test('deletes shared files on request', async () => {
+    const sharing = createNativeSharing();
+    await sharing.shareImage(new Uint8Array([137, 80]), 'card.png', link);
+
+    await sharing.deleteSharedFiles();
+
+    expect(new Directory(Paths.cache).list()).toEqual([]);
+  });
+
   test('deletes shared files at the next start', async () => {
     await createNativeSharing().shareImage(new Uint8Array([137, 80]), 'card.png', link);
 

@@ -8,14 +8,19 @@ function formatLinkAsText({ message, url }: SharedLink): string {
 }
 
 export function createNativeSharing(): Sharing {
-  // A receiving app can still read a file after the share sheet has closed, so files stay until the next start.
+  // A receiving app can still read a file after the share sheet has closed, so files stay until a start or a sign-out.
   const shareDirectory = new Directory(Paths.cache, 'shared');
-  if (shareDirectory.exists) shareDirectory.delete();
+
+  function deleteShareDirectory(): void {
+    if (shareDirectory.exists) shareDirectory.delete();
+  }
 
   function prepareFile(fileName: string): File {
     shareDirectory.create({ idempotent: true });
     return new File(shareDirectory, fileName);
   }
+
+  deleteShareDirectory();
 
   return {
     async shareLink(link) {
@@ -36,5 +41,7 @@ export function createNativeSharing(): Sharing {
       const downloadedFile = await File.downloadFileAsync(url, prepareFile(fileName), { headers, idempotent: true });
       await shareAsync(downloadedFile.uri, { mimeType });
     },
+
+    deleteSharedFiles: async () => deleteShareDirectory(),
   };
 }

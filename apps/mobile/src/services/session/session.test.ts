@@ -96,6 +96,14 @@ describe('signing out', () => {
     expect(adapters.device.clearImageCache).toHaveBeenCalledTimes(1);
   });
 
+  test.each(['signOut', 'eraseAccount'] as const)('by %s deletes a downloaded export', async (methodName) => {
+    const { adapters, services } = await startSignedInServices();
+
+    await services.session[methodName]();
+
+    expect(adapters.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   async function switchAccountWithUnsentWork() {
     const phone = await startSignedInServices();
     phone.network.setOnline(false);
@@ -113,6 +121,14 @@ describe('signing out', () => {
     const { store } = services.session.getValue().account;
 
     expect([...store.drafts.getValue(), ...store.queuedSpots.getValue()]).toEqual([]);
+  });
+
+  test('shows the next account no cached response', async () => {
+    const { user, services } = await switchAccountWithUnsentWork();
+
+    const { queryClient } = services.session.getValue().account;
+
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain(user.id);
   });
 
   test('keeps drafts and queued spots until their account returns', async () => {

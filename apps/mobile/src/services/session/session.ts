@@ -33,7 +33,7 @@ export interface Session extends Observable<SessionState> {
 }
 
 export function createSession(environment: AccountEnvironment, api: ApiClient, revoker: SessionRevoker): Session {
-  const { secureStore, device, pushNotifications } = environment.adapters;
+  const { secureStore, device, pushNotifications, sharing } = environment.adapters;
   const state = createObservable(SIGNED_OUT);
   const runSerially = createSerialExecutor();
 
@@ -73,7 +73,11 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     await revoker.enqueueToken(token);
     await secureStore.deleteItem(STORAGE_KEY);
     state.setValue(SIGNED_OUT);
-    await Promise.all([account.close({ shouldClearCache: true }), device.clearImageCache()]);
+    await Promise.all([
+      account.close({ shouldClearCache: true }),
+      device.clearImageCache(),
+      sharing.deleteSharedFiles(),
+    ]);
     // The server deletes the push token with the session. A launcher without badges does not fail the sign-out.
     await Promise.allSettled([pushNotifications.dismissAllNotifications(), pushNotifications.setBadgeCount(0)]);
   }
