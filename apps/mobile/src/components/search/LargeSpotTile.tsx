@@ -10,6 +10,7 @@ import { createStylesHook, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatCarName } from '../formatCarName';
 import { LikeCount } from '../likes/LikeCount';
+import { useLikeDescription } from '../likes/useLikeDescription';
 import { RarityDiamonds } from '../RarityDiamonds';
 import { RemoteImage } from '../RemoteImage';
 
@@ -18,8 +19,14 @@ const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 
 /** A full-width tile with the car's name on the photo. */
 export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (spot: SpotSummary) => void }) {
   const styles = useStyles();
+  const likeDescription = useLikeDescription(spot);
   return (
-    <Touchable aria-label={formatCarName(spot)} onPress={() => onPress(spot)} style={styles.tile}>
+    <Touchable
+      aria-label={formatCarName(spot)}
+      accessibilityValue={{ text: likeDescription }}
+      onPress={() => onPress(spot)}
+      style={styles.tile}
+    >
       <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />
       {isSpecialRarity(spot.rarity) && (
         <View style={styles.rarity}>

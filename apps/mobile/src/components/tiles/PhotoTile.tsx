@@ -19,6 +19,8 @@ interface PhotoTileProps {
   rarity?: Rarity;
   /** Drawn at the end of the title's line. */
   titleAccessory?: ReactNode;
+  /** What a screen reader says for `titleAccessory`. */
+  accessoryDescription?: string;
   caption?: string;
   captionLineCount?: number;
   /** Drawn over the photo and outside the tile's button, so it can hold a button of its own. */
@@ -36,6 +38,7 @@ export function PhotoTile(props: PhotoTileProps) {
     <View>
       <Touchable
         aria-label={`${brandName} ${title}`}
+        accessibilityValue={{ text: props.accessoryDescription }}
         accessibilityHint={joinDetails([specialRarity, caption])}
         onPress={() => onPress()}
       >

@@ -6,6 +6,21 @@ import { startSignedInServices } from '../../../test/startServices';
 import { ServicesProvider } from '../../services/ServicesContext';
 import { SpotTile } from './SpotTile';
 
+test('tells a screen reader the like count with the name of the car', async () => {
+  const { api, services } = await startSignedInServices();
+  const spot = { ...(await api.createSpot(await api.createUser())), likeCount: 3 };
+
+  render(
+    <ServicesProvider services={services}>
+      <NavigationContainer>
+        <SpotTile spot={spot} />
+      </NavigationContainer>
+    </ServicesProvider>,
+  );
+
+  expect(await screen.findByLabelText('Porsche Unknown model')).toHaveAccessibilityValue({ text: '3 likes' });
+});
+
 test('a like re-renders only the tile of its spot', async () => {
   const { api, account, services } = await startSignedInServices();
   const owner = await api.createUser();

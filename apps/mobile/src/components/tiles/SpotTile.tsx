@@ -5,6 +5,7 @@ import type { SpotSummary } from '../../api/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Badge } from '../../ui/Badge';
 import { LikeCount } from '../likes/LikeCount';
+import { useLikeDescription } from '../likes/useLikeDescription';
 import { RemoteImage } from '../RemoteImage';
 import { PhotoTile } from './PhotoTile';
 
@@ -20,6 +21,7 @@ interface SpotTileProps {
 export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
   const { spot, caption, captionLineCount, isBrandHidden, onPress } = props;
   const navigation = useAppNavigation();
+  const likeDescription = useLikeDescription(spot);
   return (
     <PhotoTile
       photo={<RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />}
@@ -28,6 +30,7 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
       isBrandHidden={isBrandHidden}
       rarity={spot.rarity}
       titleAccessory={<LikeCount spot={spot} />}
+      accessoryDescription={likeDescription}
       caption={caption}
       captionLineCount={captionLineCount}
       overlay={spot.hidden && <Badge label="Hidden" icon={EyeOff} style={styles.hiddenBadge} />}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { SpotSummary } from '../../../api/types';
 import { formatCarName } from '../../../components/formatCarName';
 import { LikeCount } from '../../../components/likes/LikeCount';
+import { useLikeDescription } from '../../../components/likes/useLikeDescription';
 import { Text } from '../../../ui/Text';
 import { radii } from '../../../ui/theme';
 import { CarTitle } from '../CarTitle';
@@ -9,8 +10,13 @@ import { SpotLink } from '../SpotLink';
 import { PhotoFooter, Thumbnail } from '../Thumbnail';
 
 export function RankedCard({ spot, rank }: { spot: SpotSummary; rank: number }) {
+  const likeDescription = useLikeDescription(spot);
   return (
-    <SpotLink spot={spot} aria-label={`Number ${rank}: ${formatCarName(spot)}`}>
+    <SpotLink
+      spot={spot}
+      aria-label={`Number ${rank}: ${formatCarName(spot)}`}
+      accessibilityValue={{ text: likeDescription }}
+    >
       <Thumbnail source={spot} style={styles.photo}>
         <PhotoFooter>
           <Text variant="title" color="accent">
