@@ -1,6 +1,8 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image, type ImageErrorEventData, type ImageProps } from 'expo-image';
 import { useMemo } from 'react';
+import { useServices } from '../services/ServicesContext';
 import { useAuthHeaders } from '../services/session/sessionHooks';
+import { revalidateFailedPhoto } from '../services/spots/failedPhotos';
 
 const FADE_DURATION_MS = 160;
 
@@ -11,10 +13,18 @@ interface RemoteImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
 }
 
 /** Loads an image with the session's token, caches it on disk, and fades to it from its ThumbHash. */
-export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...props }: RemoteImageProps) {
+export function RemoteImage({ url, thumbHash, contentFit = 'cover', onError, ...props }: RemoteImageProps) {
+  const { session, connection } = useServices();
   const headers = useAuthHeaders();
   const source = useMemo(() => ({ uri: url, headers }), [url, headers]);
   const placeholder = useMemo(() => (thumbHash ? { thumbhash: thumbHash } : undefined), [thumbHash]);
+
+  function handleError(event: ImageErrorEventData): void {
+    onError?.(event);
+    const { account } = session.getValue();
+    if (account && connection.isHealthy.getValue()) void revalidateFailedPhoto(account, url);
+  }
+
   return (
     <Image
       accessibilityLabel=""
@@ -25,6 +35,7 @@ export function RemoteImage({ url, thumbHash, contentFit = 'cover', ...props }: 
       cachePolicy="memory-disk"
       recyclingKey={url}
       transition={FADE_DURATION_MS}
+      onError={handleError}
       {...props}
     />
   );

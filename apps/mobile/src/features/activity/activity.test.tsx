@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { createTestApi } from '../../../test/createTestApi';
 import { createSignedInAdapters, renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/spotFormActions';
+import { getNotificationRoute } from '../../navigation/notificationRoutes';
 
 /** `user` owns one Porsche 911. Each `receive…` function acts as a new user with `handle`. */
 async function createOwner(columns = {}) {
@@ -119,6 +120,37 @@ describe('badge', () => {
 
     expect(await screen.findByRole('tab', { name: 'Activity, 1 unread' })).toBeOnTheScreen();
   });
+});
+
+test('a new notification brings the HP in the Garage up to date', async () => {
+  const { api, user, spot, receiveLike } = await createOwner();
+  const { adapters } = await renderApp(api, { user });
+  await screen.findByText('30 HP');
+  await waitFor(() => expect(adapters.pushNotifications.setBadgeCount).toHaveBeenCalledWith(0));
+
+  await receiveLike('anna');
+  act(() => adapters.pushNotifications.receiveMessage({ type: 'like', refId: spot.id }));
+
+  expect(await screen.findByText('32 HP')).toBeOnTheScreen();
+});
+
+test.each([
+  ['like', 'SpotDetail', { spotId: 'ref' }],
+  ['comment', 'Comments', { spotId: 'ref' }],
+  ['follow', 'UserProfile', { userId: 'ref' }],
+  ['followRequest', 'UserProfile', { userId: 'ref' }],
+  ['followAccepted', 'UserProfile', { userId: 'ref' }],
+  ['codWin', 'SpotDetail', { spotId: 'ref' }],
+  ['correctionProposed', 'SpotCorrections', { spotId: 'ref' }],
+  ['correctionApplied', 'SpotDetail', { spotId: 'ref' }],
+  ['correctionClosed', 'Corrections', { listName: 'own' }],
+  ['contentRemoved', 'SpotDetail', { spotId: 'ref' }],
+  ['contentRestored', 'SpotDetail', { spotId: 'ref' }],
+  ['accountSuspended', 'CommunityRules', undefined],
+  ['accountReinstated', 'CommunityRules', undefined],
+  ['moderationWork', 'Moderation', { listName: 'reports' }],
+])('a tap on a %s notification opens %s', (type, name, params) => {
+  expect(getNotificationRoute({ type, refId: 'ref' })).toEqual({ name, params });
 });
 
 describe('push', () => {

@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { startSignedInServices } from '../../../test/startServices';
+import { buildProfileQuery } from '../people/peopleQueries';
 import { removeSpotFromCache, removeUserFromCache } from './cacheRemoval';
 import { createQueryClient } from './queryClient';
 import { MAX_CACHED_CHARACTERS, MAX_CACHED_QUERIES } from './queryPersistence';
@@ -104,6 +105,17 @@ describe('removal from the cache', () => {
       error: { status: 404 },
     });
     expect(queryClient.getQueryData(['list'])).toEqual({ items: [] });
+  });
+
+  test('a 404 for a profile drops the spots of that user from lists', async () => {
+    const { api, user, account } = await startSignedInServices();
+    const blocker = await api.createUser();
+    account.queryClient.setQueryData(['list'], { items: [await api.createSpot(blocker)] });
+    await api.fetchJson(blocker, `/v1/users/${user.id}/block`, { method: 'PUT' });
+
+    await account.queryClient.prefetchQuery(buildProfileQuery(account.api, blocker.id));
+
+    expect(account.queryClient.getQueryData(['list'])).toEqual({ items: [] });
   });
 
   test('drops a spot from every page of a list', () => {

@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isNotFoundError } from '../../api/apiError';
-import { removeSpotFromCache } from './cacheRemoval';
+import { removeSpotFromCache, removeUserFromCache } from './cacheRemoval';
 
 const STALE_TIME_MS = 30_000;
 const MUTATION_GC_TIME_MS = 500;
@@ -24,11 +24,13 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       onError(error, query) {
         if (!isNotFoundError(error)) return;
-        const [keyName, spotId, ...otherKeyParts] = query.queryKey;
+        const [keyName, id, ...otherKeyParts] = query.queryKey;
         query.setState({ data: undefined });
         // A card lasts as long as its spot.
         const isSpotMissing = (keyName === 'spot' || keyName === 'card') && otherKeyParts.length === 0;
-        if (isSpotMissing) removeSpotFromCache(queryClient, String(spotId));
+        if (isSpotMissing) removeSpotFromCache(queryClient, String(id));
+        // The user has blocked the viewer, or is suspended or deleted.
+        if (keyName === 'profile') removeUserFromCache(queryClient, String(id));
       },
     }),
   });

@@ -116,14 +116,17 @@ describe('retries', () => {
     expect(await listPublishedSpotIds(api, user)).toEqual([draft.id]);
   });
 
-  test('fails a spot with a damaged photo at once and names the cause', async () => {
+  test.each([
+    ['damaged', new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 0])],
+    ['HEIC', new TextEncoder().encode('\0\0\0\x18ftypheic\0\0\0\0mif1heic')],
+  ])('fails a spot with a %s photo at once and names the cause', async (expectedCause, bytes) => {
     const { account, network } = await startSignedInServices();
-    const damagedPhoto = await createDraftPhoto(account, new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 0]));
-    const draft = { ...(await createDraft(account, { photoCount: 0 })), photos: [damagedPhoto] };
+    const photo = await createDraftPhoto(account, bytes);
+    const draft = { ...(await createDraft(account, { photoCount: 0 })), photos: [photo] };
 
     await account.uploadQueue.enqueueSpot(draft);
 
-    expect((await waitUntilFailed(account, draft.id)).errorMessage).toContain('damaged');
+    expect((await waitUntilFailed(account, draft.id)).errorMessage).toContain(expectedCause);
     expect(network.listRequests(PHOTO_UPLOAD_ROUTE)).toHaveLength(1);
   });
 
