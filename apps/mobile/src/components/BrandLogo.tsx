@@ -17,7 +17,8 @@ function useBrand(brandId: string): Brand | undefined {
   const { data } = useQuery({
     queryKey: ['brands'],
     queryFn: () => getData(api.GET('/v1/brands')),
-    staleTime: BRANDS_STALE_TIME_MS,
+    // `static` ignores invalidation, which follows each start and most writes.
+    staleTime: ({ state }) => (Date.now() - state.dataUpdatedAt < BRANDS_STALE_TIME_MS ? 'static' : 0),
   });
   return data?.items.find((brand) => brand.id === brandId);
 }

@@ -1,4 +1,3 @@
-import { LIMITS } from '@carspotting/domain/limits';
 import Share from 'lucide-react-native/icons/share';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -9,7 +8,6 @@ import { peopleQueryKeys, type ListedUser } from '../../services/people/peopleQu
 import { useApi } from '../../services/ServicesContext';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
-import { useDebouncedValue } from '../../ui/useDebouncedValue';
 import { PagedList } from '../PagedList';
 import { FollowButton } from './FollowButton';
 import { UserListSkeleton } from './UserListSkeleton';
@@ -24,11 +22,11 @@ function renderUser(user: ListedUser): ReactElement {
   );
 }
 
-/** The users whose handle matches `searchText`, which is debounced here. It fills the rest of the screen. */
+/** The users whose handle matches `searchText`, as `SearchBox` reports it. It fills the rest of the screen. */
 export function UserSearchResults({ searchText }: { searchText: string }) {
   const api = useApi();
   const shareProfile = useShareProfile();
-  const query = useDebouncedValue(searchText.trim().replace(/^@/, '').toLowerCase().slice(0, LIMITS.searchQueryLength));
+  const query = searchText.replace(/^@/, '').toLowerCase();
   const users = usePagedQuery(
     peopleQueryKeys.userSearch(query),
     () => getData(api.GET('/v1/users', { params: { query: { query } } })),
@@ -52,7 +50,6 @@ export function UserSearchResults({ searchText }: { searchText: string }) {
   // The wrapper keeps it at the top, above the keyboard.
   const emptyState = (
     <View>
-      {' '}
       <EmptyState
         icon={UserRoundSearch}
         title="Nobody by that handle"

@@ -1,10 +1,9 @@
-import { LIMITS } from '@carspotting/domain/limits';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { UserSearchResults } from '../../components/people/UserSearchResults';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../ui/SearchField';
+import { SearchBox } from '../../components/search/SearchBox';
 import { spacing } from '../../ui/theme';
 
 export function FindPeopleScreen() {
@@ -12,14 +11,7 @@ export function FindPeopleScreen() {
   return (
     <Screen>
       <BackHeader title="Find people" />
-      <SearchField
-        autoFocus
-        label="Search by handle"
-        maxLength={LIMITS.searchQueryLength}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.field}
-      />
+      <SearchBox autoFocus label="Search by handle" onSearch={setSearchText} style={styles.field} />
       <UserSearchResults searchText={searchText} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UserSearchResults } from '../../components/people/UserSearchResults';
 import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/search/SearchBox';
 import { SearchResultGrid } from '../../components/search/SearchResultGrid';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/theme';
@@ -9,7 +10,6 @@ import { TitleHeader } from '../../ui/TitleHeader';
 import { FilterChips, type CarFilter } from './FilterChips';
 import { NoResultsState } from './NoResultsState';
 import { PopularBrands } from './PopularBrands';
-import { SearchBox } from './SearchBox';
 
 const SCOPE_SEGMENTS = [
   { value: 'cars', label: 'Cars' },
@@ -42,7 +42,7 @@ export function SearchScreen() {
     <Screen>
       <TitleHeader title="Search" />
       <View style={styles.controls}>
-        <SearchBox onSearch={applyQuery} />
+        <SearchBox label="Cars, tags and spotters" onSearch={applyQuery} />
         {query !== '' && <SegmentedControl segments={SCOPE_SEGMENTS} value={scope} onChange={setScope} />}
       </View>
       {scope === 'spotters' ? (
