@@ -5,17 +5,29 @@ import type { BrandSection, GarageRow, GarageTile } from './garageRows';
 import { ModelTile } from './ModelTile';
 import { QueuedSpotTile } from './QueuedSpotTile';
 
-function renderTile(userId: string, { brandId, brandName }: BrandSection, tile?: GarageTile): ReactNode {
+function hasSingleModelTile({ modelGroups, queuedSpots }: BrandSection): boolean {
+  return modelGroups.length === 1 && queuedSpots.length === 0;
+}
+
+function renderTile(userId: string, section: BrandSection, tile?: GarageTile): ReactNode {
   if (!tile) return null;
   if (tile.type === 'queued') return <QueuedSpotTile queuedSpot={tile.queuedSpot} />;
-  return <ModelTile userId={userId} brandId={brandId} brandName={brandName} modelGroup={tile.modelGroup} />;
+  return (
+    <ModelTile
+      userId={userId}
+      brandId={section.brandId}
+      brandName={section.brandName}
+      modelGroup={tile.modelGroup}
+      isWide={hasSingleModelTile(section)}
+    />
+  );
 }
 
 /** A row of the garage of `userId`. */
 export function GarageListRow({ userId, row }: { userId: string; row: GarageRow }) {
   if (row.type === 'brand') return <BrandHeader userId={userId} brandGroup={row.section} />;
   return (
-    <TileRow>
+    <TileRow isWide={hasSingleModelTile(row.section)}>
       {renderTile(userId, row.section, row.tiles[0])}
       {renderTile(userId, row.section, row.tiles[1])}
     </TileRow>

@@ -12,10 +12,11 @@ interface ModelTileProps {
   brandId: string;
   brandName: string;
   modelGroup: ModelGroup;
+  isWide: boolean;
 }
 
 /** Opens the model's spot, or the grid of its spots when it has several. */
-export const ModelTile = memo(function ModelTile({ userId, brandId, brandName, modelGroup }: ModelTileProps) {
+export const ModelTile = memo(function ModelTile({ userId, brandId, brandName, modelGroup, isWide }: ModelTileProps) {
   const navigation = useAppNavigation();
   const { modelKey, modelName, spotCount, coverSpotId, thumbnailUrl, thumbHash } = modelGroup;
 
@@ -31,6 +32,7 @@ export const ModelTile = memo(function ModelTile({ userId, brandId, brandName, m
   return (
     <PhotoTile
       isBrandHidden
+      isWide={isWide}
       photo={<RemoteImage url={thumbnailUrl} thumbHash={thumbHash} style={StyleSheet.absoluteFill} />}
       brandName={brandName}
       modelName={modelName}

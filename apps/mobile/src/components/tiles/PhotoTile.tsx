@@ -16,6 +16,8 @@ interface PhotoTileProps {
   modelName: string | null;
   /** Set below a heading that names the brand. */
   isBrandHidden?: boolean;
+  /** Puts the name beside the photo, for a tile that has a row to itself. */
+  isWide?: boolean;
   rarity?: Rarity;
   /** Drawn at the end of the title's line. */
   titleAccessory?: ReactNode;
@@ -41,8 +43,9 @@ export function PhotoTile(props: PhotoTileProps) {
         accessibilityValue={{ text: props.accessoryDescription }}
         accessibilityHint={joinDetails([specialRarity, caption])}
         onPress={() => onPress()}
+        style={props.isWide && styles.wideTile}
       >
-        <View style={styles.frame}>
+        <View style={[styles.frame, props.isWide && styles.wideFrame]}>
           {photo}
           {specialRarity && (
             <View style={styles.rarity}>
@@ -50,29 +53,31 @@ export function PhotoTile(props: PhotoTileProps) {
             </View>
           )}
         </View>
-        {!isBrandHidden && (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {brandName}
-          </Text>
-        )}
-        <View style={styles.titleRow}>
-          <Text
-            variant="tileTitle"
-            color={modelName === null ? 'textSecondary' : 'text'}
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {props.titleAccessory}
+        <View style={props.isWide && styles.wideTexts}>
+          {!isBrandHidden && (
+            <Text variant="label" color="textSecondary" numberOfLines={1}>
+              {brandName}
+            </Text>
+          )}
+          <View style={styles.titleRow}>
+            <Text
+              variant={props.isWide ? 'heading' : 'tileTitle'}
+              color={modelName === null ? 'textSecondary' : 'text'}
+              numberOfLines={props.isWide ? 2 : 1}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {props.titleAccessory}
+          </View>
+          {!!caption && (
+            <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
+              {caption}
+            </Text>
+          )}
         </View>
-        {!!caption && (
-          <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
-            {caption}
-          </Text>
-        )}
       </Touchable>
-      {overlay && <View style={styles.overlay}>{overlay}</View>}
+      {overlay && <View style={[styles.overlay, props.isWide && styles.wideFrame]}>{overlay}</View>}
     </View>
   );
 }
@@ -85,6 +90,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },
+  wideTile: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.tile, backgroundColor: colors.surface },
+  wideFrame: { width: '50%', marginBottom: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  wideTexts: { flex: 1, paddingHorizontal: 14, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   rarity: {

@@ -14,12 +14,13 @@ interface SpotTileProps {
   caption?: string;
   captionLineCount?: number;
   isBrandHidden?: boolean;
+  isWide?: boolean;
   /** Replaces opening Spot Detail. Pass a stable function: the tile is memoised. */
   onPress?: (spot: SpotSummary) => void;
 }
 
 export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
-  const { spot, caption, captionLineCount, isBrandHidden, onPress } = props;
+  const { spot, caption, captionLineCount, isBrandHidden, isWide, onPress } = props;
   const navigation = useAppNavigation();
   const likeDescription = useLikeDescription(spot);
   return (
@@ -28,6 +29,7 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
       brandName={spot.brandName}
       modelName={spot.modelName}
       isBrandHidden={isBrandHidden}
+      isWide={isWide}
       rarity={spot.rarity}
       titleAccessory={<LikeCount spot={spot} />}
       accessoryDescription={likeDescription}

@@ -5,13 +5,19 @@ import { spacing } from '../../ui/theme';
 export const TILE_COLUMN_COUNT = 2;
 export const TILE_ROW_GAP = 14;
 
+interface TileRowProps {
+  /** Gives the first tile the whole row. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
 /** Lays out one or two tiles at half width each. Cells are positional, so a recycled row keeps its views. */
-export function TileRow({ children }: { children: ReactNode }) {
+export function TileRow({ isWide, children }: TileRowProps) {
   const [leftTile, rightTile] = Children.toArray(children);
   return (
     <View style={styles.row}>
       <View style={styles.cell}>{leftTile}</View>
-      <View style={styles.cell}>{rightTile}</View>
+      {!isWide && <View style={styles.cell}>{rightTile}</View>}
     </View>
   );
 }

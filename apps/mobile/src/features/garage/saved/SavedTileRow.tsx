@@ -13,14 +13,33 @@ import { TextButton } from '../../../ui/TextButton';
 import { createStylesHook, radii } from '../../../ui/theme';
 import type { SavedBrand } from './savedRows';
 
+interface PendingTileProps {
+  isWide: boolean;
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
 /** Has the height of a loaded tile, so that rows keep their offsets while spots arrive. */
-function PendingTile({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () => void }) {
+function PendingTile({ isWide, hasFailed, onRetry }: PendingTileProps) {
   const styles = useStyles();
+  const retryButton = hasFailed && (
+    <TextButton label="Retry" icon={RotateCw} variant="captionStrong" onPress={onRetry} />
+  );
+  if (isWide) {
+    return (
+      <View style={[styles.frame, styles.wideFrame]}>
+        {hasFailed && (
+          <Text variant="tileTitle" color="textSecondary" align="center">
+            Couldn’t load
+          </Text>
+        )}
+        {retryButton}
+      </View>
+    );
+  }
   return (
     <View>
-      <View style={styles.frame}>
-        {hasFailed && <TextButton label="Retry" icon={RotateCw} variant="captionStrong" onPress={onRetry} />}
-      </View>
+      <View style={styles.frame}>{retryButton}</View>
       <Text variant="tileTitle" color="textSecondary" numberOfLines={1}>
         {hasFailed ? 'Couldn’t load' : '\u00a0'}
       </Text>
@@ -32,6 +51,7 @@ function PendingTile({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () =
 /** One row of a brand's saved spots. The rows of a brand share a query, and each requests the pages that it needs. */
 export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; firstSpotIndex: number }) {
   const { brandId, spotCount } = brand;
+  const isWide = spotCount === 1;
   const api = useApi();
   const spots = usePagedQuery(
     savedQueryKeys.brandSpots(brandId),
@@ -49,16 +69,23 @@ export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; fir
 
   function renderTile(spotIndex: number): ReactNode {
     const spot = (brand.spots ?? spots.items)?.[spotIndex];
-    if (spot) return <SpotTile isBrandHidden spot={spot} caption={`@${spot.ownerHandle}`} captionLineCount={1} />;
+    if (spot)
+      return (
+        <SpotTile isBrandHidden isWide={isWide} spot={spot} caption={`@${spot.ownerHandle}`} captionLineCount={1} />
+      );
     const isListComplete = spots.items !== undefined && !spots.hasNextPage && !spots.error;
     if (spotIndex >= spotCount || isListComplete) return null;
     return (
-      <PendingTile hasFailed={spots.error !== null} onRetry={spots.hasNextPage ? spots.fetchNextPage : spots.refresh} />
+      <PendingTile
+        isWide={isWide}
+        hasFailed={spots.error !== null}
+        onRetry={spots.hasNextPage ? spots.fetchNextPage : spots.refresh}
+      />
     );
   }
 
   return (
-    <TileRow>
+    <TileRow isWide={isWide}>
       {renderTile(firstSpotIndex)}
       {renderTile(firstSpotIndex + 1)}
     </TileRow>
@@ -73,4 +100,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },
+  wideFrame: { aspectRatio: THUMBNAIL_ASPECT_RATIO * TILE_COLUMN_COUNT, marginBottom: 0 },
 }));
