@@ -24,7 +24,7 @@ interface ScreenshotFixtures {
   captureScreenshot(name: string): Promise<void>;
 }
 
-/** Here `api` starts with the demo data. */
+/** In screenshot tests, `api` starts with the demo data. */
 export const test = base.extend<ScreenshotFixtures, { demoTemplate: DemoTemplate }>({
   demoTemplate: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.

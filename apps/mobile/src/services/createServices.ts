@@ -20,7 +20,7 @@ export interface Services {
   signedOut: { api: ApiClient; queryClient: QueryClient };
   /** Restores the saved session and its stores. It awaits no request. */
   start(): Promise<void>;
-  /** Ends all timers and subscriptions for good, and closes the stores. */
+  /** Ends all timers and subscriptions permanently, and closes the stores. */
   stop(): Promise<void>;
 }
 

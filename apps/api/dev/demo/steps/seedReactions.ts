@@ -19,7 +19,7 @@ const COMMENT_TEXTS = [
 const COMMENTED_SPOT_AGE_MS = 14 * DAY_MS;
 const REACTION_PERIOD_MS = DAY_MS;
 
-/** Sets the clock to `fraction` of the way through the first day of `spot`, or of its life so far. */
+/** Sets the clock to `fraction` of the way through the first day of `spot`, or of its age when it is newer. */
 function setReactionTime({ clock, now }: DemoContext, spot: Spot, fraction: number): void {
   const publishedMs = Date.parse(spot.createdAt);
   clock.setTime(new Date(publishedMs + Math.min(REACTION_PERIOD_MS, now.getTime() - publishedMs) * fraction));

@@ -11,7 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { TextButton } from '../../ui/TextButton';
 import { CorrectionList } from './CorrectionList';
 
-/** The open corrections of one spot. A notification of a proposal brings its owner here. */
+/** The open corrections of one spot. The owner's notification of a proposal opens this screen. */
 export function SpotCorrectionsScreen({ navigation, route }: RootScreenProps<'SpotCorrections'>) {
   const { spotId } = route.params;
   const corrections = useSpotCorrections(spotId);

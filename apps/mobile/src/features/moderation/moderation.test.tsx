@@ -14,10 +14,10 @@ async function createReportedSpot() {
   const moderator = await api.createUser({ role: 'moderator' });
   const target = { targetType: 'spot', targetId: spot.id };
   await api.fetchJson(viewer, '/v1/reports', { method: 'POST', payload: { ...target, reason: 'myCar' } });
-  const decide = (payload) =>
+  const postDecision = (payload) =>
     api.fetchJson(moderator, '/v1/moderation/decisions', { method: 'POST', payload: { ...target, ...payload } });
   const fetchOwnSpot = () => api.fetchJson(owner, `/v1/spots/${spot.id}`);
-  return { api, owner, moderator, spot, decide, fetchOwnSpot };
+  return { api, owner, moderator, spot, postDecision, fetchOwnSpot };
 }
 
 async function openModeration({ api, moderator }) {
@@ -72,7 +72,7 @@ describe('a decision', () => {
     const scenario = await createReportedSpot();
     await openModeration(scenario);
     await pressButton('Dismiss');
-    await scenario.decide({ action: 'removeContent', reason: 'Spam' });
+    await scenario.postDecision({ action: 'removeContent', reason: 'Spam' });
 
     await pressButton('Dismiss reports');
 
@@ -82,7 +82,7 @@ describe('a decision', () => {
 
   test('is undone from the log', async () => {
     const scenario = await createReportedSpot();
-    await scenario.decide({ action: 'removeContent', reason: 'Spam' });
+    await scenario.postDecision({ action: 'removeContent', reason: 'Spam' });
     await openModeration(scenario);
     await fireEventAsync.press(await screen.findByRole('tab', { name: 'Log' }));
     await pressButton('Restore');
@@ -115,8 +115,8 @@ test('a moderator opens a poll between two spots', async () => {
 });
 
 test('the owner reads why their spot was removed', async () => {
-  const { api, owner, spot, decide } = await createReportedSpot();
-  await decide({ action: 'removeContent', reason: 'Not your photo' });
+  const { api, owner, spot, postDecision } = await createReportedSpot();
+  await postDecision({ action: 'removeContent', reason: 'Not your photo' });
 
   await renderAppFromLink(api, owner, `spots/${spot.id}`);
 
@@ -125,10 +125,10 @@ test('the owner reads why their spot was removed', async () => {
 
 describe('a suspension', () => {
   test('replaces the app with its reason once a request is refused', async () => {
-    const { api, owner, decide } = await createReportedSpot();
+    const { api, owner, postDecision } = await createReportedSpot();
     await renderRoute(api, owner, 'Settings');
     await screen.findByText('Hidden posts');
-    await decide({ action: 'suspendUser', targetType: 'user', targetId: owner.id, reason: 'Repeated spam' });
+    await postDecision({ action: 'suspendUser', targetType: 'user', targetId: owner.id, reason: 'Repeated spam' });
 
     await pressButton('Hidden posts');
 

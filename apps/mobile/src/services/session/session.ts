@@ -60,7 +60,7 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     void account.drainQueues();
   }
 
-  async function restore(): Promise<void> {
+  async function restoreSession(): Promise<void> {
     const json = await secureStore.getItem(STORAGE_KEY);
     if (json === null) return;
     const savedSession = JSON.parse(json) as SavedSession;
@@ -104,7 +104,7 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     await account.saveCache();
   }
 
-  async function close(): Promise<void> {
+  async function closeSession(): Promise<void> {
     const { account } = state.getValue();
     state.setValue(SIGNED_OUT);
     await account?.close({ shouldClearCache: false });
@@ -113,10 +113,10 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
   return {
     getValue: state.getValue,
     subscribe: state.subscribe,
-    restore: () => runSerially(restore),
+    restore: () => runSerially(restoreSession),
     signIn: (token) => runSerially(() => signIn(token)),
     signOut: () => runSerially(signOut),
     eraseAccount: () => runSerially(eraseAccount),
-    close: () => runSerially(close),
+    close: () => runSerially(closeSession),
   };
 }
