@@ -10,7 +10,7 @@ const COMMENT_TEXTS = [
   'Great light. What did you shoot this on?',
   'I have been hunting one of these all year!',
   'Those wheels suit it so well.',
-  'Pretty sure I saw this exact car last summer 👀',
+  'Pretty sure I saw this exact car last summer!',
   'Dream garage material.',
   'Glad the owner actually drives it.',
 ];
