@@ -5,6 +5,8 @@ const iteratorHelperPattern = '/^(map|filter|take|drop|flatMap|reduce|toArray|fo
 const iteratorCall =
   "[object.type='CallExpression'][object.callee.property.name=/^(keys|values|entries|matchAll)$/]" +
   "[object.callee.object.name!='Object']";
+const elementOtherThanText = 'JSXElement[openingElement.name.name!=/Text$|^Fragment$/]';
+const textNodeMessage = 'React Native renders a string only inside <Text>.';
 
 export const hermesRules = {
   'no-restricted-globals': [
@@ -16,6 +18,7 @@ export const hermesRules = {
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message },
+    { property: 'localeCompare', message: 'Hermes creates a collator for each call. Reuse one Intl.Collator.' },
     { object: 'Object', property: 'groupBy', message },
     { object: 'Map', property: 'groupBy', message },
     ...missingIntlProperties.map((property) => ({ object: 'Intl', property, message })),
@@ -24,6 +27,12 @@ export const hermesRules = {
     'error',
     { selector: `MemberExpression[property.name=${iteratorHelperPattern}]${iteratorCall}`, message },
     { selector: "Property[key.name='notation'][value.value='compact']", message },
+    // JSX removes whitespace only when it contains a line break.
+    { selector: `${elementOtherThanText} > JSXText[value=/\\S|^ +$/]`, message: textNodeMessage },
+    {
+      selector: `${elementOtherThanText} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+      message: textNodeMessage,
+    },
     {
       selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
       message: 'Browser workarounds belong in dev/preview.',

@@ -21,5 +21,8 @@ export function getCountryName(countryCode: string): string {
 }
 
 export function listCountries(): Country[] {
-  return [...countryNamesByCode].map(([code, name]) => ({ code, name })).sort((a, b) => a.name.localeCompare(b.name));
+  const collator = new Intl.Collator('en');
+  return [...countryNamesByCode]
+    .map(([code, name]) => ({ code, name }))
+    .sort((first, second) => collator.compare(first.name, second.name));
 }

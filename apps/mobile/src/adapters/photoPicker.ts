@@ -6,6 +6,7 @@ export type PhotoPickResult =
   /** The phone has no camera, or the picker failed. */
   | { status: 'unavailable' };
 
+/** A result with photos arrives after the picker has closed, so the caller can present a modal. */
 export interface PhotoPicker {
   pickFromLibrary(maxCount: number): Promise<PhotoPickResult>;
   /** Also saves the shot to the phone's library at full size. */

@@ -80,7 +80,8 @@ export function AlphabetIndex({ letters, onSelectLetter }: AlphabetIndexProps) {
         <GestureDetector gesture={dragGesture}>
           <View
             accessible
-            role="slider"
+            // iOS derives no adjustable trait from role="slider", and VoiceOver then sends no increment action.
+            accessibilityRole="adjustable"
             aria-label="A to Z index"
             aria-valuetext={letters[selectedIndex]}
             accessibilityActions={ACCESSIBILITY_ACTIONS}

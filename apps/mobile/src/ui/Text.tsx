@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 import { textStyles, type TextVariant } from './typography';
@@ -13,6 +14,10 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
+const IsNestedContext = createContext(false);
+/** Android applies a nested text's line height to the whole line, which clips the larger text around it. */
+const INHERITED_LINE_HEIGHT = { lineHeight: undefined };
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -21,11 +26,19 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const isNested = use(IsNestedContext);
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
-      {...props}
-    />
+    <IsNestedContext value>
+      <NativeText
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+        style={[
+          textStyles[variant],
+          isNested && INHERITED_LINE_HEIGHT,
+          { color: colors[color], textAlign: align },
+          style,
+        ]}
+        {...props}
+      />
+    </IsNestedContext>
   );
 }

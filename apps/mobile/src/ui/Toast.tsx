@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ const ToastContext = createContext<ShowToast>(() => {
   throw new Error('useToast needs a ToastProvider above it');
 });
 
-/** Returns the function that shows a short message above the tab bar. An open sheet or modal covers it. */
+/** Returns the function that shows a short message above the tab bar or keyboard. An open sheet or modal covers it. */
 export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
@@ -28,6 +29,7 @@ export function useToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const [toast, setToast] = useState<{ message: string; action?: ToastAction } | null>(null);
 
   const showToast = useCallback<ShowToast>((message, action) => {
@@ -50,7 +52,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+        <View
+          testID="toast"
+          style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE }]}
+        >
           <Animated.View entering={FadeInDown} style={styles.toast}>
             <Text variant="captionStrong" style={styles.message}>
               {toast.message}

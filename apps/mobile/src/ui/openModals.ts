@@ -1,10 +1,10 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 
-let openModalCount = 0;
+const openModalIds = new Set<symbol>();
 const listeners = new Set<() => void>();
 
-function changeOpenModalCount(change: 1 | -1): void {
-  openModalCount += change;
+function notifyListeners(): void {
   listeners.forEach((listener) => listener());
 }
 
@@ -13,16 +13,27 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-/** Counts the caller's `Modal` as open while `isOpen` is true. */
+/** Counts a modal as open until the returned function is called. A second call of that function has no effect. */
+export function registerModal(): () => void {
+  const modalId = Symbol();
+  openModalIds.add(modalId);
+  notifyListeners();
+  return () => {
+    openModalIds.delete(modalId);
+    notifyListeners();
+  };
+}
+
+/** Counts the caller's `Modal` as open while `isOpen` is true, and closes the keyboard of the screen below it. */
 export function useModalRegistration(isOpen: boolean): void {
   useEffect(() => {
     if (!isOpen) return;
-    changeOpenModalCount(1);
-    return () => changeOpenModalCount(-1);
+    Keyboard.dismiss();
+    return registerModal();
   }, [isOpen]);
 }
 
 /** A sheet that opens without a user action waits for false: iOS shows one modal at a time. */
 export function useIsAnyModalOpen(): boolean {
-  return useSyncExternalStore(subscribe, () => openModalCount > 0);
+  return useSyncExternalStore(subscribe, () => openModalIds.size > 0);
 }

@@ -5,6 +5,9 @@ import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'reac
 import type { PhotoPicker, PhotoPickResult } from '../photoPicker';
 import { createTemporaryPath } from './temporaryFile';
 
+/** The duration of the iOS library picker's closing animation, with a margin. */
+const PICKER_DISMISSAL_MS = 600;
+
 /** Android 10 introduced `ACCESS_MEDIA_LOCATION`, and writing to the library without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
 
@@ -32,7 +35,12 @@ function convertResponse(
 
 /** The system picker runs outside the app and needs no permission. */
 async function pickFromLibrary(maxCount: number): Promise<PhotoPickResult> {
-  return convertResponse(await launchImageLibrary({ ...ORIGINAL_FILE_OPTIONS, selectionLimit: maxCount }), maxCount);
+  const response = await launchImageLibrary({ ...ORIGINAL_FILE_OPTIONS, selectionLimit: maxCount });
+  // On iOS the library answers while the picker is still closing, when no `Modal` can be presented.
+  if (Platform.OS === 'ios' && !response.didCancel) {
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+  }
+  return convertResponse(response, maxCount);
 }
 
 async function takePhoto(): Promise<PhotoPickResult> {

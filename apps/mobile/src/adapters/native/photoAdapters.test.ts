@@ -29,6 +29,7 @@ function createFile(fileName, content = 'original bytes') {
 }
 
 afterEach(() => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
   jest.clearAllMocks();
 });
@@ -51,6 +52,17 @@ describe('the library picker', () => {
     launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }] });
 
     expect(await nativePhotoPicker.pickFromLibrary(2)).toEqual({ status: 'picked', uris: ['a', 'b'] });
+  });
+
+  test('returns photos after the closing animation on iOS, and at once on Android', async () => {
+    jest.useFakeTimers();
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'a' }] });
+    const onResult = jest.fn();
+
+    nativePhotoPicker.pickFromLibrary(1).then(onResult);
+    await jest.advanceTimersByTimeAsync(300);
+
+    expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
   });
 
   test.each([

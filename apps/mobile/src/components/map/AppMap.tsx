@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../adapters/mapView';
 import { useAdapters } from '../../services/ServicesContext';
 import { useAppConfig } from '../../services/useAppConfig';
+import { useLoadFailure } from '../../services/useLoadFailure';
 import { useTheme } from '../../ui/theme';
 import { MapUnavailable } from './MapUnavailable';
 
@@ -18,21 +19,16 @@ export function AppMap({ unavailableMessage, children, ...mapProps }: AppMapProp
   const { MapView } = useAdapters();
   const { colorScheme } = useTheme();
   const styleUrl = useAppConfig().mapStyleUrls[colorScheme];
-  const [failedStyleUrl, setFailedStyleUrl] = useState<string | null>(null);
+  const { hasFailed, reportFailure, retryLoad } = useLoadFailure(styleUrl);
 
-  if (failedStyleUrl === styleUrl) {
+  if (hasFailed) {
     // A map that is not interactive is a preview inside a button, which cannot hold another button.
-    const onRetry = mapProps.isInteractive ? () => setFailedStyleUrl(null) : undefined;
+    const onRetry = mapProps.isInteractive ? retryLoad : undefined;
     return <MapUnavailable message={unavailableMessage} onRetry={onRetry} />;
   }
   return (
     <View style={styles.map}>
-      <MapView
-        {...mapProps}
-        styleUrl={styleUrl}
-        colorScheme={colorScheme}
-        onLoadError={() => setFailedStyleUrl(styleUrl)}
-      />
+      <MapView {...mapProps} styleUrl={styleUrl} colorScheme={colorScheme} onLoadError={reportFailure} />
       {children}
     </View>
   );

@@ -20,17 +20,17 @@ export function useCardSharing(): CardSharing {
   const authHeaders = useAuthHeaders();
   const confirmShare = useShareConfirmation();
   const showToast = useToast();
+  const showError = (error: unknown) => showToast(getErrorMessage(error));
 
   async function shareCard(card: Card): Promise<void> {
     if (!(await confirmShare(card))) return;
     const png = renderCardImage(card, await loadCardResources(card, network, authHeaders));
     const message = `${card.brandName} ${formatModelName(card)}, spotted by @${card.ownerHandle}`;
-    await sharing.shareImage(png, `${card.brandId}-card-${card.serialNumber}.png`, { message, url: card.deepLink });
+    const fileName = `${card.brandId}-card-${card.serialNumber}.png`;
+    // Not awaited: the promise can stay pending on iOS, and the button would stay busy.
+    sharing.shareImage(png, fileName, { message, url: card.deepLink }).catch(showError);
   }
 
-  const { isPending, mutate } = useMutation({
-    mutationFn: shareCard,
-    onError: (error) => showToast(getErrorMessage(error)),
-  });
+  const { isPending, mutate } = useMutation({ mutationFn: shareCard, onError: showError });
   return { isSharing: isPending, shareCard: mutate };
 }

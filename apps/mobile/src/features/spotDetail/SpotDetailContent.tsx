@@ -59,6 +59,8 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
   return (
     <View style={styles.screen}>
       <ScrollView
+        // Also applies to the sheets inside: without it, the first tap on Send only closes the keyboard.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={(event) => setIsOverPhoto(event.nativeEvent.contentOffset.y < heroSize.height - TOP_BAR_HEIGHT)}
         refreshControl={

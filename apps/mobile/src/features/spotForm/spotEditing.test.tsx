@@ -46,6 +46,20 @@ describe('editing a published spot', () => {
     expect(await waitForRequestBody(network, 'PATCH /v1/spots')).toEqual({ photos: [{ id: spot.photos[0].id, crop }] });
   });
 
+  test('opens no editor beside a sheet that was opened during the download', async () => {
+    const { adapters, network, spot } = await openPublishedSpot();
+    const download = network.holdRequest(new URL(spot.photos[0].original.url).pathname);
+    await pressButton('Crop photo 1');
+    await download.arrival;
+    await pressButton(/^Visible to/);
+
+    download.release();
+    await waitFor(async () => expect(await adapters.photoFiles.listFileNames()).toHaveLength(1));
+    await chooseSheetAction(/^Followers/);
+
+    expect(screen.queryByLabelText('Crop area')).toBeNull();
+  });
+
   test('keeps the input and gives the reason when offline', async () => {
     const { network } = await openPublishedSpot();
     await pressButton(/^Details/);

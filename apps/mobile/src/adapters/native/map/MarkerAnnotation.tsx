@@ -4,15 +4,21 @@ import { View } from 'react-native';
 import type { MapMarker } from '../../mapView';
 import { convertToLngLat } from './mapCamera';
 
+interface MarkerAnnotationProps {
+  marker: MapMarker;
+  /** Android keeps the snapshot in the map's style, so a new style, as after a change of theme, needs it again. */
+  styleLoadCount: number;
+}
+
 /** Uses `ViewAnnotation` because MapLibre's `Marker` lags behind the map on Android. */
-export function MarkerAnnotation({ marker }: { marker: MapMarker }) {
+export function MarkerAnnotation({ marker, styleLoadCount }: MarkerAnnotationProps) {
   const annotationRef = useRef<ViewAnnotationRef>(null);
 
   // Android draws a snapshot of the content. The delay of one frame lets the native views draw their change first.
   const refreshSnapshot = useCallback(() => {
     requestAnimationFrame(() => annotationRef.current?.refresh());
   }, []);
-  useEffect(refreshSnapshot, [refreshSnapshot, marker.renderContent]);
+  useEffect(refreshSnapshot, [refreshSnapshot, marker.renderContent, styleLoadCount]);
 
   return (
     <ViewAnnotation

@@ -147,6 +147,17 @@ test("refreshes a marker's snapshot when its content changes", () => {
   expect(mockNativeMethods.refresh).toHaveBeenCalledTimes(1);
 });
 
+test("refreshes a marker's snapshot when a new style has loaded", async () => {
+  renderMap({ markers: [buildMarker()] });
+  jest.runAllTimers();
+  mockNativeMethods.refresh.mockClear();
+
+  await emitMapEvent('didFinishLoadingStyle');
+  jest.runAllTimers();
+
+  expect(mockNativeMethods.refresh).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the attribution above the covered area', () => {
   renderMap({ bottomInset: 120 });
 

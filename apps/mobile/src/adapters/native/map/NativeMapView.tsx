@@ -35,6 +35,7 @@ export function NativeMapView({
   const isLoadedRef = useRef(false);
   const pendingCameraRef = useRef<MapCamera | null>(null);
   const [initialViewState] = useState(() => convertToCameraStop(initialCamera));
+  const [styleLoadCount, setStyleLoadCount] = useState(0);
 
   function moveCamera(camera: MapCamera): void {
     // The native camera does not exist before the map has loaded.
@@ -72,6 +73,7 @@ export function NativeMapView({
       attributionPosition={{ bottom: bottomInset + ATTRIBUTION_MARGIN, left: ATTRIBUTION_MARGIN }}
       tintColor={(colorScheme === 'dark' ? darkTheme : lightTheme).colors.textSecondary}
       onDidFinishLoadingMap={handleLoad}
+      onDidFinishLoadingStyle={() => setStyleLoadCount((count) => count + 1)}
       onDidFailLoadingMap={() => onLoadError()}
       onRegionDidChange={({ nativeEvent }) => {
         // Before the load, this event reports MapLibre's default camera.
@@ -87,7 +89,7 @@ export function NativeMapView({
         </GeoJSONSource>
       )}
       {markers.map((marker) => (
-        <MarkerAnnotation key={marker.id} marker={marker} />
+        <MarkerAnnotation key={marker.id} marker={marker} styleLoadCount={styleLoadCount} />
       ))}
     </MapLibreMap>
   );

@@ -34,7 +34,10 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
         key={photo.url}
         url={photo.url}
         contentFit="contain"
-        onLoad={onLoad}
+        onLoad={() => {
+          setFailedUrl(undefined);
+          onLoad();
+        }}
         onError={() => setFailedUrl(photo.url)}
         style={StyleSheet.absoluteFill}
       />

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../../../api/apiError';
 import type { EditorMode } from '../../../components/photoEditor/PhotoEditor';
 import { useAccount } from '../../../services/ServicesContext';
 import type { DraftPhoto } from '../../../storage/spotDraft';
+import { useIsAnyModalOpen } from '../../../ui/openModals';
 import { useSpotForm } from '../spotFormStore';
 import { loadOriginal } from './loadOriginal';
 
@@ -27,6 +28,13 @@ export function usePhotoEditing(): PhotoEditing {
   const [isEditorVisible, setIsEditorVisible] = useState(false);
 
   const download = useMutation({ mutationFn: (nextPhoto: DraftPhoto) => loadOriginal(form, account, nextPhoto) });
+  const { reset: cancelOpening } = download;
+  const isAnyModalOpen = useIsAnyModalOpen();
+
+  // iOS does not present the editor beside a modal that the user has opened during the download.
+  useEffect(() => {
+    if (isAnyModalOpen) cancelOpening();
+  }, [isAnyModalOpen, cancelOpening]);
 
   function showEditor(nextPhoto: DraftPhoto, mode: EditorMode): void {
     setPhoto(nextPhoto);
