@@ -49,6 +49,6 @@ export function CarTitle({ spot, variant, isOnPhoto = false }: CarTitleProps) {
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
   names: { flexDirection: 'row', alignItems: 'baseline', gap: 6, overflow: 'hidden' },
-  model: { maxWidth: '100%' },
+  model: { flexShrink: 0, maxWidth: '100%' },
   trim: { flexShrink: 1 },
 });
