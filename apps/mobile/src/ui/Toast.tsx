@@ -57,10 +57,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE }]}
         >
           <Animated.View entering={FadeInDown} style={styles.toast}>
-            <Text variant="captionStrong" style={styles.message}>
+            <Text variant="captionStrong" color="background" style={styles.message}>
               {toast.message}
             </Text>
-            {toast.action && <TextButton label={toast.action.label} variant="captionStrong" onPress={runAction} />}
+            {toast.action && (
+              <TextButton
+                label={toast.action.label}
+                variant="captionStrong"
+                color="inverseAccentText"
+                onPress={runAction}
+              />
+            )}
           </Animated.View>
         </View>
       )}
@@ -82,9 +89,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: 12,
     borderRadius: radii.tile,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.text,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
   },
   message: { flex: 1, paddingVertical: 10 },

@@ -27,6 +27,8 @@ const darkColors = {
   text: '#F5F6F8',
   textSecondary: '#A3A8B3',
   accentText: '#FFC61A',
+  /** The accent on a fill of `text`, such as a toast. */
+  inverseAccentText: '#7A5A00',
   accentSurface: '#332B12',
   successText: '#3DDC97',
   dangerText: '#FF7A87',
@@ -57,6 +59,7 @@ export const lightTheme: Theme = {
     text: '#111317',
     textSecondary: '#5B616E',
     accentText: '#7A5A00',
+    inverseAccentText: '#FFC61A',
     accentSurface: '#FFF1C2',
     successText: '#0B7548',
     dangerText: '#B81F30',
