@@ -8,7 +8,7 @@ function notifyListeners(): void {
   listeners.forEach((listener) => listener());
 }
 
-function subscribe(listener: () => void): () => void {
+function subscribeToModals(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -35,5 +35,5 @@ export function useModalRegistration(isOpen: boolean): void {
 
 /** A sheet that opens without a user action waits for false: iOS shows one modal at a time. */
 export function useIsAnyModalOpen(): boolean {
-  return useSyncExternalStore(subscribe, () => openModalIds.size > 0);
+  return useSyncExternalStore(subscribeToModals, () => openModalIds.size > 0);
 }

@@ -14,7 +14,7 @@ function acceptRequest(api, followee, follower) {
   return api.sendRequest(followee, { method: 'POST', url: `/v1/me/follow-requests/${follower.id}/accept` });
 }
 
-function turnPublic(api, user) {
+function makeAccountPublic(api, user) {
   return api.fetchJson(user, '/v1/me', { method: 'PATCH', payload: { isPrivate: false } });
 }
 
@@ -45,7 +45,7 @@ test('sends a private account a request', async () => {
 
 test.each([
   ['the owner accepts it', acceptRequest],
-  ['the account turns public', turnPublic],
+  ['the account turns public', makeAccountPublic],
 ])('activates a request and tells the follower when %s', async (_name, answerRequest) => {
   const { api, social, owner, visitor } = await createRequestScenario();
 
@@ -174,7 +174,7 @@ test('leaves no pending request when an account turns public while requests arri
   const { api, social, owner } = await createRequestScenario();
   const users = await Promise.all(Array.from({ length: 8 }, () => api.createUser()));
 
-  await Promise.all([turnPublic(api, owner), ...users.map((user) => social.followUser(user, owner))]);
+  await Promise.all([makeAccountPublic(api, owner), ...users.map((user) => social.followUser(user, owner))]);
 
   expect((await listFollowRows(api)).map(({ status }) => status)).toEqual(Array(9).fill('active'));
 });

@@ -1,4 +1,3 @@
-import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { parseISO } from 'date-fns/parseISO';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -6,6 +5,7 @@ import { useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { formatCarName } from '../../components/formatCarName';
 import { SaveButton } from '../../components/likes/SaveButton';
 import { SeenBeforeLink } from '../../components/SeenBeforeLink';
 import { useViewerId } from '../../services/session/sessionHooks';
@@ -108,7 +108,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {isOwner && publishedSpot && <CardButton spot={publishedSpot} />}
         </SpotActionBar>
       )}
-      <SpotTopBar title={`${spot.brandName} ${spot.modelName ?? UNKNOWN_MODEL_LABEL}`} isOverPhoto={isOverPhoto}>
+      <SpotTopBar title={formatCarName(spot)} isOverPhoto={isOverPhoto}>
         {publishedSpot && <ShareSpotButton spot={publishedSpot} isOverPhoto={isOverPhoto} />}
         <SpotMenu
           spot={spot}

@@ -26,13 +26,13 @@ function isSameCar(conflictingNames: LookupFieldName[]): boolean {
   return !conflictingNames.includes('brandId') && !conflictingNames.includes('modelName');
 }
 
-function emptyFields(fields: SpotDraftFields, names: LookupFieldName[]): SpotDraftFields {
+function clearFields(fields: SpotDraftFields, names: LookupFieldName[]): SpotDraftFields {
   return { ...fields, ...Object.fromEntries(names.map((name) => [name, EMPTY_DRAFT_FIELDS[name]])) };
 }
 
 function removeLookupValues(fields: SpotDraftFields): SpotDraftFields {
   const filledNames = LOOKUP_FIELD_NAMES.filter((name) => fields.lookupFilledFields.includes(name));
-  return { ...emptyFields(fields, filledNames), lookupFilledFields: [], likelyEdition: null };
+  return { ...clearFields(fields, filledNames), lookupFilledFields: [], likelyEdition: null };
 }
 
 export function hasLookupValues({ lookupFilledFields, likelyEdition }: SpotDraftFields): boolean {
@@ -71,7 +71,7 @@ function formatRegistryValue(value: string | number): string {
 export function overwriteWithLookup(fields: SpotDraftFields, result: PlateLookupResult): SpotDraftFields {
   const conflictingNames = listConflictingFields(fields, result);
   const carNames: LookupFieldName[] = isSameCar(conflictingNames) ? [] : ['modelName', 'trim'];
-  return applyLookup(emptyFields(fields, [...conflictingNames, ...carNames]), result);
+  return applyLookup(clearFields(fields, [...conflictingNames, ...carNames]), result);
 }
 
 /** Empties the plate, the edition and the fields that still hold a lookup's value. */
