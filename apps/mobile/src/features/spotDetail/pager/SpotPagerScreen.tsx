@@ -44,10 +44,12 @@ export function SpotPagerScreen({ route: { params }, navigation }: RootScreenPro
   const pageCount = spotIds.length;
   const pageIndex = spotIds.indexOf(params.spotId);
 
+  // A refetch replaces the outcome of a next-page request, so any error offers Retry and its end resumes prefetching.
+  const hasError = results.error !== null;
   const fetchNextPage = useEffectEvent(results.fetchNextPage);
   useEffect(() => {
-    if (pageCount - pageIndex <= PREFETCH_DISTANCE) fetchNextPage();
-  }, [pageCount, pageIndex]);
+    if (!hasError && pageCount - pageIndex <= PREFETCH_DISTANCE) fetchNextPage();
+  }, [hasError, pageCount, pageIndex]);
 
   function selectPage(index: number): void {
     if (index >= pageCount) return results.fetchNextPage();
@@ -58,7 +60,7 @@ export function SpotPagerScreen({ route: { params }, navigation }: RootScreenPro
 
   const { gesture, position } = usePageSwipe({ pageIndex, pageCount, pageWidth, onSwipe: selectPage });
   const firstIndex = Math.max(pageIndex - 1, 0);
-  const hasFailed = results.isFetchNextPageError && !results.isFetchingNextPage;
+  const hasFailed = hasError && !results.isFetchingNextPage;
   const nextPageStatus = hasFailed ? 'failed' : 'pending';
 
   return (
