@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { sql, type Expression, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 const MARKER_TEXT = '/* prepared */';
@@ -9,6 +9,14 @@ const MARKER_TEXT = '/* prepared */';
  * the text is constant and one plan suits all parameter values, so never for a text search or a viewport.
  */
 export const PREPARED_STATEMENT = sql.raw(MARKER_TEXT);
+
+/**
+ * Hides a filter's value from the planner. PostgreSQL reuses a plan only while it rates it no worse than a plan for the
+ * actual values, which it never does for a frequent value.
+ */
+export function buildOpaqueText(value: string): Expression<string> {
+  return sql<string>`(select ${value}::text)`;
+}
 
 function buildStatementName(text: string): string | undefined {
   return text.trimEnd().endsWith(MARKER_TEXT) ? createHash('sha256').update(text).digest('base64url') : undefined;

@@ -22,17 +22,17 @@ create index spot_listed_story on spot ("createdAt", id) where ${IS_LISTED} and 
 create index first_appearance_created on "firstAppearance" ("createdAt", "spotId");
 create index spot_like_created_spot on "spotLike" ("createdAt") include ("spotId");
 
--- The number of public accounts that have a public spot in each brand and country.
+-- The number of public accounts that have a public spot in a category, by brand id, model id or country code.
 create materialized view "categoryReach" as
-  select "columnName", key, count(*)::integer as "ownerCount"
+  select id, count(*)::integer as "ownerCount"
   from (
-    select distinct "columnName", key, "ownerId"
+    select distinct category.id, "ownerId"
     from spot join "user" owner on owner.id = "ownerId",
-      lateral (values ('spot.brandId', "brandId"), ('spot.publicCountryCode', "publicCountryCode")) as category ("columnName", key)
-    where ${IS_LISTED} and not "isPrivate" and "suspendedAt" is null and "deletedAt" is null and key is not null
+      lateral (values ("brandId"), ("modelId"), ("publicCountryCode")) as category (id)
+    where ${IS_LISTED} and not "isPrivate" and "suspendedAt" is null and "deletedAt" is null and category.id is not null
   ) as category_owner
-  group by "columnName", key;
-create unique index category_reach_key on "categoryReach" ("columnName", key);
+  group by id;
+create unique index category_reach_id on "categoryReach" (id);
 
 alter table spot add "searchVector" tsvector not null default '';
 create index spot_search_vector on spot using gin ("searchVector");

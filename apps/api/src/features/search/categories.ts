@@ -27,14 +27,13 @@ export async function refreshCategoryReach(db: Database): Promise<void> {
 }
 
 /** Matches a `category` with so many owners that its count is capped, whichever of them `viewerId` may not see. */
-function buildCappedCategoryFilter(viewerId: string, column: CategoryColumn): Expression<SqlBool> {
-  return sql<SqlBool>`(
-    select "ownerCount" from "categoryReach" reach where reach."columnName" = ${column} and reach.key = category.key
-  ) >= ${MIN_CAPPED_OWNER_COUNT} + cardinality(${buildBlockedUserIds(viewerId)})`;
+function buildCappedCategoryFilter(viewerId: string): Expression<SqlBool> {
+  return sql<SqlBool>`(select "ownerCount" from "categoryReach" reach where reach.id = category.id)
+    >= ${MIN_CAPPED_OWNER_COUNT} + cardinality(${buildBlockedUserIds(viewerId)})`;
 }
 
 /** Adds to each of `categories` the number of `spots` whose `column` equals its `key`. Omits those without spots. */
-async function countSpotsByCategory<Category extends { key: string }>(
+async function countSpotsByCategory<Category extends { id: string | null; key: string }>(
   db: Database,
   viewerId: string,
   spots: VisibleSpotQuery,
@@ -44,9 +43,9 @@ async function countSpotsByCategory<Category extends { key: string }>(
   const spotCount = buildBoundedCount(spots.where(column, '=', sql.ref<string>('category.key')), SMALL_COUNT_LIMIT);
   const { rows } = await sql<{ key: string; spotCount: number }>`
     select key, case
-      when ${buildCappedCategoryFilter(viewerId, column)} then ${sql.lit(SMALL_COUNT_LIMIT + 1)} else ${spotCount}
+      when ${buildCappedCategoryFilter(viewerId)} then ${sql.lit(SMALL_COUNT_LIMIT + 1)} else ${spotCount}
     end as "spotCount"
-    from unnest(${categories.map(({ key }) => key)}::text[]) as category (key)
+    from unnest(${categories.map(({ key }) => key)}::text[], ${categories.map(({ id }) => id)}::text[]) as category (key, id)
   `.execute(db);
   const countsByKey = new Map(rows.map((row) => [row.key, row.spotCount]));
   return categories
@@ -63,7 +62,7 @@ async function countSpots(db: Database, spots: VisibleSpotQuery): Promise<Capped
 
 /** Lists the countries that have listed spots, in alphabetical order. */
 export function listCountryCategories(db: Database, viewerId: string): Promise<CountryCategory[]> {
-  const countries = COUNTRIES.map(({ code, name }) => ({ key: code, countryCode: code, name }));
+  const countries = COUNTRIES.map(({ code, name }) => ({ id: code, key: code, countryCode: code, name }));
   return countSpotsByCategory(
     db,
     viewerId,
@@ -75,7 +74,7 @@ export function listCountryCategories(db: Database, viewerId: string): Promise<C
 
 /** Lists the brands that have listed spots, in the catalog's order. */
 export function listBrandCategories(db: Database, viewerId: string): Promise<BrandCategory[]> {
-  const brands = listBrands().map(({ id, name }) => ({ key: id, brandId: id, name }));
+  const brands = listBrands().map(({ id, name }) => ({ id, key: id, brandId: id, name }));
   return countSpotsByCategory(db, viewerId, selectVisibleSpots(db, viewerId, 'listed'), 'spot.brandId', brands);
 }
 
@@ -87,10 +86,10 @@ export async function getCountryPage(db: Database, viewer: Viewer, countryCode: 
 
 export async function getBrandPage(db: Database, viewerId: string, brandId: string): Promise<BrandPage> {
   const spots = selectVisibleSpots(db, viewerId, 'listed').where('spot.brandId', '=', brandId);
-  const catalogModels = (findBrand(brandId)?.models ?? []).map(({ name }) => ({
-    key: resolveModel(brandId, name).modelKey,
-    modelName: name,
-  }));
+  const catalogModels = (findBrand(brandId)?.models ?? []).map(({ name }) => {
+    const { modelId, modelKey } = resolveModel(brandId, name);
+    return { id: modelId, key: modelKey, modelName: name };
+  });
   const [count, models] = await Promise.all([
     countSpots(db, spots),
     countSpotsByCategory(db, viewerId, spots, 'spot.modelKey', catalogModels),

@@ -1,7 +1,7 @@
 import { OTHER_BRAND_ID, resolveModel } from '@carspotting/domain/catalog/catalog';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildOpaqueText, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildTimeCursorFilter, PAGE_SIZE, type Page } from '../../http/pagination';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
 import { fetchSpotPage, selectSpotSummaries, type SpotSummaryQuery } from '../../services/spots/spotSummaries';
@@ -23,12 +23,26 @@ export interface SearchParameters {
   cursor?: string;
 }
 
-function selectFilteredSpots(db: Database, viewerId: string, { brandId, modelName, countryCode }: SearchParameters) {
+function selectFilteredSpots(
+  db: Database,
+  viewerId: string,
+  { brandId, modelName, countryCode }: SearchParameters,
+  buildOperand: (value: string) => Expression<string> = sql.val,
+) {
   let spots = selectSpotSummaries(db, viewerId, 'listed');
-  if (brandId) spots = spots.where('spot.brandId', '=', brandId);
-  if (modelName) spots = spots.where('spot.modelKey', '=', resolveModel(brandId ?? OTHER_BRAND_ID, modelName).modelKey);
-  if (countryCode) spots = spots.where('spot.publicCountryCode', '=', countryCode);
+  if (brandId) spots = spots.where('spot.brandId', '=', buildOperand(brandId));
+  if (modelName) {
+    const { modelKey } = resolveModel(brandId ?? OTHER_BRAND_ID, modelName);
+    spots = spots.where('spot.modelKey', '=', buildOperand(modelKey));
+  }
+  if (countryCode) spots = spots.where('spot.publicCountryCode', '=', buildOperand(countryCode));
   return spots;
+}
+
+/** Except for a model in a country, each combination of filters has an index, so one plan suits all its values. */
+function selectBrowsedSpots(db: Database, viewerId: string, filters: SearchParameters): SpotSummaryQuery {
+  if (filters.modelName && filters.countryCode) return selectFilteredSpots(db, viewerId, filters);
+  return selectFilteredSpots(db, viewerId, filters, buildOpaqueText).modifyEnd(PREPARED_STATEMENT);
 }
 
 /**
@@ -59,16 +73,14 @@ export async function searchSpots(
   parameters: SearchParameters,
 ): Promise<Page<SpotSummary>> {
   const { query = '', cursor } = parameters;
-  const spots = selectFilteredSpots(db, viewer.viewerId, parameters);
   if (BLANK_QUERY_PATTERN.test(query)) {
-    // Every other combination of filters has an index of its own, so one plan suits all its values.
-    const needsCustomPlan = parameters.modelName && parameters.countryCode;
-    return fetchSpotPage(viewer, needsCustomPlan ? spots : spots.modifyEnd(PREPARED_STATEMENT), cursor);
+    return fetchSpotPage(viewer, selectBrowsedSpots(db, viewer.viewerId, parameters), cursor);
   }
 
   const words = splitSearchWords(query);
   if (words.length === 0) return { items: [], nextCursor: null };
 
+  const spots = selectFilteredSpots(db, viewer.viewerId, parameters);
   const literalQuery = buildTextQuery(words);
   const literalPage = await fetchMatches(viewer, spots, literalQuery, cursor);
   if (literalPage.items.length > 0) return literalPage;
