@@ -1,11 +1,11 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getData } from '../api/apiClient';
 import type { Brand } from '../api/types';
 import { useApi } from '../services/ServicesContext';
+import { useLoadFailure } from '../services/useLoadFailure';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 
@@ -34,11 +34,11 @@ interface BrandLogoProps {
 export function BrandLogo({ brandId, size = 24, tintColor }: BrandLogoProps) {
   const { colors } = useTheme();
   const brand = useBrand(brandId);
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const logoUrl = brand?.logoUrl;
+  const { hasFailed, reportFailure } = useLoadFailure(logoUrl);
   const discStyle = { width: size, height: size, borderRadius: size / 2 };
 
-  if (!logoUrl || logoUrl === failedUrl) {
+  if (!logoUrl || hasFailed) {
     const color = tintColor ?? colors.text;
     return (
       <View aria-hidden style={[styles.frame, discStyle, styles.monogram, { borderColor: color }]}>
@@ -64,7 +64,7 @@ export function BrandLogo({ brandId, size = 24, tintColor }: BrandLogoProps) {
         contentFit="contain"
         cachePolicy="memory-disk"
         tintColor={isColour ? undefined : (tintColor ?? colors.text)}
-        onError={() => setFailedUrl(logoUrl)}
+        onError={reportFailure}
         style={{ width: imageSize, height: imageSize }}
       />
     </View>

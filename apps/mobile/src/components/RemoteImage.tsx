@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useAuthHeaders } from '../services/session/sessionHooks';
 import { revalidateFailedPhoto } from '../services/spots/failedPhotos';
+import { useLoadFailure } from '../services/useLoadFailure';
 
 const FADE_DURATION_MS = 160;
 
@@ -16,10 +17,12 @@ interface RemoteImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
 export function RemoteImage({ url, thumbHash, contentFit = 'cover', onError, ...props }: RemoteImageProps) {
   const { session, connection } = useServices();
   const headers = useAuthHeaders();
+  const { retryCount, reportFailure } = useLoadFailure(url);
   const source = useMemo(() => ({ uri: url, headers }), [url, headers]);
   const placeholder = useMemo(() => (thumbHash ? { thumbhash: thumbHash } : undefined), [thumbHash]);
 
   function handleError(event: ImageErrorEventData): void {
+    reportFailure();
     onError?.(event);
     const { account } = session.getValue();
     if (account && connection.isHealthy.getValue()) void revalidateFailedPhoto(account, url);
@@ -27,6 +30,7 @@ export function RemoteImage({ url, thumbHash, contentFit = 'cover', onError, ...
 
   return (
     <Image
+      key={retryCount}
       accessibilityLabel=""
       source={source}
       placeholder={placeholder}

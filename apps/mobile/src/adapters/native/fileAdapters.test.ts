@@ -1,7 +1,9 @@
+import { act, renderHook } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Keychain from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { useIsAnyModalOpen } from '../../ui/openModals';
 import { createNativePhotoFiles } from './nativePhotoFiles';
 import { nativeSecureStore } from './nativeSecureStore';
 import { createNativeSharing } from './nativeSharing';
@@ -169,10 +171,35 @@ describe('sharing', () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
   });
 
+  afterEach(() => jest.useRealTimers());
+
   test('passes the URL in the field that the platform reads', async () => {
     await createNativeSharing().shareLink(link);
 
     expect(Share.share).toHaveBeenCalledWith(Platform.select({ ios: link, android: { message: linkText } }));
+  });
+
+  test('counts as an open modal until the sheet closes', async () => {
+    let closeSheet;
+    Share.share.mockReturnValue(new Promise((resolve) => (closeSheet = resolve)));
+    const { result } = renderHook(useIsAnyModalOpen);
+
+    act(() => void createNativeSharing().shareLink(link));
+    expect(result.current).toBe(true);
+
+    await act(async () => closeSheet());
+    expect(result.current).toBe(false);
+  });
+
+  test('stops counting as an open modal after a timeout without a result', () => {
+    jest.useFakeTimers();
+    Share.share.mockReturnValue(new Promise(() => {}));
+    const { result } = renderHook(useIsAnyModalOpen);
+    act(() => void createNativeSharing().shareLink(link));
+
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(result.current).toBe(false);
   });
 
   test('shares an image as a file with the given bytes', async () => {

@@ -1,7 +1,23 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { registerModal } from '../../ui/openModals';
 import type { SharedLink, Sharing } from '../sharing';
+
+/** On iOS, `Share.share` stays pending when the user chooses an app and then cancels in it. */
+const SHARE_SHEET_TIMEOUT_MS = 60_000;
+
+/** Counts the sheet as an open modal, because iOS presents no `Modal` while it is open. */
+async function presentShareSheet(share: () => Promise<unknown>): Promise<void> {
+  const unregisterModal = registerModal();
+  const timer = setTimeout(unregisterModal, SHARE_SHEET_TIMEOUT_MS);
+  try {
+    await share();
+  } finally {
+    clearTimeout(timer);
+    unregisterModal();
+  }
+}
 
 function formatLinkAsText({ message, url }: SharedLink): string {
   return `${message}\n${url}`;
@@ -25,7 +41,7 @@ export function createNativeSharing(): Sharing {
   return {
     async shareLink(link) {
       // Android ignores `url`.
-      await Share.share(Platform.OS === 'ios' ? link : { message: formatLinkAsText(link) });
+      await presentShareSheet(() => Share.share(Platform.OS === 'ios' ? link : { message: formatLinkAsText(link) }));
     },
 
     async shareImage(png, fileName, link) {
@@ -33,13 +49,16 @@ export function createNativeSharing(): Sharing {
       imageFile.create({ overwrite: true });
       imageFile.write(png);
       // On Android, React Native shares only text and expo-sharing only a file.
-      if (Platform.OS === 'ios') await Share.share({ url: imageFile.uri, message: formatLinkAsText(link) });
-      else await shareAsync(imageFile.uri, { mimeType: 'image/png' });
+      await presentShareSheet(() =>
+        Platform.OS === 'ios'
+          ? Share.share({ url: imageFile.uri, message: formatLinkAsText(link) })
+          : shareAsync(imageFile.uri, { mimeType: 'image/png' }),
+      );
     },
 
     async shareDownload(url, headers, fileName, mimeType) {
       const downloadedFile = await File.downloadFileAsync(url, prepareFile(fileName), { headers, idempotent: true });
-      await shareAsync(downloadedFile.uri, { mimeType });
+      await presentShareSheet(() => shareAsync(downloadedFile.uri, { mimeType }));
     },
 
     deleteSharedFiles: async () => deleteShareDirectory(),
