@@ -1,7 +1,6 @@
 import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
-import type { SpotSummary } from '../api/types';
 
 /** Formats as `Porsche 911` or `Porsche Unknown model`. */
-export function formatCarName({ brandName, modelName }: Pick<SpotSummary, 'brandName' | 'modelName'>): string {
+export function formatCarName({ brandName, modelName }: { brandName: string; modelName?: string | null }): string {
   return `${brandName} ${modelName ?? UNKNOWN_MODEL_LABEL}`;
 }
