@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TileRow } from '../tiles/TileRow';
+import { useCanFitWideTile } from '../tiles/useCanFitWideTile';
 import { BrandHeader } from './BrandHeader';
 import type { BrandSection, GarageRow, GarageTile } from './garageRows';
 import { ModelTile } from './ModelTile';
@@ -9,7 +10,7 @@ function hasSingleModelTile({ modelGroups, queuedSpots }: BrandSection): boolean
   return modelGroups.length === 1 && queuedSpots.length === 0;
 }
 
-function renderTile(userId: string, section: BrandSection, tile?: GarageTile): ReactNode {
+function renderTile(userId: string, section: BrandSection, isWide: boolean, tile?: GarageTile): ReactNode {
   if (!tile) return null;
   if (tile.type === 'queued') return <QueuedSpotTile queuedSpot={tile.queuedSpot} />;
   return (
@@ -18,18 +19,20 @@ function renderTile(userId: string, section: BrandSection, tile?: GarageTile): R
       brandId={section.brandId}
       brandName={section.brandName}
       modelGroup={tile.modelGroup}
-      isWide={hasSingleModelTile(section)}
+      isWide={isWide}
     />
   );
 }
 
 /** A row of the garage of `userId`. */
 export function GarageListRow({ userId, row }: { userId: string; row: GarageRow }) {
+  const canFitWideTile = useCanFitWideTile();
   if (row.type === 'brand') return <BrandHeader userId={userId} brandGroup={row.section} />;
+  const isWide = canFitWideTile && hasSingleModelTile(row.section);
   return (
-    <TileRow isWide={hasSingleModelTile(row.section)}>
-      {renderTile(userId, row.section, row.tiles[0])}
-      {renderTile(userId, row.section, row.tiles[1])}
+    <TileRow isWide={isWide}>
+      {renderTile(userId, row.section, isWide, row.tiles[0])}
+      {renderTile(userId, row.section, isWide, row.tiles[1])}
     </TileRow>
   );
 }

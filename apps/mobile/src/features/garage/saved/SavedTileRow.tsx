@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getData } from '../../../api/apiClient';
 import { SpotTile } from '../../../components/tiles/SpotTile';
 import { TILE_COLUMN_COUNT, TileRow } from '../../../components/tiles/TileRow';
+import { useCanFitWideTile } from '../../../components/tiles/useCanFitWideTile';
 import { savedQueryKeys } from '../../../services/reactions/savedSpots';
 import { useApi } from '../../../services/ServicesContext';
 import { usePagedQuery } from '../../../services/usePagedQuery';
@@ -51,7 +52,7 @@ function PendingTile({ isWide, hasFailed, onRetry }: PendingTileProps) {
 /** One row of a brand's saved spots. The rows of a brand share a query, and each requests the pages that it needs. */
 export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; firstSpotIndex: number }) {
   const { brandId, spotCount } = brand;
-  const isWide = spotCount === 1;
+  const isWide = useCanFitWideTile() && spotCount === 1;
   const api = useApi();
   const spots = usePagedQuery(
     savedQueryKeys.brandSpots(brandId),
