@@ -65,4 +65,16 @@ export default defineConfig(
     ignores: testFiles,
     rules: hermesRules,
   },
+  {
+    files: ['apps/mobile/**/*.test.tsx', 'apps/mobile/test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[property.name='toBeNull'][object.arguments.0.callee.property.name=/^queryBy/]",
+          message: 'Use not.toBeOnTheScreen(). A failing toBeNull() formats the whole fiber tree, which takes seconds.',
+        },
+      ],
+    },
+  },
 );

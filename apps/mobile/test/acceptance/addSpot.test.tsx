@@ -41,7 +41,7 @@ test('acceptance check 12: a spot added offline shows "Uploading" until reconnec
 
   network.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('Uploading', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Uploading', { includeHiddenElements: true })).not.toBeOnTheScreen());
   expect(await listPublishedSpotIds(api, user)).toHaveLength(1);
 });
 
@@ -85,7 +85,7 @@ test('keeps the cached garage under a banner when the API does not answer for 8 
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
   await restartApp();
   await screen.findByText('Add your first spot');
-  expect(screen.queryByText(/connection is slow/)).toBeNull();
+  expect(screen.queryByText(/connection is slow/)).not.toBeOnTheScreen();
 
   await jest.advanceTimersByTimeAsync(8000);
 

@@ -19,7 +19,7 @@ async function blockCommenter() {
 test('acceptance check 8: the comments of a blocked user are hidden', async () => {
   await blockCommenter();
 
-  await waitFor(() => expect(screen.queryByText('Buy my rims')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Buy my rims')).not.toBeOnTheScreen());
   expect(await screen.findByText('@owner · 1 comment')).toBeOnTheScreen();
   expect(screen.getByText('Thanks for looking')).toBeOnTheScreen();
 });
@@ -31,5 +31,5 @@ test('the comments of a blocked user are absent from the offline cache', async (
   await restartApp();
 
   expect(await screen.findByText('Thanks for looking')).toBeOnTheScreen();
-  expect(screen.queryByText('Buy my rims')).toBeNull();
+  expect(screen.queryByText('Buy my rims')).not.toBeOnTheScreen();
 });

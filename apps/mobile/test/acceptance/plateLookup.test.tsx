@@ -22,7 +22,7 @@ test('acceptance check 5: a German user has no Plate Lookup button and can edit 
   typeText('Year', '2019');
   typeText('Plate', 'S-GO 911');
 
-  expect(screen.queryByRole('button', { name: 'Plate Lookup' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Plate Lookup' })).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Year')).toHaveDisplayValue('2019');
   expect(screen.getByLabelText('Plate')).toHaveDisplayValue('S-GO 911');
 });

@@ -57,7 +57,7 @@ test('acceptance check 11: the brand filter and the position are kept after open
   await renderSearch(api, await api.createUser());
   await screen.findByLabelText('Ferrari F40');
   await pressButton('Filter by Porsche');
-  await waitFor(() => expect(screen.queryByLabelText('Ferrari F40')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Ferrari F40')).not.toBeOnTheScreen());
   await scrollList(await screen.findByLabelText('Porsche Result 2'), { x: 0, y: 600 });
   await screen.findByLabelText('Porsche Result 31');
   await scrollList(screen.getByLabelText('Porsche Result 31'), { x: 0, y: 2000 });

@@ -86,7 +86,7 @@ describe('list', () => {
     await screen.findByText(message);
     const { details } = await owner.api.fetchJson(owner.user, `/v1/users/${owner.user.id}`);
     expect(details.followerCount).toBe(expectedFollowerCount);
-    await waitFor(() => expect(screen.queryByLabelText(/asked to follow you/)).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(/asked to follow you/)).not.toBeOnTheScreen());
   });
 });
 
@@ -96,7 +96,7 @@ describe('badge', () => {
     for (const handle of ['anna', 'ben', 'carla']) await owner.receiveFollow(handle);
     const { adapters } = await renderApp(owner.api, { user: owner.user });
     await openTab('Activity, 3 unread');
-    await waitFor(() => expect(screen.queryByLabelText(/unread$/)).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(/unread$/)).not.toBeOnTheScreen());
     await openTab('Garage');
 
     await owner.receiveLike('dirk');

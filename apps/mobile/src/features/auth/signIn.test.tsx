@@ -111,7 +111,7 @@ describe('Apple', () => {
     await waitFor(() => expect(appleAuthentication.signIn).toHaveBeenCalled());
 
     await screen.findByRole('button', { name: 'Sign in with Apple' });
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('suggests email when the system request fails', async () => {
@@ -129,7 +129,7 @@ describe('Apple', () => {
 
     await waitUntilConfigIsCached(await renderAppWithApple(api));
 
-    expect(screen.queryByRole('button', { name: 'Sign in with Apple' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Sign in with Apple' })).not.toBeOnTheScreen();
   });
 
   test('is not offered on a phone without it', async () => {
@@ -137,6 +137,6 @@ describe('Apple', () => {
 
     await waitUntilConfigIsCached(adapters);
 
-    expect(screen.queryByRole('button', { name: 'Sign in with Apple' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Sign in with Apple' })).not.toBeOnTheScreen();
   });
 });

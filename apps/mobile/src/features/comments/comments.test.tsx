@@ -98,7 +98,7 @@ describe('comment menu', () => {
     await renderCommentMenu('owner', 'viewer');
 
     expect(await screen.findByText('Report comment')).toBeOnTheScreen();
-    expect(screen.queryByText('Delete comment')).toBeNull();
+    expect(screen.queryByText('Delete comment')).not.toBeOnTheScreen();
   });
 
   test('reports a comment with a reason and details', async () => {

@@ -110,7 +110,7 @@ describe('correction sheet', () => {
 
     await renderSpotDetail(api, owner, spot.id);
 
-    expect(screen.queryByRole('button', { name: 'Suggest correction' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Suggest correction' })).not.toBeOnTheScreen();
   });
 });
 

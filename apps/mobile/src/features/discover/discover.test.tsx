@@ -86,7 +86,7 @@ describe('the tab', () => {
     await chooseSheetAction(`Block @${owners[1].handle}`);
 
     expect(await findTopCard('Ferrari F40')).toBeOnTheScreen();
-    expect(screen.queryByText('Golf')).toBeNull();
+    expect(screen.queryByText('Golf')).not.toBeOnTheScreen();
   });
 });
 
@@ -280,7 +280,7 @@ describe('an Up close story', () => {
 
     await pressNextPhoto(4);
 
-    expect(screen.queryByLabelText('Close story')).toBeNull();
+    expect(screen.queryByLabelText('Close story')).not.toBeOnTheScreen();
   });
 
   test('opens from the cache without a connection', async () => {

@@ -32,7 +32,7 @@ test('Settings has no Moderation row for a member', async () => {
 
   await screen.findByText('Hidden posts');
 
-  expect(screen.queryByText('Moderation')).toBeNull();
+  expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
 });
 
 test('a notification of new work opens its queue', () => {

@@ -44,7 +44,7 @@ describe('following', () => {
     await pressButton('Request @anna');
 
     expect(await screen.findByText(/Your request is on its way/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Porsche 911')).toBeNull();
+    expect(screen.queryByLabelText('Porsche 911')).not.toBeOnTheScreen();
     expect((await users.fetchOtherProfile()).followStatus).toBe('pending');
   });
 
@@ -156,7 +156,7 @@ test('a blocked user is absent from cached notifications after an offline restar
   await fireEventAsync.press(await screen.findByRole('tab', { name: /^Activity/ }));
 
   expect(await screen.findByLabelText(/@friend started following you/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/Rude words/)).toBeNull();
+  expect(screen.queryByLabelText(/Rude words/)).not.toBeOnTheScreen();
 });
 
 describe('links', () => {

@@ -43,8 +43,8 @@ describe('content', () => {
   test('has no carousel for one photo', async () => {
     await renderSpotDetail();
 
-    expect(screen.queryByTestId('photoCarousel')).toBeNull();
-    expect(screen.queryByText('1 / 1')).toBeNull();
+    expect(screen.queryByTestId('photoCarousel')).not.toBeOnTheScreen();
+    expect(screen.queryByText('1 / 1')).not.toBeOnTheScreen();
   });
 
   test('has a carousel with a counter for several photos', async () => {

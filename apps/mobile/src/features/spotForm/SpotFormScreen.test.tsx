@@ -50,7 +50,7 @@ describe('a new spot', () => {
     await chooseSheetAction('Discard draft');
 
     await screen.findByRole('button', { name: 'Add spot' });
-    expect(screen.queryByRole('button', { name: /^Resume draft/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Resume draft/ })).not.toBeOnTheScreen();
     await waitFor(async () => expect(await adapters.photoFiles.listFileNames()).toEqual([]));
   });
 

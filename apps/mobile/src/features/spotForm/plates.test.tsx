@@ -53,7 +53,7 @@ describe('plate lookup', () => {
     await pressButton('Add spot');
 
     await screen.findByRole('button', { name: 'Save spot' });
-    await waitFor(() => expect(screen.queryByLabelText('Dutch plate')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Dutch plate')).not.toBeOnTheScreen());
   });
 
   test('ignores a late answer for a plate that has changed', async () => {

@@ -57,7 +57,7 @@ describe('editing a published spot', () => {
     await waitFor(async () => expect(await adapters.photoFiles.listFileNames()).toHaveLength(1));
     await chooseSheetAction(/^Followers/);
 
-    expect(screen.queryByLabelText('Crop area')).toBeNull();
+    expect(screen.queryByLabelText('Crop area')).not.toBeOnTheScreen();
   });
 
   test('keeps the input and gives the reason when offline', async () => {
@@ -110,7 +110,7 @@ describe('removing a spot with a queued edit', () => {
   test('is deleting when the spot was published while its form was open', async () => {
     const { adapters, network } = await openQueuedSpotForm();
     await act(async () => network.setOnline(true));
-    await waitFor(() => expect(screen.queryByText('Uploading', { includeHiddenElements: true })).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Uploading', { includeHiddenElements: true })).not.toBeOnTheScreen());
     await act(async () => network.setOnline(false));
     await pressButton('Save changes');
     await screen.findByText('Uploading');

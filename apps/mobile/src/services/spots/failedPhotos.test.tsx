@@ -28,7 +28,7 @@ describe('a thumbnail that fails to load', () => {
 
     await failThumbnail();
 
-    await waitFor(() => expect(screen.queryByLabelText('Porsche 911')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Porsche 911')).not.toBeOnTheScreen());
   });
 
   test('is replaced when the photo has been cropped', async () => {
