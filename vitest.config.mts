@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Every core, but no more workers than PostgreSQL's default 100 connections can serve.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: 'domain', include: ['packages/domain/src/**/*.test.ts'], testTimeout: 60_000, isolate: false } },
       {

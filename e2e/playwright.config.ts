@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { loadEnvFile } from '../apps/api/src/database/databaseUrl';
@@ -30,6 +31,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   reporter: 'list',
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expo's own `fetch` is a stub under Jest. This keeps Node's, which reaches the test API on loopback.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -36,6 +38,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/setup/startApiHost.js',
   globalTeardown: '<rootDir>/test/setup/stopApiHost.js',
   testTimeout: 120_000,
+  // Every core, but no more workers than PostgreSQL's default 100 connections can serve.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     buildProject('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
     buildProject('android', ['<rootDir>/{test/acceptance,src/adapters/native}/**/*.test.{ts,tsx}']),
