@@ -11,11 +11,16 @@ const MARKER_TEXT = '/* prepared */';
 export const PREPARED_STATEMENT = sql.raw(MARKER_TEXT);
 
 /**
- * Hides a filter's value from the planner. PostgreSQL reuses a plan only while it rates it no worse than a plan for the
- * actual values, which it never does for a frequent value.
+ * Hides `value` from the planner. PostgreSQL reuses a plan only while it rates it no worse than a plan for the actual
+ * values, which it never does for a frequent value or a short list.
  */
 export function buildOpaqueText(value: string): Expression<string> {
   return sql<string>`(select ${value}::text)`;
+}
+
+/** The right side of `=` for a list of ids. It hides their number from the planner, as `buildOpaqueText` does. */
+export function buildAnyId(ids: string[]): Expression<string> {
+  return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
 }
 
 function buildStatementName(text: string): string | undefined {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildAnyId, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { buildSpot, selectSpots } from '../../services/spots/spotDetails';
 import type { Spot } from '../../services/spots/spotSchemas';
@@ -35,7 +35,7 @@ async function listPageSpotIds(db: Database, viewerId: string, cursor?: string):
 export async function fetchFollowingFeedPage(db: Database, viewer: Viewer, cursor?: string): Promise<Page<Spot>> {
   const spotIds = await listPageSpotIds(db, viewer.viewerId, cursor);
   const rows = await selectSpots(db, viewer.viewerId)
-    .where('spot.id', '=', sql<string>`any(${spotIds}::uuid[])`)
+    .where('spot.id', '=', buildAnyId(spotIds))
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
     .modifyEnd(PREPARED_STATEMENT)

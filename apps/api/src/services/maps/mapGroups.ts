@@ -1,7 +1,7 @@
 import type { PublicCoordinates } from '@carspotting/domain/coordinates';
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildAnyId, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildBoundedCount, buildCappedCount, SMALL_COUNT_LIMIT } from '../spots/spotCounts';
 import { selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
@@ -75,7 +75,7 @@ export async function getMapGroups(db: Database, viewer: Viewer, filter: MapGrou
   const locations = await listGroupLocations(db, viewer.viewerId, filter);
   const newestSpots = selectSpotSummaries(db, viewer.viewerId, 'listed')
     .select(['spot.publicLatThousandths as latThousandths', 'spot.publicLngThousandths as lngThousandths'])
-    .where('spot.id', '=', sql<string>`any(${locations.map((location) => location.newestSpotId)}::uuid[])`)
+    .where('spot.id', '=', buildAnyId(locations.map((location) => location.newestSpotId)))
     .where('spot.publicLatThousandths', 'is not', null)
     .$narrowType<{ latThousandths: NotNull; lngThousandths: NotNull }>();
   const groupSpots = selectVisibleSpots(db, viewer.viewerId, 'listed')

@@ -1,7 +1,7 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildAnyId, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildRowExists } from '../../database/rowExistence';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { buildRenditionUrl } from '../photos/photoUrls';
@@ -99,7 +99,7 @@ export async function fetchSpotSummariesById(
 ): Promise<Map<string, SpotSummary>> {
   if (spotIds.length === 0) return new Map();
   const rows = await selectSpotSummaries(db, viewer.viewerId, scope)
-    .where('spot.id', '=', sql<string>`any(${spotIds}::uuid[])`)
+    .where('spot.id', '=', buildAnyId(spotIds))
     .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return new Map(rows.map((row) => [row.id, buildSpotSummary(viewer, row)]));
