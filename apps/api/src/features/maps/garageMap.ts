@@ -2,13 +2,12 @@ import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database';
 import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { GarageMap } from '../../services/maps/mapSchemas';
-import { buildMapSpot } from '../../services/maps/mapSpots';
-import { selectSpotSummaries } from '../../services/spots/spotSummaries';
+import { buildMapSpot, selectMapSpots } from '../../services/maps/mapSpots';
 import type { Viewer } from '../../services/viewer';
 
 /** Lists the viewer's own spots that have a location, at their exact coordinates, newest first. */
 export async function getGarageMap(db: Database, viewer: Viewer): Promise<GarageMap> {
-  const rows = await selectSpotSummaries(db, viewer.viewerId)
+  const rows = await selectMapSpots(db, viewer.viewerId)
     .select(['spot.lat', 'spot.lng'])
     .where('spot.ownerId', '=', viewer.viewerId)
     .where('spot.lat', 'is not', null)

@@ -3,12 +3,11 @@ import { sql, type NotNull, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import { buildAnyId, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildBoundedCount, buildCappedCount, SMALL_COUNT_LIMIT } from '../spots/spotCounts';
-import { selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
 import { buildSpotVisibilityFilter, LISTED_CANDIDATE_FILTER, selectVisibleSpots } from '../visibility';
 import { buildBoundingBoxFilter, type BoundingBox } from './boundingBox';
 import type { DiscoverMap } from './mapSchemas';
-import { buildMapSpot } from './mapSpots';
+import { buildMapSpot, selectMapSpots } from './mapSpots';
 
 /** Spots read in one batch, for each group that is asked for. */
 const BATCH_SIZE_FACTOR = 3;
@@ -73,8 +72,12 @@ async function listGroupLocations(db: Database, viewerId: string, filter: MapGro
 /** Groups the listed spots by equal public coordinates. The group with the newest spot is first. */
 export async function getMapGroups(db: Database, viewer: Viewer, filter: MapGroupFilter): Promise<DiscoverMap> {
   const locations = await listGroupLocations(db, viewer.viewerId, filter);
-  const newestSpots = selectSpotSummaries(db, viewer.viewerId, 'listed')
-    .select(['spot.publicLatThousandths as latThousandths', 'spot.publicLngThousandths as lngThousandths'])
+  const newestSpots = selectMapSpots(db, viewer.viewerId, 'listed')
+    .select([
+      'spot.createdAt',
+      'spot.publicLatThousandths as latThousandths',
+      'spot.publicLngThousandths as lngThousandths',
+    ])
     .where('spot.id', '=', buildAnyId(locations.map((location) => location.newestSpotId)))
     .where('spot.publicLatThousandths', 'is not', null)
     .$narrowType<{ latThousandths: NotNull; lngThousandths: NotNull }>();

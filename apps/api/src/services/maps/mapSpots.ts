@@ -1,10 +1,51 @@
+import { getBrandName } from '@carspotting/domain/catalog/catalog';
+import type { InferResult } from 'kysely';
+import type { Database } from '../../database/database';
 import { buildRenditionUrl } from '../photos/photoUrls';
-import { buildSpotSummary, type SpotSummaryRow } from '../spots/spotSummaries';
+import { buildLocality, selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
+import type { SpotScope } from '../visibility';
 import type { MapSpot } from './mapSchemas';
 
-/** The response schema drops the summary's fields that `MapSpot` lacks. */
-export function buildMapSpot(viewer: Viewer, row: SpotSummaryRow): MapSpot {
+/** Selects only the columns of `buildMapSpot`, because a map has hundreds of rows. */
+export function selectMapSpots(db: Database, viewerId: string, scope: SpotScope = 'viewable') {
+  return selectSpotSummaries(db, viewerId, scope)
+    .clearSelect()
+    .select([
+      'spot.id',
+      'spot.ownerId',
+      'spot.brandId',
+      'spot.modelName',
+      'spot.trim',
+      'spot.rarity',
+      'spot.localityName',
+      'spot.countryCode',
+      'spot.publicCountryCode',
+      'spot.publicLatThousandths',
+      'spot.spottedAt',
+      'cover.id as coverPhotoId',
+      'cover.renditionKey',
+      'cover.thumbHash',
+    ]);
+}
+
+type MapSpotRow = InferResult<ReturnType<typeof selectMapSpots>>[number];
+
+export function buildMapSpot({ viewerId, publicUrl }: Viewer, row: MapSpotRow): MapSpot {
   const cover = { spotId: row.id, photoId: row.coverPhotoId, renditionKey: row.renditionKey };
-  return { ...buildSpotSummary(viewer, row), pinUrl: buildRenditionUrl(viewer.publicUrl, cover, 'pin') };
+  const { localityName, countryCode } = buildLocality(viewerId, row);
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    brandName: getBrandName(row.brandId),
+    modelName: row.modelName,
+    trim: row.trim,
+    rarity: row.rarity,
+    thumbnailUrl: buildRenditionUrl(publicUrl, cover, 'thumbnail'),
+    pinUrl: buildRenditionUrl(publicUrl, cover, 'pin'),
+    thumbHash: row.thumbHash,
+    localityName,
+    countryCode,
+    spottedAt: row.spottedAt,
+  };
 }

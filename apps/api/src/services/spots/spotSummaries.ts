@@ -44,8 +44,22 @@ export function selectSpotSummaries(db: Database, viewerId: string, scope: SpotS
 export type SpotSummaryQuery = ReturnType<typeof selectSpotSummaries>;
 export type SpotSummaryRow = InferResult<SpotSummaryQuery>[number];
 
-export function buildSpotSummary({ viewerId, publicUrl }: Viewer, row: SpotSummaryRow): SpotSummary {
+type LocalityColumn = 'ownerId' | 'localityName' | 'countryCode' | 'publicCountryCode' | 'publicLatThousandths';
+
+/** Returns the town and country that `viewerId` may see. */
+export function buildLocality(
+  viewerId: string,
+  row: Pick<SpotSummaryRow, LocalityColumn>,
+): Pick<SpotSummary, 'localityName' | 'countryCode'> {
   const isOwner = row.ownerId === viewerId;
+  return {
+    localityName: isOwner || row.publicLatThousandths !== null ? row.localityName : null,
+    countryCode: isOwner ? row.countryCode : row.publicCountryCode,
+  };
+}
+
+export function buildSpotSummary({ viewerId, publicUrl }: Viewer, row: SpotSummaryRow): SpotSummary {
+  const { localityName, countryCode } = buildLocality(viewerId, row);
   const cover = { spotId: row.id, photoId: row.coverPhotoId, renditionKey: row.renditionKey };
   return {
     id: row.id,
@@ -64,8 +78,8 @@ export function buildSpotSummary({ viewerId, publicUrl }: Viewer, row: SpotSumma
     isLiked: row.isLiked,
     isSaved: row.isSaved,
     hidden: row.hidden,
-    localityName: isOwner || row.publicLatThousandths !== null ? row.localityName : null,
-    countryCode: isOwner ? row.countryCode : row.publicCountryCode,
+    localityName,
+    countryCode,
     spottedAt: row.spottedAt,
     createdAt: row.createdAt.toISOString(),
   };
