@@ -114,10 +114,17 @@ export function AlphabetIndex({ letters, onSelectLetter }: AlphabetIndexProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { position: 'absolute', top: 8, bottom: 8, right: 0, justifyContent: 'center', pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    top: 16,
+    bottom: 16,
+    right: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   frame: { flex: 1, maxHeight: ALPHABET.length * MAX_LETTER_HEIGHT },
   strip: { flex: 1, width: ALPHABET_INDEX_WIDTH, alignItems: 'flex-end' },
-  cell: { flex: 1, width: 18, alignItems: 'center', justifyContent: 'center' },
+  cell: { flex: 1, width: 24, alignItems: 'center', justifyContent: 'center' },
   letter: { fontSize: 11, lineHeight: 13 },
   unusedLetter: { opacity: 0.5 },
   bubble: {

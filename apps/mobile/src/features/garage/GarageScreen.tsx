@@ -31,7 +31,7 @@ import { DraftList } from './DraftList';
 import { GarageMapPreview } from './GarageMapPreview';
 import { GarageSearchBar } from './GarageSearchBar';
 import { LeaderboardLevelPanel } from './LeaderboardLevelPanel';
-import { SavedListRow } from './saved/SavedListRow';
+import { INDEX_CLEARANCE, SavedListRow } from './saved/SavedListRow';
 import { SavedPlaceholder } from './saved/SavedPlaceholder';
 import type { SavedRow } from './saved/savedRows';
 import { useSavedGarage } from './saved/useSavedGarage';
@@ -59,6 +59,7 @@ export function GarageScreen() {
   const saved = useSavedGarage({ enabled: !isOwnView });
   const listRef = useRef<FlashListRef<GarageRow | SavedRow>>(null);
   const ownRows = useGarageRows(sections, deferredSearchText, listRef);
+  const hasIndex = !isOwnView && saved.letters.length > 0;
   const isSearching = searchText !== null;
   const isEmpty = garage.data !== undefined && sections.length === 0;
 
@@ -97,7 +98,7 @@ export function GarageScreen() {
   }
 
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, hasIndex && styles.besideIndex]}>
       {garage.data && <LeaderboardLevelPanel garage={garage.data} />}
       {spotPins && bounds && <GarageMapPreview spotPins={spotPins} bounds={bounds} />}
       <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />
@@ -133,9 +134,7 @@ export function GarageScreen() {
           isRefreshing={isOwnView ? isRefreshing : saved.isRefreshing}
           onRefresh={isOwnView ? refresh : saved.refresh}
         />
-        {!isOwnView && saved.letters.length > 0 && (
-          <AlphabetIndex letters={saved.letters} onSelectLetter={scrollToLetter} />
-        )}
+        {hasIndex && <AlphabetIndex letters={saved.letters} onSelectLetter={scrollToLetter} />}
       </View>
       {isOwnView && !isEmpty && !isSearching && <AddSpotButton onPress={addSpot} />}
     </Screen>
@@ -144,5 +143,6 @@ export function GarageScreen() {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  besideIndex: { paddingRight: INDEX_CLEARANCE },
   header: { paddingTop: 4, paddingBottom: spacing.gridGap, gap: spacing.gridGap },
 });

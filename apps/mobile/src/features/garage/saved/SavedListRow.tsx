@@ -8,6 +8,9 @@ import { sizes, spacing } from '../../../ui/theme';
 import type { SavedBrand, SavedRow } from './savedRows';
 import { SavedTileRow } from './SavedTileRow';
 
+/** The padding that keeps the content of a list with screen margins clear of the A–Z index. */
+export const INDEX_CLEARANCE = ALPHABET_INDEX_WIDTH - spacing.screenMargin;
+
 function SavedBrandHeader({ brand }: { brand: SavedBrand }) {
   return (
     <View style={styles.header}>
@@ -35,7 +38,7 @@ export const SavedListRow = memo(function SavedListRow({ row }: { row: SavedRow 
 });
 
 const styles = StyleSheet.create({
-  row: { paddingRight: ALPHABET_INDEX_WIDTH - spacing.screenMargin },
+  row: { paddingRight: INDEX_CLEARANCE },
   header: { minHeight: sizes.touchTarget, marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flex: 1 },
 });
