@@ -8,6 +8,7 @@ import { correctionsMigration } from './migrations/0007-corrections';
 import { seenBeforeMigration } from './migrations/0008-seen-before';
 import { moderationMigration } from './migrations/0009-moderation';
 import { locationPrivacyMigration } from './migrations/0010-location-privacy';
+import { ownerStateMigration } from './migrations/0011-owner-state';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrationScripts: Record<string, string> = {
   '0008-seen-before': seenBeforeMigration,
   '0009-moderation': moderationMigration,
   '0010-location-privacy': locationPrivacyMigration,
+  '0011-owner-state': ownerStateMigration,
 };

@@ -14,6 +14,9 @@ const VIOLATION_QUERIES = {
   weeklyHp: `select id, hp, "weeklyHp" from "user" where "weeklyHp" <> hp`,
   likeCount: `select id from spot where "likeCount" <> (select count(*) from "spotLike" where "spotId" = spot.id)`,
   photoCount: `select id from spot where "photoCount" <> (select count(*) from photo where "spotId" = spot.id)`,
+  ownerState: `
+    select spot.id from spot join "user" on "user".id = "ownerId"
+    where ("isOwnerPrivate", "ownerSuspendedAt", "ownerDeletedAt") is distinct from ("isPrivate", "suspendedAt", "deletedAt")`,
   voteCounts: `
     select id from correction where ("yesVoteCount", "noVoteCount") <> (
       select count(*) filter (where value), count(*) filter (where not value)

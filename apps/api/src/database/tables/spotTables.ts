@@ -52,6 +52,10 @@ export interface SpotTable {
   hidden: Generated<boolean>;
   removedAt: Date | null;
   removalReason: string | null;
+  /** Triggers copy the owner's `isPrivate`, `suspendedAt` and `deletedAt` here, for `selectVisibleSpotKeys`. */
+  isOwnerPrivate: GeneratedAlways<boolean>;
+  ownerSuspendedAt: GeneratedAlways<Date | null>;
+  ownerDeletedAt: GeneratedAlways<Date | null>;
   photoCount: number;
   likeCount: GeneratedAlways<number>;
   /** Camera-local time without a zone. */

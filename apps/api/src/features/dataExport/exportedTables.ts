@@ -17,7 +17,10 @@ export const EXPORTED_TABLES: { [Table in TableName]?: TableExport<ColumnName<Ta
   user: { userColumns: ['id'] },
   session: { userColumns: ['userId'], omittedColumns: ['id'] },
   appleAccount: { userColumns: ['userId'], omittedColumns: ['refreshToken'] },
-  spot: { userColumns: ['ownerId'], omittedColumns: ['searchVector'] },
+  spot: {
+    userColumns: ['ownerId'],
+    omittedColumns: ['searchVector', 'isOwnerPrivate', 'ownerSuspendedAt', 'ownerDeletedAt'],
+  },
   photo: { spotColumn: 'spotId', omittedColumns: ['renditionKey'] },
   upload: { userColumns: ['ownerId'] },
   hpEntry: { userColumns: ['userId'], omittedColumns: ['actorId'] },

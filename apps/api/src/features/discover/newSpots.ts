@@ -5,7 +5,7 @@ import { DAY_MS } from '../../services/rateLimit';
 import { buildCappedCount, SMALL_COUNT_LIMIT } from '../../services/spots/spotCounts';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
-import { selectVisibleSpots } from '../../services/visibility';
+import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { NewSpots } from './discoverSchemas';
 
 export const NEW_SPOT_MAX_AGE_MS = 30 * DAY_MS;
@@ -16,7 +16,7 @@ const CANDIDATE_COUNT = 500;
 function selectUnreadSpots({ db, clock }: ApiDependencies, viewerId: string) {
   const oldestTime = new Date(clock.getCurrentTime().getTime() - NEW_SPOT_MAX_AGE_MS);
   const readUntil = sql<Date>`(select "readUntil" from "readPosition" where "userId" = ${viewerId})`;
-  return selectVisibleSpots(db, viewerId, 'listed')
+  return selectVisibleSpotKeys(db, viewerId, 'listed')
     .where('spot.ownerId', '<>', viewerId)
     .where('spot.createdAt', '>', sql<Date>`greatest(${oldestTime}::timestamptz, ${readUntil})`)
     .where(sql<SqlBool>`not exists (select from "readMark" where "userId" = ${viewerId} and "spotId" = spot.id)`);

@@ -3,7 +3,7 @@ import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
-import { selectVisibleSpots } from '../../services/visibility';
+import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { PopularSpots } from './discoverSchemas';
 import { buildLikeCounts, type LikePeriod } from './likeTallies';
 
@@ -20,7 +20,7 @@ async function listRankedSpotIds(
   const ownerRank = sql<number>`row_number() over (
     partition by spot."ownerId" order by ${score} desc, spot."createdAt" desc, spot.id
   )`;
-  const candidates = selectVisibleSpots(db, viewerId, 'featured')
+  const candidates = selectVisibleSpotKeys(db, viewerId, 'featured')
     .innerJoin(buildLikeCounts(period, clock.getCurrentTime()).as('liked'), 'liked.spotId', 'spot.id')
     .select(['spot.id', 'spot.createdAt', score.as('score'), ownerRank.as('ownerRank')])
     .where('spot.likeCount', '>', 0);

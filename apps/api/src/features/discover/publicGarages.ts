@@ -6,18 +6,18 @@ import { buildBoundedCount, buildCappedCount, LARGE_COUNT_LIMIT } from '../../se
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import { buildUserSummary, USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';
 import type { Viewer } from '../../services/viewer';
-import { selectVisibleSpots } from '../../services/visibility';
+import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { PublicGarage } from './discoverSchemas';
 
 const PREVIEW_SPOT_COUNT = 3;
 
 function selectPublicSpotsOfOwner(db: Database, viewerId: string) {
-  return selectVisibleSpots(db, viewerId, 'featured').where('spot.ownerId', '=', sql.ref<string>('latest.ownerId'));
+  return selectVisibleSpotKeys(db, viewerId, 'featured').where('spot.ownerId', '=', sql.ref<string>('latest.ownerId'));
 }
 
 /** Reads public spots newest first, and keeps each that is the newest of at least three by its owner. */
 function selectGarages(db: Database, viewerId: string) {
-  const publicSpots = selectVisibleSpots(db, viewerId, 'featured').select([
+  const publicSpots = selectVisibleSpotKeys(db, viewerId, 'featured').select([
     'spot.id',
     'spot.ownerId',
     'spot.createdAt',

@@ -5,14 +5,14 @@ import type { ApiDependencies } from '../../dependencies';
 import { getCalendarDay } from '../../services/calendarDays';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
-import { selectVisibleSpots } from '../../services/visibility';
+import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { ThenAndNowPair } from './discoverSchemas';
 
 const MIN_YEAR_COUNT = 10;
 const PAIR_LIMIT = 3;
 
 function selectFirstSpotByYear(db: Database, viewerId: string, direction: 'asc' | 'desc') {
-  return selectVisibleSpots(db, viewerId, 'featured')
+  return selectVisibleSpotKeys(db, viewerId, 'featured')
     .select(['spot.id', 'spot.year'])
     .where('spot.modelId', '=', sql.ref<string>('model.id'))
     .where('spot.year', 'is not', null)

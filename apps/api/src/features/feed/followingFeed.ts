@@ -5,14 +5,14 @@ import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '.
 import { buildSpot, selectSpots } from '../../services/spots/spotDetails';
 import type { Spot } from '../../services/spots/spotSchemas';
 import type { Viewer } from '../../services/viewer';
-import { selectVisibleSpots } from '../../services/visibility';
+import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 
 /**
  * Only the followees whose newest spot is among the newest can have a spot on the page. So this reads one spot of
  * each followee, and a page of spots of at most a page of followees, however many spots they have.
  */
 async function listPageSpotIds(db: Database, viewerId: string, cursor?: string): Promise<string[]> {
-  const followeeSpots = selectVisibleSpots(db, viewerId)
+  const followeeSpots = selectVisibleSpotKeys(db, viewerId)
     .select(['spot.id', 'spot.createdAt'])
     .where('spot.ownerId', '=', sql.ref<string>('followee.followeeId'))
     .where(buildTimeCursorFilter(cursor, 'spot.createdAt', 'spot.id'))

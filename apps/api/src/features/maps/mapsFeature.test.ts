@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { copySpot, fetchSection, searchSpotIds } from '../../../test/discoverRequests';
 import { patchSpot } from '../../../test/spotRequests';
+import { DAY_MS } from '../../services/rateLimit';
 
 const AMSTERDAM = { lat: 52.370216, lng: 4.895168, localityName: 'Amsterdam' };
 const UTRECHT = { lat: 52.091, lng: 5.122 };
@@ -172,6 +173,68 @@ test('shows an older group behind 700 newer spots that the viewer may not see', 
   await api.blockUser({ blocker: viewer, blocked: owner });
 
   expect(await fetchPins()).toMatchObject([{ properties: { newestSpot: { id: visibleSpot.id } } }]);
+});
+
+test('orders the groups of a viewport by their newest spot, also when that is months old', async () => {
+  const { api, owner, fetchPins } = await createScenario();
+  const spots = [];
+  for (const location of [AMSTERDAM, UTRECHT, AMSTERDAM, TOKYO]) {
+    spots.push(await api.createSpot(owner, location));
+    api.clock.advanceTime(60 * DAY_MS);
+  }
+
+  expect(await fetchPins('bbox=4,52,6,53')).toMatchObject([
+    { properties: { spotCount: 2, newestSpot: { id: spots[2].id } } },
+    { properties: { spotCount: 1, newestSpot: { id: spots[1].id } } },
+  ]);
+});
+
+test.each(['4,49,6,53', '4,49,-170,53'])('returns only the newest 200 groups inside the box %s', async (bbox) => {
+  const { api, owner, fetchPins } = await createScenario();
+  await api.createSpot(owner, UTRECHT);
+  api.clock.advanceTime(1000);
+  const newestSpot = await api.createSpot(owner, AMSTERDAM);
+  const copyIds = await copySpot(api, newestSpot, 199);
+  const latThousandths = sql<number>`50000 + array_position(${copyIds}::uuid[], id)`;
+  await api.db.updateTable('spot').set({ publicLatThousandths: latThousandths }).where('id', 'in', copyIds).execute();
+  api.clock.advanceTime(1000);
+  await api.createSpot(owner, { lat: 52, lng: 0 });
+
+  const spotIds = (await fetchPins(`bbox=${bbox}`)).map((pin) => pin.properties.newestSpot.id);
+
+  expect(spotIds.sort()).toEqual([newestSpot.id, ...copyIds].sort());
+});
+
+test('finds the pins on the edges of a box that spans the equator', async () => {
+  const { api, owner, fetchPins } = await createScenario();
+  for (const lat of [-0.066, -0.065, -0.001, 0, 0.064, 0.065]) await api.createSpot(owner, { lat, lng: 30 });
+
+  const latitudes = (await fetchPins('bbox=29,-0.065,31,0.064')).map((pin) => pin.geometry.coordinates[1]);
+
+  expect(new Set(latitudes)).toEqual(new Set([-0.065, -0.001, 0, 0.064]));
+});
+
+test('combines a box with a country', async () => {
+  const { api, owner, fetchPins } = await createScenario();
+  for (const location of [AMSTERDAM, { lat: 52.52, lng: 13.405 }, { lat: 48.137, lng: 11.575 }]) {
+    await api.createSpot(owner, location);
+  }
+
+  expect(await fetchPins('bbox=0,50,20,55&countryCode=DE')).toMatchObject([{ id: '52520,13405' }]);
+});
+
+test("counts a private account's spots in a group only for its followers", async () => {
+  const { api, owner, viewer, fetchPins } = await createScenario();
+  const follower = await api.createUser();
+  await api.followUser({ follower, followee: owner });
+  for (const user of [owner, viewer]) await api.createSpot(user, AMSTERDAM);
+
+  await api.fetchJson(owner, '/v1/me', { method: 'PATCH', payload: { isPrivate: true } });
+
+  expect(await fetchPins()).toMatchObject([{ properties: { spotCount: 1 } }]);
+  expect((await api.fetchJson(follower, '/v1/maps/discover')).features).toMatchObject([
+    { properties: { spotCount: 2 } },
+  ]);
 });
 
 test("previews the viewer's country when it has pins", async () => {

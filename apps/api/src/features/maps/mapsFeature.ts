@@ -6,6 +6,7 @@ import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { buildPageSchema, pageQuerySchema } from '../../http/pagination';
 import { buildFilterSchema } from '../../http/querySchemas';
+import { buildPointFilter } from '../../services/maps/coordinateFilters';
 import { getMapGroups } from '../../services/maps/mapGroups';
 import { discoverMapSchema, garageMapSchema } from '../../services/maps/mapSchemas';
 import { spotSummarySchema } from '../../services/spots/spotSchemas';
@@ -48,9 +49,9 @@ function registerMapRoutes(server: ApiServer, { db }: ApiDependencies): void {
   server.get('/v1/maps/discover/spots', { schema: groupSpotsRouteSchema }, (request) => {
     const { lat, lng, cursor } = request.query;
     const { latThousandths, lngThousandths } = roundToPublicCoordinates({ lat, lng: wrapLongitude(lng) });
-    const query = selectSpotSummaries(db, request.viewerId, 'listed')
-      .where('spot.publicLatThousandths', '=', latThousandths)
-      .where('spot.publicLngThousandths', '=', lngThousandths);
+    const query = selectSpotSummaries(db, request.viewerId, 'listed').where(
+      buildPointFilter(latThousandths, lngThousandths),
+    );
     return fetchSpotPage(request, query.modifyEnd(PREPARED_STATEMENT), cursor);
   });
 }

@@ -1,31 +1,37 @@
 import { wrapLongitude } from '@carspotting/domain/coordinates';
-import { sql, type Expression, type SqlBool } from 'kysely';
 
 /** Degrees. A box crosses the antimeridian when `east` is less than `west`, or when one is beyond ±180. */
 export type BoundingBox = [west: number, south: number, east: number, north: number];
+
+/** Thousandths of a degree, both ends included. */
+export interface CoordinateRange {
+  min: number;
+  max: number;
+}
+
+/** The public coordinates inside a bounding box. It has two longitude ranges when it crosses the antimeridian. */
+export interface CoordinateRanges {
+  latRange: CoordinateRange;
+  lngRanges: CoordinateRange[];
+}
 
 /** Removes the error of the multiplication, so that a pin exactly on an edge is inside. */
 function convertToThousandths(degrees: number): number {
   return Number((degrees * 1000).toFixed(6));
 }
 
-function buildRangeFilter(column: string, minDegrees: number, maxDegrees: number): Expression<SqlBool> {
-  const min = Math.ceil(convertToThousandths(minDegrees));
-  const max = Math.floor(convertToThousandths(maxDegrees));
-  return sql<SqlBool>`${sql.ref(column)} between ${min} and ${max}`;
+function buildRange(minDegrees: number, maxDegrees: number): CoordinateRange {
+  return { min: Math.ceil(convertToThousandths(minDegrees)), max: Math.floor(convertToThousandths(maxDegrees)) };
 }
 
-function buildLongitudeFilter(west: number, east: number): Expression<SqlBool> {
-  if (east - west >= 360) return sql.lit(true);
-  const column = 'spot.publicLngThousandths';
+function listLongitudeRanges(west: number, east: number): CoordinateRange[] {
+  if (east - west >= 360) return [buildRange(-180, 180)];
   const wrappedWest = wrapLongitude(west);
   const wrappedEast = wrapLongitude(east);
-  if (wrappedWest <= wrappedEast) return buildRangeFilter(column, wrappedWest, wrappedEast);
-  return sql<SqlBool>`(${buildRangeFilter(column, wrappedWest, 180)} or ${buildRangeFilter(column, -180, wrappedEast)})`;
+  if (wrappedWest <= wrappedEast) return [buildRange(wrappedWest, wrappedEast)];
+  return [buildRange(wrappedWest, 180), buildRange(-180, wrappedEast)];
 }
 
-/** Matches the spots whose public coordinates are inside the box. */
-export function buildBoundingBoxFilter([west, south, east, north]: BoundingBox): Expression<SqlBool> {
-  const latitudeFilter = buildRangeFilter('spot.publicLatThousandths', south, north);
-  return sql<SqlBool>`(${latitudeFilter} and ${buildLongitudeFilter(west, east)})`;
+export function convertToCoordinateRanges([west, south, east, north]: BoundingBox): CoordinateRanges {
+  return { latRange: buildRange(south, north), lngRanges: listLongitudeRanges(west, east) };
 }

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { selectVisibleSpots } from '../visibility';
 
@@ -14,12 +14,15 @@ export type CappedCount = z.infer<typeof cappedCountSchema>;
 
 export type VisibleSpotQuery = ReturnType<typeof selectVisibleSpots>;
 
-/** Counts at most `countLimit + 1` rows of `query`, so that the cost does not grow with the table. */
-export function buildBoundedCount(query: VisibleSpotQuery, countLimit: number): RawBuilder<number> {
+/** Counts at most `countLimit + 1` rows of `query`, which reads `spot`, so that the cost does not grow with the table. */
+export function buildBoundedCount<Tables, TableName extends keyof Tables>(
+  query: SelectQueryBuilder<Tables, TableName, object>,
+  countLimit: number,
+): RawBuilder<number> {
   // The order is that of the indexes, which keeps the planner from scanning the table until it has enough rows.
   const rows = query
-    .select('spot.id')
-    .orderBy('spot.createdAt', 'desc')
+    .select(sql.ref('spot.id').as('id'))
+    .orderBy(sql.ref('spot.createdAt'), 'desc')
     .limit(sql.lit(countLimit + 1));
   return sql<number>`(select count(*) from ${rows} as counted)`;
 }
