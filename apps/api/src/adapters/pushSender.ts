@@ -4,6 +4,8 @@ export interface PushMessage {
   title: string;
   body: string;
   data: { type: string; refId: string };
+  /** A message replaces an earlier one with the same value on the phone. At most 64 bytes. */
+  collapseId: string;
 }
 
 /** `tokenRejected` means that the device token is no longer valid. `failed` says nothing about the token. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { WAIT_OPTIONS } from '../apiProcess';
 import { fetchHp, postSpot, prepareSpotPayload } from '../spotRequests';
 import { createDeployment } from './deployment';
 
@@ -50,17 +51,46 @@ test('after a kill during publication, keeps the acknowledged spot and publishes
   expect(await fetchHp(restartedApi, owner)).toBe(20);
 });
 
-test('runs a job that a killed process left locked', async () => {
+async function createPushScenario() {
   const deployment = await createDeployment();
   const [owner, liker] = [await deployment.createUser(), await deployment.createUser()];
   const api = await deployment.startApi();
   const spot = await api.createSpot(owner);
   await api.registerDevice(owner);
 
-  await killDuringWrite(deployment, api, 'pushTicket', () => api.likeSpot(liker, spot));
-  await deployment.pool.query(`update graphile_worker._private_jobs set locked_at = locked_at - interval '10 minutes'`);
-  await deployment.startApi();
+  /** Starts a new process once the locks of the killed one are stale, and waits until it has sent the push. */
+  async function recoverJobs() {
+    await deployment.pool.query(
+      `update graphile_worker._private_jobs set locked_at = locked_at - interval '10 minutes'`,
+    );
+    await deployment.startApi();
+    await deployment.waitForJobs('sendPush');
+  }
+  return { deployment, api, likeSpot: () => api.likeSpot(liker, spot), recoverJobs };
+}
 
-  await deployment.waitForJobs('sendPush');
-  expect(deployment.pushService.messages).toHaveLength(1);
+test('after a kill before the push service has accepted a push, sends it once', async () => {
+  const { deployment, api, likeSpot, recoverJobs } = await createPushScenario();
+  const { pushService, pool } = deployment;
+  pushService.stopServer();
+  await likeSpot();
+  const isSending = async () => (await pool.query('select from notification where "isPushed"')).rowCount > 0;
+  await vi.waitUntil(isSending, WAIT_OPTIONS);
+
+  await api.killProcess();
+  pushService.restartServer();
+  await recoverJobs();
+
+  expect(pushService.messages).toHaveLength(1);
+});
+
+test('after a kill just after the push service has accepted a push, repeats it as a replacement', async () => {
+  const { deployment, api, likeSpot, recoverJobs } = await createPushScenario();
+
+  await killDuringWrite(deployment, api, 'pushTicket', likeSpot);
+  await recoverJobs();
+
+  const [firstMessage, ...repeatedMessages] = deployment.pushService.messages;
+  expect(firstMessage).toMatchObject({ collapseId: expect.any(String), tag: expect.any(String) });
+  expect(repeatedMessages).toEqual([firstMessage]);
 });

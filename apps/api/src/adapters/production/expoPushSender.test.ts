@@ -7,7 +7,8 @@ import { createLogger } from '../../logger';
 import { createExpoPushSender } from './expoPushSender';
 
 function buildMessage(index = 0) {
-  return { to: `ExponentPushToken[${index}]`, title: 'Likes', body: 'Text', data: { type: 'like', refId: 'spot' } };
+  const data = { type: 'like', refId: 'spot' };
+  return { to: `ExponentPushToken[${index}]`, title: 'Likes', body: 'Text', data, collapseId: 'notification' };
 }
 
 function buildFailure(error: string) {
@@ -50,6 +51,14 @@ test('posts a single message as a JSON array, without credentials', async () => 
   const headers = { 'content-type': 'application/json' };
   expect(requests).toMatchObject([{ method: 'POST', url: '/--/api/v2/push/send', headers, body: [buildMessage()] }]);
   expect(requests[0].headers.authorization).toBeUndefined();
+});
+
+test('sends the collapse id as the tag for Android too', async () => {
+  const { sender, requests } = await startPushService(queueMessages);
+
+  await sender.sendMessages([buildMessage()]);
+
+  expect(requests[0].body).toMatchObject([{ collapseId: 'notification', tag: 'notification' }]);
 });
 
 test('sends the access token when it has one', async () => {

@@ -82,7 +82,9 @@ export function createExpoPushSender(options: ExpoPushSenderOptions): PushSender
   }
 
   async function sendBatch(messages: PushMessage[]): Promise<PushTicket[]> {
-    const answer = await postJsonWithRetries('send', messages);
+    // iOS replaces a displayed notification by `collapseId`, and Android by `tag`.
+    const taggedMessages = messages.map((message) => ({ ...message, tag: message.collapseId }));
+    const answer = await postJsonWithRetries('send', taggedMessages);
     if (answer === null) return messages.map(() => ({ status: 'failed' }));
 
     const { data: tickets } = ticketsSchema.parse(answer);

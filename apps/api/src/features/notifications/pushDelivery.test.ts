@@ -34,6 +34,7 @@ test('pushes plain text and the target to each device', async () => {
   expect(messages.map(({ to }) => to).sort()).toEqual([deviceToken, secondToken].sort());
   expect(messages[0]).toEqual({
     to: expect.any(String),
+    collapseId: (await listRows(api, 'notification'))[0].id,
     title: 'Comments',
     body: '@visitor commented: “<b>"Wow"</b>”',
     data: { type: 'comment', refId: spot.id },
@@ -125,6 +126,18 @@ test('pushes once after the push service recovers', async () => {
   await expect(api.runJobs()).rejects.toThrow('sendPush');
 
   api.pushSender.isFailing = false;
+  api.clock.advanceTime(HOUR_MS);
+
+  expect(await deliverPushes()).toHaveLength(1);
+});
+
+test('does not repeat a push whose tickets cannot be stored', async () => {
+  const { api, social, visitor, spot, deliverPushes } = await createPushScenario();
+  api.logger.level = 'silent';
+  await api.pool.query('alter table "pushTicket" add check (false)');
+  await social.likeSpot(visitor, spot);
+  await api.runJobs();
+
   api.clock.advanceTime(HOUR_MS);
 
   expect(await deliverPushes()).toHaveLength(1);

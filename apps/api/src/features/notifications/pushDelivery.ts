@@ -44,22 +44,31 @@ async function buildPushMessages(db: Database, notificationId: string): Promise<
   if (!preferences[pushGroup]) return [];
 
   const content = { title: PUSH_GROUP_LABELS[pushGroup], body: buildPushBody(segments), data: { type, refId } };
-  return (await listDeviceTokens(db, recipient.id)).map((token) => ({ to: token, ...content }));
+  return (await listDeviceTokens(db, recipient.id)).map((token) => ({
+    to: token,
+    collapseId: notificationId,
+    ...content,
+  }));
 }
 
-/** Resolves to false when the notification is missing or already has that value. */
+/** Resolves to false when the notification has been deleted or replaced. */
 async function setIsPushed(db: Database, notificationId: string, isPushed: boolean): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('notification')
     .set({ isPushed })
     .where('id', '=', notificationId)
-    .where('isPushed', '<>', isPushed)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
 
-/** Pushes a notification once. Rejects while the push service is unavailable, so that the job is retried. */
-export async function sendPush({ db, clock, pushSender }: ApiDependencies, notificationId: string): Promise<void> {
+/**
+ * Pushes a notification, and rejects while the push service is unavailable, so that the job is retried. An interrupted
+ * job cannot tell whether its request arrived, so it sends again, and the phone replaces the message by `collapseId`.
+ */
+export async function sendPush(
+  { db, clock, pushSender, logger }: ApiDependencies,
+  notificationId: string,
+): Promise<void> {
   const messages = await buildPushMessages(db, notificationId);
   if (messages.length === 0) return;
   // Set before sending, so that a like that is repeated during the request causes no second push.
@@ -69,5 +78,8 @@ export async function sendPush({ db, clock, pushSender }: ApiDependencies, notif
     await setIsPushed(db, notificationId, false);
     throw error;
   });
-  await recordPushTickets(db, messages, tickets, clock.getCurrentTime());
+  // A retry would repeat the push, while a lost ticket only delays the removal of an invalid token.
+  await recordPushTickets(db, messages, tickets, clock.getCurrentTime()).catch((error: unknown) =>
+    logger.error({ err: error }, 'Storing push tickets failed'),
+  );
 }
