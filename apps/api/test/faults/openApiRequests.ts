@@ -46,7 +46,7 @@ export function buildValidInput({ parameters, bodySchema }: Operation, samples: 
 }
 
 /** Unlike `encodeURIComponent`, it accepts a lone surrogate, and sends it as invalid UTF-8. */
-function encodeValue(value: unknown): string {
+export function encodeValue(value: unknown): string {
   const encodeCharacter = (character) => (/\p{Cs}/u.test(character) ? '%ED%A0%80' : encodeURIComponent(character));
   return Array.from(String(value), encodeCharacter).join('');
 }
