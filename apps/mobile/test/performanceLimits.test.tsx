@@ -11,15 +11,17 @@ import { createSpotScenario } from './socialSteps';
 /** The app sends these at start, whichever tab is open. */
 const APP_REQUEST_LINES = ['GET /v1/config', 'GET /v1/me', 'GET /v1/notifications/unread-count'];
 
+const listImageSources = () => screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source);
+
 /** Starts the app once, so that the phone has cached a garage with a Ferrari F40 and the brand logos. */
 async function renderCachedGarage() {
   const { api, viewer } = await createSpotScenario();
   await api.createSpot(viewer, { brandId: 'ferrari', modelName: 'F40', ...AMSTERDAM });
   const app = await renderApp(api, { user: viewer });
   await screen.findByLabelText('Open your map, 1 on your map');
-  const listImageSources = () => screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source);
-  await waitFor(() => expect(listImageSources()).toContain(`${api.url}/v1/brands/ferrari/logo.png`));
-  return { ...app, viewer };
+  const logoUrl = `${api.url}/v1/brands/ferrari/logo.png`;
+  await waitFor(() => expect(listImageSources()).toContain(logoUrl));
+  return { ...app, viewer, logoUrl };
 }
 
 test('start-up shows the cached Garage before any request is answered or times out', async () => {
@@ -31,6 +33,26 @@ test('start-up shows the cached Garage before any request is answered or times o
 
   expect(await screen.findByLabelText('Ferrari F40')).toBeOnTheScreen();
   expect(pendingRequests.filter(({ signal }) => signal.aborted)).toEqual([]);
+});
+
+test('the Garage tab sends two requests on a phone that has cached nothing', async () => {
+  const { network, viewer } = await renderCachedGarage();
+
+  const tabLines = network
+    .listRequests()
+    .map(({ line }) => line)
+    .filter((line) => !APP_REQUEST_LINES.includes(line));
+
+  expect(tabLines.sort()).toEqual(['GET /v1/maps/garage', `GET /v1/users/${viewer.id}/garage`]);
+});
+
+test('the Garage shows brand logos after an offline start', async () => {
+  const { network, restartApp, logoUrl } = await renderCachedGarage();
+  network.setOnline(false);
+
+  await restartApp();
+
+  await waitFor(() => expect(listImageSources()).toContain(logoUrl));
 });
 
 test('the Garage tab sends two requests at start', async () => {

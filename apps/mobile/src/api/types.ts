@@ -3,7 +3,6 @@ import type { components, paths } from './schema';
 export type Schemas = components['schemas'];
 
 export type AppConfig = Schemas['AppConfig'];
-export type Brand = Schemas['Brand'];
 export type Garage = Schemas['Garage'];
 export type Me = Schemas['Me'];
 export type Photo = Schemas['Photo'];

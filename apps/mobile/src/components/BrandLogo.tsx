@@ -1,26 +1,20 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
-import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { getData } from '../api/apiClient';
-import type { Brand } from '../api/types';
-import { useApi } from '../services/ServicesContext';
+import { useAdapters } from '../services/ServicesContext';
+import { useAppConfig } from '../services/useAppConfig';
 import { useLoadFailure } from '../services/useLoadFailure';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 
-const BRANDS_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 const COLOUR_LOGO_SCALE = 0.72;
 
-function useBrand(brandId: string): Brand | undefined {
-  const api = useApi();
-  const { data } = useQuery({
-    queryKey: ['brands'],
-    queryFn: () => getData(api.GET('/v1/brands')),
-    // `static` ignores invalidation, which follows each start and most writes.
-    staleTime: ({ state }) => (Date.now() - state.dataUpdatedAt < BRANDS_STALE_TIME_MS ? 'static' : 0),
-  });
-  return data?.items.find((brand) => brand.id === brandId);
+function useLogo(brandId: string): { logoUrl: string | null; isColour: boolean } {
+  const { apiUrl } = useAdapters();
+  const { monochrome, colour } = useAppConfig().brandIdsByLogoStyle;
+  const isColour = colour.includes(brandId);
+  const hasLogo = isColour || monochrome.includes(brandId);
+  return { logoUrl: hasLogo ? `${apiUrl}/v1/brands/${brandId}/logo.png` : null, isColour };
 }
 
 interface BrandLogoProps {
@@ -33,8 +27,7 @@ interface BrandLogoProps {
 /** The brand's logo, or its monogram when there is none or it cannot be loaded. */
 export function BrandLogo({ brandId, size = 24, tintColor }: BrandLogoProps) {
   const { colors } = useTheme();
-  const brand = useBrand(brandId);
-  const logoUrl = brand?.logoUrl;
+  const { logoUrl, isColour } = useLogo(brandId);
   const { hasFailed, reportFailure } = useLoadFailure(logoUrl);
   const discStyle = { width: size, height: size, borderRadius: size / 2 };
 
@@ -53,7 +46,6 @@ export function BrandLogo({ brandId, size = 24, tintColor }: BrandLogoProps) {
     );
   }
 
-  const isColour = brand.logoStyle === 'colour';
   const imageSize = isColour ? size * COLOUR_LOGO_SCALE : size;
   return (
     <View aria-hidden style={[styles.frame, discStyle, isColour && { backgroundColor: colors.onPhoto }]}>

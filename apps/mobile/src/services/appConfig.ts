@@ -6,13 +6,15 @@ import type { AppConfig } from '../api/types';
 import { openCacheStore, type CacheStore } from '../storage/cacheStore';
 import { createObservable, type Observable } from '../storage/observable';
 
+/** Also fills in the fields that an earlier release of the app or of the API lacks. */
 const DEFAULT_APP_CONFIG: AppConfig = {
   flags: DEFAULT_FLAGS,
   mapStyleUrls: DEFAULT_MAP_STYLE_URLS,
   contactEmail: null,
+  brandIdsByLogoStyle: { monochrome: [], colour: [] },
 };
 
-/** The flags and map styles last received on this phone, whoever was signed in. */
+/** The flags, map styles and logo list last received on this phone, whoever was signed in. */
 export interface AppConfigCache extends Observable<AppConfig> {
   load(): Promise<void>;
   /** Keeps the cached value when the request fails. */
@@ -30,13 +32,13 @@ export function createAppConfigCache(persistence: StorePersistence, api: ApiClie
     async load() {
       cache = await openCacheStore(persistence, 'config');
       const json = cache.store.getValue('appConfig');
-      if (typeof json === 'string') config.setValue(JSON.parse(json) as AppConfig);
+      if (typeof json === 'string') config.setValue({ ...DEFAULT_APP_CONFIG, ...(JSON.parse(json) as AppConfig) });
     },
     async refresh() {
       const newConfig = await getData(api.GET('/v1/config')).catch(() => null);
       const json = JSON.stringify(newConfig);
       if (!newConfig || !cache || json === cache.store.getValue('appConfig')) return;
-      config.setValue(newConfig);
+      config.setValue({ ...DEFAULT_APP_CONFIG, ...newConfig });
       cache.store.setValue('appConfig', json);
       await cache.save();
     },

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { ApiError } from '../../http/errors';
+import { listBrandIdsWithLogo } from '../../services/brands/logoSources';
 import { getFlags } from '../../services/flags';
 import { releaseStaleJobs } from '../../services/jobs';
 import { deleteExpiredRateLimitEvents } from '../../services/rateLimit';
@@ -15,6 +16,9 @@ const appConfigSchema = z
     flags: flagsSchema,
     mapStyleUrls: z.object({ dark: z.string(), light: z.string() }),
     contactEmail: z.string().nullable(),
+    brandIdsByLogoStyle: z
+      .object({ monochrome: z.array(z.string()), colour: z.array(z.string()) })
+      .describe('The brands for which `GET /v1/brands/{brandId}/logo.png` has an image.'),
   })
   .meta({ id: 'AppConfig' });
 
@@ -35,6 +39,7 @@ function registerSystemRoutes(server: ApiServer, dependencies: ApiDependencies):
       flags: await getFlags(dependencies),
       mapStyleUrls: dependencies.settings.mapStyleUrls,
       contactEmail: dependencies.settings.contactEmail,
+      brandIdsByLogoStyle: { monochrome: listBrandIdsWithLogo('monochrome'), colour: listBrandIdsWithLogo('colour') },
     }),
   );
 }

@@ -47,6 +47,10 @@ export function findLogoSource(brandId: string): LogoSource | undefined {
   return logoSourcesByBrandId.get(brandId);
 }
 
+export function listBrandIdsWithLogo(style: LogoStyle): string[] {
+  return [...logoSourcesByBrandId].filter(([, source]) => source.style === style).map(([brandId]) => brandId);
+}
+
 export function buildLogoUrl(publicUrl: string, brandId: string): string {
   return `${publicUrl}/v1/brands/${brandId}/logo.png`;
 }
