@@ -1,5 +1,5 @@
 import type { UserRole } from '@carspotting/domain/account';
-import { PREPARED_STATEMENT } from '../database/preparedStatements';
+import { prepareQuery, type QueryParameters } from '../database/preparedQuery';
 import type { ApiDependencies } from '../dependencies';
 import { signToken, verifyToken } from './signedTokens';
 
@@ -26,22 +26,25 @@ export async function createSession(
   return signToken(dependencies, SESSION_AUDIENCE, { sub: userId, sid: session.id });
 }
 
-export async function findSession(dependencies: ApiDependencies, token: string): Promise<Session | undefined> {
-  const payload = await verifyToken<{ sid: string }>(dependencies, SESSION_AUDIENCE, token);
-  if (!payload) return undefined;
-  return dependencies.db
+const querySession = prepareQuery((db, { sessionId }: QueryParameters<{ sessionId: string }>) =>
+  db
     .selectFrom('session')
     .innerJoin('user', 'user.id', 'session.userId')
     .select(['session.id', 'session.userId', 'user.handle', 'user.role', 'user.suspendedAt'])
-    .where('session.id', '=', payload.sid)
-    .where('user.deletedAt', 'is', null)
-    .modifyEnd(PREPARED_STATEMENT)
-    .executeTakeFirst();
+    .where('session.id', '=', sessionId)
+    .where('user.deletedAt', 'is', null),
+);
+
+export async function findSession(dependencies: ApiDependencies, token: string): Promise<Session | undefined> {
+  const payload = verifyToken<{ sid: string }>(dependencies, SESSION_AUDIENCE, token);
+  if (!payload) return undefined;
+  const [session] = await querySession(dependencies.db, { sessionId: payload.sid });
+  return session;
 }
 
 /** Whether `token` was issued to an account that has since been deleted. */
 export async function isTokenOfDeletedAccount(dependencies: ApiDependencies, token: string): Promise<boolean> {
-  const payload = await verifyToken<{ sub: string }>(dependencies, SESSION_AUDIENCE, token);
+  const payload = verifyToken<{ sub: string }>(dependencies, SESSION_AUDIENCE, token);
   if (!payload) return false;
   const user = await dependencies.db
     .selectFrom('user')

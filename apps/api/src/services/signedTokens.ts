@@ -1,37 +1,34 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
-import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+// fast-jwt is synchronous. jose uses Web Crypto, whose thread pool made verification a sixth of a thumbnail request.
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { ApiDependencies } from '../dependencies';
 
 type TokenDependencies = Pick<ApiDependencies, 'settings' | 'clock'>;
 
-/** jose caches the imported key per KeyObject, so each secret has one. */
-const keysBySecret = new Map<string, KeyObject>();
-
-function getSigningKey(secret: string): KeyObject {
-  const key = keysBySecret.get(secret) ?? createSecretKey(secret, 'utf8');
-  keysBySecret.set(secret, key);
-  return key;
-}
+const ALGORITHM = 'HS256';
 
 /** Signs `payload` as a JWT. `audience` names its purpose, so that one kind of token cannot pass as another. */
-export function signToken({ settings }: TokenDependencies, audience: string, payload: JWTPayload): Promise<string> {
-  return new SignJWT(payload)
-    .setProtectedHeader({ alg: 'HS256' })
-    .setAudience(audience)
-    .sign(getSigningKey(settings.sessionSecret));
+export function signToken({ settings }: TokenDependencies, audience: string, payload: Record<string, unknown>): string {
+  const sign = createSigner({ key: settings.sessionSecret, algorithm: ALGORITHM, aud: audience, noTimestamp: true });
+  return sign(payload);
 }
 
-/** Resolves to undefined for a malformed, forged or expired token, and for one of another `audience`. */
-export async function verifyToken<Payload>(
+/** Returns undefined for a malformed, forged or expired token, and for one of another `audience`. */
+export function verifyToken<Payload>(
   { settings, clock }: TokenDependencies,
   audience: string,
   token: string,
-): Promise<Payload | undefined> {
+): Payload | undefined {
+  const verify = createVerifier({
+    key: settings.sessionSecret,
+    algorithms: [ALGORITHM],
+    allowedAud: audience,
+    requiredClaims: ['aud'],
+    clockTimestamp: clock.getCurrentTime().getTime(),
+  });
   try {
-    const options = { audience, algorithms: ['HS256'], currentDate: clock.getCurrentTime() };
-    return (await jwtVerify<Payload>(token, getSigningKey(settings.sessionSecret), options)).payload;
+    return verify(token) as Payload;
   } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
+    if (error instanceof TokenError) return undefined;
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/database';
+import { prepareQuery, type PreparedQuery, type QueryBuilder, type QueryParameters } from '../database/preparedQuery';
 import { PREPARED_STATEMENT } from '../database/preparedStatements';
 import { NotFoundError } from '../http/errors';
 
@@ -15,6 +16,17 @@ export type UserIdOperand = string | Expression<string>;
  * - `featured`: of those, the spots of public accounts (Popular, polls, corrections, the public web page).
  */
 export type SpotScope = 'viewable' | 'listed' | 'featured';
+
+/** Prepares one query for each scope. */
+export function prepareScopedQueries<Values extends Record<string, unknown>, Row>(
+  createBuilder: (scope: SpotScope) => QueryBuilder<Values, Row>,
+): Record<SpotScope, PreparedQuery<Values, Row>> {
+  return {
+    viewable: prepareQuery(createBuilder('viewable')),
+    listed: prepareQuery(createBuilder('listed')),
+    featured: prepareQuery(createBuilder('featured')),
+  };
+}
 
 /** Builds the array of the users who block `userId` or whom `userId` blocks. */
 export function buildBlockedUserIds(userId: UserIdOperand): Expression<string[]> {
@@ -89,6 +101,9 @@ export function createSpotNotFoundError(spotId: string): NotFoundError {
   return new NotFoundError(`No spot with spotId=${spotId}`);
 }
 
+/** The parameters of a query about the spot `spotId`. */
+export type SpotQueryParameters = QueryParameters<{ viewerId: string; spotId: string }>;
+
 function selectSpotKeys(db: Database, viewerId: string, spotId: string, scope: SpotScope) {
   return selectVisibleSpots(db, viewerId, scope).select(['spot.id', 'spot.ownerId']).where('spot.id', '=', spotId);
 }
@@ -124,19 +139,20 @@ export function createUserNotFoundError(userId: string): NotFoundError {
   return new NotFoundError(`No user with userId=${userId}`);
 }
 
+/** The parameters of a query about the user `userId`. */
+export type UserQueryParameters = QueryParameters<{ viewerId: string; userId: string }>;
+
+const queryVisibleUser = prepareQuery((db, { viewerId, userId }: UserQueryParameters) =>
+  db.selectFrom('user').select(['id', 'isPrivate']).where('id', '=', userId).where(buildUserVisibilityFilter(viewerId)),
+);
+
 /** Throws the same 404 for a missing and for an invisible user. */
 export async function getVisibleUser(
   db: Database,
   viewerId: string,
   userId: string,
 ): Promise<{ id: string; isPrivate: boolean }> {
-  const user = await db
-    .selectFrom('user')
-    .select(['id', 'isPrivate'])
-    .where('id', '=', userId)
-    .where(buildUserVisibilityFilter(viewerId))
-    .modifyEnd(PREPARED_STATEMENT)
-    .executeTakeFirst();
+  const [user] = await queryVisibleUser(db, { viewerId, userId });
   if (!user) throw createUserNotFoundError(userId);
   return user;
 }

@@ -1,10 +1,9 @@
 // A moderator reads an image only when a report's snapshot names it, and only while that report is open or the
 // removal or suspension that followed it is in force.
 import { sql, type SqlBool } from 'kysely';
-import type { z } from 'zod';
 import type { ApiDependencies } from '../../dependencies';
-import { buildAvatarFileKey } from '../../services/photos/mediaKeys';
-import { readRendition, type renditionParamsSchema } from '../../services/photos/photoFiles';
+import { buildAvatarFileKey, buildRenditionFileKey } from '../../services/photos/mediaKeys';
+import { selectCurrentPhoto, type RenditionParams } from '../../services/photos/photoFiles';
 import type { PhotoReference, RenditionName } from '../../services/photos/photoUrls';
 
 export function buildReportedPhotoUrl(publicUrl: string, photo: PhotoReference, renditionName: RenditionName): string {
@@ -15,9 +14,9 @@ export function buildReportedAvatarUrl(publicUrl: string, userId: string, avatar
   return `${publicUrl}/v1/moderation/avatars/${userId}/${avatarKey}.jpg`;
 }
 
-export function readReportedPhoto(
-  dependencies: ApiDependencies,
-  params: z.infer<typeof renditionParamsSchema>,
+export async function readReportedPhoto(
+  { db, mediaStore }: ApiDependencies,
+  params: RenditionParams,
 ): Promise<Buffer | null> {
   const snapshotPart = { photos: [{ photoId: params.photoId, renditionKey: params.renditionKey }] };
   const isReported = sql<SqlBool>`owner."deletedAt" is null and exists (
@@ -25,7 +24,8 @@ export function readReportedPhoto(
     where report."targetId" = spot.id and report.snapshot @> ${JSON.stringify(snapshotPart)}::jsonb
       and (report.status = 'open' or (report.status = 'actioned' and spot."removedAt" is not null))
   )`;
-  return readRendition(dependencies, params, isReported);
+  const photo = await selectCurrentPhoto(db, params).where(isReported).executeTakeFirst();
+  return photo ? mediaStore.readFile(buildRenditionFileKey(params, params.renditionName)) : null;
 }
 
 export async function readReportedAvatar(

@@ -5,17 +5,15 @@ import { createMediaDeletionTasks } from '../../services/photos/mediaDeletion';
 import {
   photoParamsSchema,
   readOwnOriginal,
-  readRendition,
+  readVisibleRendition,
   renditionParamsSchema,
 } from '../../services/photos/photoFiles';
-import { buildSpotVisibilityFilter } from '../../services/visibility';
 
 function registerPhotoRoutes(server: ApiServer, dependencies: ApiDependencies): void {
   server.get(
     '/v1/photos/:spotId/:photoId/:renditionKey/:renditionName.jpg',
     { config: { access: 'optional' }, schema: { params: renditionParamsSchema } },
-    async ({ params, viewerId }, reply) =>
-      sendImage(reply, await readRendition(dependencies, params, buildSpotVisibilityFilter(viewerId))),
+    async ({ params, viewerId }, reply) => sendImage(reply, await readVisibleRendition(dependencies, params, viewerId)),
   );
 
   server.get(

@@ -13,14 +13,14 @@ export interface UploadTarget {
   photoId: string;
 }
 
-export async function createUploadUrl(
+export function createUploadUrl(
   dependencies: ApiDependencies,
   publicUrl: string,
   { ownerId, spotId, photoId }: UploadTarget,
-): Promise<string> {
+): string {
   const key = buildOriginalKey(spotId, photoId);
   const exp = Math.floor((dependencies.clock.getCurrentTime().getTime() + UPLOAD_URL_LIFETIME_MS) / 1000);
-  const token = await signToken(dependencies, UPLOAD_AUDIENCE, { sub: ownerId, key, exp });
+  const token = signToken(dependencies, UPLOAD_AUDIENCE, { sub: ownerId, key, exp });
   return `${publicUrl}/v1/uploads/${key}?token=${token}`;
 }
 
@@ -28,13 +28,13 @@ export function createInvalidUploadUrlError(): ApiError {
   return new ApiError(403, 'upload_url_invalid', 'The upload URL is invalid or has expired. Request a new one.');
 }
 
-/** Resolves to the id of the user for whom `token` was signed. Throws unless it is valid for this photo. */
-export async function verifyUploadToken(
+/** Returns the id of the user for whom `token` was signed. Throws unless it is valid for this photo. */
+export function verifyUploadToken(
   dependencies: ApiDependencies,
   token: string,
   { spotId, photoId }: Omit<UploadTarget, 'ownerId'>,
-): Promise<string> {
-  const payload = await verifyToken<{ sub: string; key: string }>(dependencies, UPLOAD_AUDIENCE, token);
+): string {
+  const payload = verifyToken<{ sub: string; key: string }>(dependencies, UPLOAD_AUDIENCE, token);
   if (payload?.key !== buildOriginalKey(spotId, photoId)) throw createInvalidUploadUrlError();
   return payload.sub;
 }

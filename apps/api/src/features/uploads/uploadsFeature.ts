@@ -22,7 +22,7 @@ const uploadRouteSchema = {
 function registerUploadRoutes(server: ApiServer, dependencies: ApiDependencies): void {
   server.post('/v1/uploads', { schema: uploadUrlRouteSchema }, async ({ body, viewerId, publicUrl }) => {
     await runTransaction(dependencies.db, (transaction) => lockWritableSpot(transaction, body.spotId, viewerId));
-    return { uploadUrl: await createUploadUrl(dependencies, publicUrl, { ...body, ownerId: viewerId }) };
+    return { uploadUrl: createUploadUrl(dependencies, publicUrl, { ...body, ownerId: viewerId }) };
   });
 
   server.register(async (imageScope: ApiServer) => {
@@ -34,7 +34,7 @@ function registerUploadRoutes(server: ApiServer, dependencies: ApiDependencies):
         schema: uploadRouteSchema,
         // Runs before the body is read, so that only the holder of an upload URL can make the server store a file.
         async onRequest(request) {
-          request.viewerId = await verifyUploadToken(dependencies, String(request.query.token), request.params);
+          request.viewerId = verifyUploadToken(dependencies, String(request.query.token), request.params);
         },
       },
       async ({ params, viewerId }, reply) => {

@@ -1,11 +1,12 @@
-import type { Expression, SqlBool } from 'kysely';
 import { z } from 'zod';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import type { Database } from '../../database/database';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { ApiDependencies } from '../../dependencies';
 import { idSchema } from '../../http/schemas';
+import { buildSpotVisibilityFilter } from '../visibility';
 import { versionKeySchema } from './mediaDeletion';
 import { buildOriginalKey, buildRenditionFileKey } from './mediaKeys';
-import { RENDITION_NAMES } from './photoUrls';
+import { RENDITION_NAMES, type PhotoReference } from './photoUrls';
 
 export const photoParamsSchema = z.object({ spotId: idSchema, photoId: idSchema });
 
@@ -14,26 +15,31 @@ export const renditionParamsSchema = photoParamsSchema.extend({
   renditionName: z.enum(RENDITION_NAMES),
 });
 
-/**
- * Reads a current rendition of a spot that matches `accessFilter`, which can refer to `photo`, `spot` and `owner`.
- * Resolves to null otherwise.
- */
-export async function readRendition(
-  { db, mediaStore }: ApiDependencies,
-  params: z.infer<typeof renditionParamsSchema>,
-  accessFilter: Expression<SqlBool>,
-): Promise<Buffer | null> {
-  const photo = await db
+export type RenditionParams = z.infer<typeof renditionParamsSchema>;
+
+/** Selects `photo` while its `renditionKey` is current. The caller adds an access filter on `spot` and `owner`. */
+export function selectCurrentPhoto(db: Database, photo: PhotoReference | QueryParameters<PhotoReference>) {
+  return db
     .selectFrom('photo')
     .innerJoin('spot', 'spot.id', 'photo.spotId')
     .innerJoin('user as owner', 'owner.id', 'spot.ownerId')
     .select('photo.id')
-    .where('photo.spotId', '=', params.spotId)
-    .where('photo.id', '=', params.photoId)
-    .where('photo.renditionKey', '=', params.renditionKey)
-    .where(accessFilter)
-    .modifyEnd(PREPARED_STATEMENT)
-    .executeTakeFirst();
+    .where('photo.spotId', '=', photo.spotId)
+    .where('photo.id', '=', photo.photoId)
+    .where('photo.renditionKey', '=', photo.renditionKey);
+}
+
+const queryVisiblePhoto = prepareQuery((db, parameters: QueryParameters<RenditionParams & { viewerId: string }>) =>
+  selectCurrentPhoto(db, parameters).where(buildSpotVisibilityFilter(parameters.viewerId)),
+);
+
+/** Resolves to null unless the rendition is current and `viewerId` may see its spot. */
+export async function readVisibleRendition(
+  { db, mediaStore }: ApiDependencies,
+  params: RenditionParams,
+  viewerId: string,
+): Promise<Buffer | null> {
+  const [photo] = await queryVisiblePhoto(db, { ...params, viewerId });
   return photo ? mediaStore.readFile(buildRenditionFileKey(params, params.renditionName)) : null;
 }
 

@@ -1,16 +1,17 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
-import { buildAnyId, PREPARED_STATEMENT } from '../../database/preparedStatements';
+import type { QueryParameters } from '../../database/preparedQuery';
+import { buildAnyId } from '../../database/preparedStatements';
 import { buildRowExists } from '../../database/rowExistence';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import type { Viewer } from '../viewer';
-import { selectVisibleSpots, type SpotScope } from '../visibility';
+import { prepareScopedQueries, selectVisibleSpots, type SpotScope, type UserIdOperand } from '../visibility';
 import type { SpotSummary } from './spotSchemas';
 
 /** Selects the columns of `buildSpotSummary` from the spots in `scope` that `viewerId` may see. */
-export function selectSpotSummaries(db: Database, viewerId: string, scope: SpotScope = 'viewable') {
+export function selectSpotSummaries(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
   return selectVisibleSpots(db, viewerId, scope)
     .innerJoin('photo as cover', (join) =>
       join.onRef('cover.spotId', '=', 'spot.id').on('cover.sortIndex', '=', sql.lit(0)),
@@ -104,6 +105,12 @@ export async function fetchSpotPage(
   );
 }
 
+const summaryQueries = prepareScopedQueries(
+  (scope) =>
+    (db, { viewerId, spotIds }: QueryParameters<{ viewerId: string; spotIds: string[] }>) =>
+      selectSpotSummaries(db, viewerId, scope).where('spot.id', '=', buildAnyId(spotIds)),
+);
+
 /** Loads the summaries of `spotIds` in one query. The map omits spots that the viewer may not see in `scope`. */
 export async function fetchSpotSummariesById(
   db: Database,
@@ -112,9 +119,6 @@ export async function fetchSpotSummariesById(
   scope: SpotScope = 'viewable',
 ): Promise<Map<string, SpotSummary>> {
   if (spotIds.length === 0) return new Map();
-  const rows = await selectSpotSummaries(db, viewer.viewerId, scope)
-    .where('spot.id', '=', buildAnyId(spotIds))
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
+  const rows = await summaryQueries[scope](db, { viewerId: viewer.viewerId, spotIds });
   return new Map(rows.map((row) => [row.id, buildSpotSummary(viewer, row)]));
 }

@@ -2,7 +2,7 @@ import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { buildPageSchema } from '../../http/pagination';
-import { buildUserVisibilityFilter } from '../visibility';
+import { buildUserVisibilityFilter, type UserIdOperand } from '../visibility';
 import { buildFollowStatus, followStatusSchema } from './followStatus';
 import { buildUserSummary, USER_SUMMARY_COLUMNS, userSummarySchema } from './userSummary';
 
@@ -15,7 +15,7 @@ export type ListedUser = z.infer<typeof listedUserSchema>;
 export const listedUserPageSchema = buildPageSchema(listedUserSchema).meta({ id: 'ListedUserPage' });
 
 /** Selects the columns of `buildListedUser` from the users whom `viewerId` may see. */
-export function selectListedUsers(db: Database, viewerId: string) {
+export function selectListedUsers(db: Database, viewerId: UserIdOperand) {
   return db
     .selectFrom('user')
     .select(USER_SUMMARY_COLUMNS)
