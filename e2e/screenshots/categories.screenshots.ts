@@ -47,3 +47,27 @@ test('brands', async ({ app, page, demo, captureScreenshot }) => {
   await page.getByRole('button', { name: 'Acura', exact: true }).click();
   await captureScreenshot('brands.emptyBrand');
 });
+
+test('categories of an empty community', async ({ api, app, page, captureScreenshot }) => {
+  await api.db.updateTable('spot').set({ hidden: true }).execute();
+  const restoreRoute = app.failRoute('GET /v1/categories/countries', {
+    message: 'Something went wrong. Please try again.',
+  });
+  await app.open({ user: await api.createUser() });
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('button', { name: 'Countries' }).click();
+  await expect(page.getByText('Couldn’t load the countries')).toBeVisible();
+  await captureScreenshot('countries.error');
+  restoreRoute();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Nothing spotted yet')).toBeVisible();
+  await captureScreenshot('countries.empty');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  const releaseRoute = app.holdRoute('GET /v1/categories/brands');
+  await page.getByRole('button', { name: 'Brands A–Z' }).click();
+  await captureScreenshot('brands.loading');
+  releaseRoute();
+  await expect(page.getByText('Nothing spotted yet')).toBeVisible();
+  await captureScreenshot('brands.empty');
+});

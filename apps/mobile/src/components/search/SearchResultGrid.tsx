@@ -1,4 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { SpotSummary } from '../../api/types';
@@ -8,7 +8,7 @@ import { SpotGrid } from '../tiles/SpotGrid';
 import { SpotTile } from '../tiles/SpotTile';
 import { LargeSpotTile, LargeSpotTileSkeleton } from './LargeSpotTile';
 
-interface SearchResultGridProps {
+interface SearchResultGridProps extends Pick<FlashListProps<SpotSummary>, 'onScroll'> {
   /** Must be stable: a new object scrolls the grid to its top. */
   filters: SearchFilters;
   header?: ReactNode;
@@ -19,7 +19,8 @@ interface SearchResultGridProps {
 }
 
 /** The spots that match `filters`. A tile opens the pager over the same results. */
-export function SearchResultGrid({ filters, header, emptyState, hasLargeFirstTile, onRefresh }: SearchResultGridProps) {
+export function SearchResultGrid(props: SearchResultGridProps) {
+  const { filters, header, emptyState, hasLargeFirstTile, onRefresh, onScroll } = props;
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<SpotSummary>>(null);
   const results = useSpotSearch(filters);
@@ -44,6 +45,7 @@ export function SearchResultGrid({ filters, header, emptyState, hasLargeFirstTil
   return (
     <SpotGrid
       listRef={listRef}
+      onScroll={onScroll}
       query={{ ...results, items, refresh: refreshResults }}
       header={
         <>

@@ -14,12 +14,14 @@ import { ScrollingRow } from '../../ui/ScrollingRow';
 import { CategoryHeading } from './CategoryHeading';
 import { buildBrandQuery } from './categoryQueries';
 import { NoSpotsState } from './NoSpotsState';
+import { useScrolledTitle } from './useScrolledTitle';
 
 export function BrandScreen({ route }: RootScreenProps<'Brand'>) {
   const { brandId } = route.params;
   const { data: brand, refetch } = useQuery(buildBrandQuery(useApi(), brandId));
   const [modelName, setModelName] = useState<string>();
   const filters = useMemo(() => ({ brandId, modelName }), [brandId, modelName]);
+  const { title, handleScroll } = useScrolledTitle('Brand', getBrandName(brandId));
 
   const header = (
     <View style={styles.header}>
@@ -43,13 +45,14 @@ export function BrandScreen({ route }: RootScreenProps<'Brand'>) {
 
   return (
     <Screen>
-      <BackHeader title="Brand" />
+      <BackHeader title={title} />
       <SearchResultGrid
         filters={filters}
         header={header}
         hasLargeFirstTile
         emptyState={<NoSpotsState message="Seen one? Be the first to share it." />}
         onRefresh={refetch}
+        onScroll={handleScroll}
       />
     </Screen>
   );

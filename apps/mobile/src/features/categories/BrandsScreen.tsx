@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from '../../components/AlphabetIndex';
 import { BackHeader } from '../../components/BackHeader';
-import { BrandLogo } from '../../components/BrandLogo';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -17,8 +16,8 @@ import { RefreshControl } from '../../ui/RefreshControl';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { BrandRow, BrandRowsSkeleton } from './BrandRow';
 import { buildBrandsQuery } from './categoryQueries';
-import { CategoryRow, CategoryRowsSkeleton } from './CategoryRow';
 import { NoSpotsState } from './NoSpotsState';
 
 const SCOPE_SEGMENTS = [
@@ -48,19 +47,20 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>) {
   );
   const letters = rows.filter((row) => typeof row === 'string');
 
-  function renderRow(row: DirectoryRow): ReactElement {
+  function renderRow(row: DirectoryRow, index: number): ReactElement {
     if (typeof row === 'string') {
       return (
-        <Text role="heading" variant="heading" color="accentText" style={styles.letter}>
+        <Text role="heading" variant="heading" style={styles.letter}>
           {row}
         </Text>
       );
     }
     const count = countsByBrandId.get(row.id);
     return (
-      <CategoryRow
-        name={row.name}
-        emblem={<BrandLogo brandId={row.id} size={36} />}
+      <BrandRow
+        brand={row}
+        isFirst={typeof rows[index - 1] === 'string'}
+        isLast={typeof rows[index + 1] !== 'object'}
         countText={count && formatSpotCount(count)}
         onPress={() => navigation.navigate('Brand', { brandId: row.id })}
       />
@@ -70,7 +70,7 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>) {
   function renderPlaceholder(): ReactElement {
     if (data) return <NoSpotsState message="Add a spot, and put its brand on the list." />;
     if (error) return <RetryState title="Couldn’t load the brands" error={error} onRetry={refetch} />;
-    return <CategoryRowsSkeleton />;
+    return <BrandRowsSkeleton />;
   }
 
   return (
@@ -86,14 +86,14 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>) {
           data={rows}
           keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
           getItemType={(row) => typeof row}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item, index }) => renderRow(item, index)}
           ListEmptyComponent={renderPlaceholder()}
           refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{
             flexGrow: rows.length > 0 ? 0 : 1,
             paddingLeft: spacing.screenMargin,
-            paddingRight: rows.length > 0 ? ALPHABET_INDEX_WIDTH + 4 : spacing.screenMargin,
+            paddingRight: rows.length > 0 ? ALPHABET_INDEX_WIDTH : spacing.screenMargin,
             paddingBottom: insets.bottom,
           }}
         />
@@ -111,5 +111,5 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>) {
 const styles = StyleSheet.create({
   scope: { paddingHorizontal: spacing.screenMargin, paddingBottom: 4 },
   content: { flex: 1 },
-  letter: { paddingTop: 14 },
+  letter: { paddingTop: 14, paddingBottom: 4, paddingLeft: 2 },
 });

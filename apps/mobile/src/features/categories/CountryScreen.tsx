@@ -14,6 +14,7 @@ import { radii } from '../../ui/theme';
 import { CategoryHeading } from './CategoryHeading';
 import { buildCountryQuery } from './categoryQueries';
 import { NoSpotsState } from './NoSpotsState';
+import { useScrolledTitle } from './useScrolledTitle';
 
 const MAP_HEIGHT = 220;
 
@@ -21,6 +22,7 @@ export function CountryScreen({ route }: RootScreenProps<'Country'>) {
   const { countryCode } = route.params;
   const { data: country, isPending, refetch } = useQuery(buildCountryQuery(useApi(), countryCode));
   const filters = useMemo(() => ({ countryCode }), [countryCode]);
+  const { title, handleScroll } = useScrolledTitle('Country', getCountryName(countryCode));
 
   const header = (
     <View style={styles.header}>
@@ -40,12 +42,13 @@ export function CountryScreen({ route }: RootScreenProps<'Country'>) {
 
   return (
     <Screen>
-      <BackHeader title="Country" />
+      <BackHeader title={title} />
       <SearchResultGrid
         filters={filters}
         header={header}
         emptyState={<NoSpotsState message="Seen something good here? Be the first to share it." />}
         onRefresh={refetch}
+        onScroll={handleScroll}
       />
     </Screen>
   );

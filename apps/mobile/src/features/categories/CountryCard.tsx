@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { CountryFlag } from '../../components/CountryFlag';
+import { TileRow } from '../../components/tiles/TileRow';
+import { formatSpotCount } from '../../ui/formatting';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { createStylesHook, radii } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+const FLAG_HEIGHT = 30;
+const SKELETON_ROW_COUNT = 4;
+
+export interface CountryCardProps {
+  country: Schemas['CountryCategory'];
+  onPress: () => void;
+}
+
+export function CountryCard({ country, onPress }: CountryCardProps) {
+  const styles = useStyles();
+  const countText = formatSpotCount(country);
+  return (
+    <Touchable aria-label={`${country.name}, ${countText}`} onPress={() => onPress()} style={styles.card}>
+      <CountryFlag countryCode={country.countryCode} height={FLAG_HEIGHT} />
+      <View style={styles.texts}>
+        <Text variant="tileTitle">{country.name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {countText}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function CountryCardsSkeleton() {
+  const styles = useStyles();
+  const card = (
+    <View style={styles.card}>
+      <SkeletonBlock width={FLAG_HEIGHT * 1.5} height={FLAG_HEIGHT} />
+      <SkeletonBlock width="70%" height={16} />
+      <SkeletonBlock width="40%" height={10} />
+    </View>
+  );
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <TileRow key={index}>
+          {card}
+          {card}
+        </TileRow>
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    padding: 14,
+    alignItems: 'flex-start',
+    gap: 12,
+    borderRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
+  texts: { alignSelf: 'stretch' },
+}));
