@@ -1,6 +1,7 @@
 import { expect, test } from '../support/screenshotFixtures';
 
 const SEARCH_ROUTE = 'GET /v1/search';
+const NEXT_PAGE_ROUTE = /^GET .*\/v1\/search\?.*cursor=/;
 
 test('search', async ({ app, page, demo, captureScreenshot }) => {
   await app.open({ user: demo.mainUser });
@@ -43,6 +44,39 @@ test('search loading, error and offline', async ({ app, page, demo, captureScree
   await page.getByRole('button', { name: 'Filter by Ferrari' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreenshot('search.error');
+});
+
+test('next page', async ({ app, page, demo, captureScreenshot }) => {
+  async function scrollToEnd(): Promise<void> {
+    await page.mouse.move(100, 450);
+    await page.mouse.wheel(0, 10_000);
+  }
+
+  const restoreRoute = app.failRoute(NEXT_PAGE_ROUTE);
+  await app.open({ user: demo.mainUser });
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(async () => {
+    await scrollToEnd();
+    await expect(page.getByText('Couldn’t load more')).toBeInViewport({ timeout: 2000 });
+  }).toPass();
+  await captureScreenshot('search.nextPageFailed');
+
+  restoreRoute();
+  app.holdRoute(NEXT_PAGE_ROUTE);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await scrollToEnd();
+  await captureScreenshot('search.nextPageLoading');
+});
+
+test('empty community', async ({ api, app, page, captureScreenshot }) => {
+  await api.db.updateTable('spot').set({ hidden: true }).execute();
+  await app.open({ user: await api.createUser() });
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(page.getByText('Be the first')).toBeVisible();
+  await captureScreenshot('search.empty');
+  await page.getByRole('button', { name: 'Filter by Porsche' }).click();
+  await expect(page.getByText('No spots match')).toBeVisible();
+  await captureScreenshot('search.emptyFilter');
 });
 
 test('tag', async ({ app, page, demo, captureScreenshot }) => {

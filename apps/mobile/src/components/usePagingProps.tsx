@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, type RefObject } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import type { PagedQuery } from '../services/usePagedQuery';
 import { RefreshControl } from '../ui/RefreshControl';
 import { NextPageFooter } from './NextPageFooter';
@@ -11,6 +11,7 @@ type PagingProps<Item> = Omit<FlashListProps<Item>, 'renderItem'> & { ref: RefOb
 export function usePagingProps<Item extends { id: string }>(
   query: PagedQuery<Item>,
   listRef?: RefObject<FlashListRef<Item> | null>,
+  nextPageSkeleton?: ReactNode,
 ): PagingProps<Item> {
   const ownListRef = useRef<FlashListRef<Item>>(null);
   const ref = listRef ?? ownListRef;
@@ -24,6 +25,7 @@ export function usePagingProps<Item extends { id: string }>(
       <NextPageFooter
         isFetching={query.isFetchingNextPage}
         hasFailed={query.isFetchNextPageError}
+        skeleton={nextPageSkeleton}
         onRetry={query.fetchNextPage}
       />
     ),

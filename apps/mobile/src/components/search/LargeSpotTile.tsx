@@ -34,7 +34,7 @@ export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (
         </View>
       )}
       <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45, 1]} style={styles.footer}>
-        <Text variant="label" color="onPhoto" numberOfLines={1}>
+        <Text variant="label" color="onPhoto" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {spot.brandName}
         </Text>
         <View style={styles.titleRow}>

@@ -9,6 +9,9 @@ import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { RarityDiamonds } from '../RarityDiamonds';
 
+/** Half a row is too narrow for a larger model name or handle. */
+export const TILE_MAX_FONT_SCALE = 1.4;
+
 interface PhotoTileProps {
   /** Fills the 3:2 frame. */
   photo: ReactNode;
@@ -55,7 +58,7 @@ export function PhotoTile(props: PhotoTileProps) {
         </View>
         <View style={props.isWide && styles.wideTexts}>
           {!isBrandHidden && (
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
+            <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
               {brandName}
             </Text>
           )}
@@ -64,6 +67,7 @@ export function PhotoTile(props: PhotoTileProps) {
               variant={props.isWide ? 'heading' : 'tileTitle'}
               color={modelName === null ? 'textSecondary' : 'text'}
               numberOfLines={props.isWide ? 2 : 1}
+              maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}
               style={styles.title}
             >
               {title}
@@ -71,7 +75,12 @@ export function PhotoTile(props: PhotoTileProps) {
             {props.titleAccessory}
           </View>
           {!!caption && (
-            <Text variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={captionLineCount}
+              maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}
+            >
               {caption}
             </Text>
           )}

@@ -27,7 +27,12 @@ interface SpotGridProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'o
 export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
   const { query, emptyState, header, renderTile, listRef, ...listProps } = props;
   const insets = useSafeAreaInsets();
-  const pagingProps = usePagingProps(query, listRef);
+  const nextPageSkeleton = (
+    <View style={styles.fullWidth}>
+      <TileGridSkeleton rowCount={1} />
+    </View>
+  );
+  const pagingProps = usePagingProps(query, listRef, nextPageSkeleton);
 
   return (
     <FlashList

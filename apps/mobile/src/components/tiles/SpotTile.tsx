@@ -4,10 +4,15 @@ import { StyleSheet } from 'react-native';
 import type { SpotSummary } from '../../api/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Badge } from '../../ui/Badge';
+import { fixedColors, radii } from '../../ui/theme';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { LikeCount } from '../likes/LikeCount';
 import { useLikeDescription } from '../likes/useLikeDescription';
 import { RemoteImage } from '../RemoteImage';
 import { PhotoTile } from './PhotoTile';
+
+/** Below this text-scaled width, the like count moves onto the photo and leaves its line to the model name. */
+const MIN_INLINE_LIKES_WIDTH = 360;
 
 interface SpotTileProps {
   spot: SpotSummary;
@@ -23,15 +28,21 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
   const { spot, caption, captionLineCount, isBrandHidden, isWide, onPress } = props;
   const navigation = useAppNavigation();
   const likeDescription = useLikeDescription(spot);
+  const hasInlineLikes = useTextScaledWidth() >= MIN_INLINE_LIKES_WIDTH;
   return (
     <PhotoTile
-      photo={<RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />}
+      photo={
+        <>
+          <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />
+          {!hasInlineLikes && <LikeCount spot={spot} isOnPhoto style={styles.likesOnPhoto} />}
+        </>
+      }
       brandName={spot.brandName}
       modelName={spot.modelName}
       isBrandHidden={isBrandHidden}
       isWide={isWide}
       rarity={spot.rarity}
-      titleAccessory={<LikeCount spot={spot} />}
+      titleAccessory={hasInlineLikes && <LikeCount spot={spot} />}
       accessoryDescription={likeDescription}
       caption={caption}
       captionLineCount={captionLineCount}
@@ -41,4 +52,15 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
   );
 });
 
-const styles = StyleSheet.create({ hiddenBadge: { position: 'absolute', left: 8, bottom: 8, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  hiddenBadge: { position: 'absolute', left: 8, bottom: 8, pointerEvents: 'none' },
+  likesOnPhoto: {
+    position: 'absolute',
+    bottom: 6,
+    right: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: fixedColors.photoScrim,
+  },
+});

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getData } from '../../../api/apiClient';
+import { TILE_MAX_FONT_SCALE } from '../../../components/tiles/PhotoTile';
 import { SpotTile } from '../../../components/tiles/SpotTile';
 import { TILE_COLUMN_COUNT, TileRow } from '../../../components/tiles/TileRow';
 import { useCanFitWideTile } from '../../../components/tiles/useCanFitWideTile';
@@ -41,10 +42,12 @@ function PendingTile({ isWide, hasFailed, onRetry }: PendingTileProps) {
   return (
     <View>
       <View style={styles.frame}>{retryButton}</View>
-      <Text variant="tileTitle" color="textSecondary" numberOfLines={1}>
+      <Text variant="tileTitle" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
         {hasFailed ? 'Couldn’t load' : '\u00a0'}
       </Text>
-      <Text variant="caption">{'\u00a0'}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+        {'\u00a0'}
+      </Text>
     </View>
   );
 }
