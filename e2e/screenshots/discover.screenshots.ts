@@ -2,7 +2,16 @@ import { expect, test as base } from '../support/screenshotFixtures';
 
 const DISCOVER_ROUTE = /^GET .*\/v1\/discover$/;
 const POLL_VOTE_ROUTE = 'PUT /v1/polls/:pollId/vote';
+const NEW_SPOTS_ROUTE = 'GET /v1/discover/new-spots';
+const FULL_PHOTO_ROUTE = /^GET .*\/full\.jpg/;
+const STACK_PAGE_SIZE = 20;
 const SERVER_ERROR = { message: 'Something went wrong. Please try again.' };
+const LISTS = [
+  { title: 'Popular', screenName: 'popular', route: 'GET /v1/discover/popular' },
+  { title: 'Public garages', screenName: 'publicGarages', route: 'GET /v1/discover/garages' },
+  { title: 'First appearances', screenName: 'firstAppearances', route: 'GET /v1/discover/first-appearances' },
+  { title: 'Up close', screenName: 'upClose', route: 'GET /v1/discover/up-close' },
+];
 
 const test = base.extend({
   async openDiscover({ app, page, demo }, use) {
@@ -21,12 +30,24 @@ const test = base.extend({
   async pressButton({ page }, use) {
     await use((name) => page.getByRole('button', { name, exact: true }).first().click());
   },
+
+  // The spots are hidden after the press: a thumbnail that answers 404 would remove the button from Discover.
+  async openWithoutSpots({ api, app, pressButton }, use) {
+    await use(async (buttonName, route) => {
+      const releaseRoute = app.holdRoute(route);
+      await pressButton(buttonName);
+      await api.db.updateTable('spot').set({ hidden: true }).execute();
+      releaseRoute();
+    });
+  },
 });
 
 test('sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot }) => {
   await openDiscover();
   await expect(page.getByRole('heading', { name: 'New spots' })).toBeVisible();
   await captureScreenshot('discover.top');
+  await scrollToHeading('Popular');
+  await captureScreenshot('discover.popular');
   await scrollToHeading('Car of the Day');
   await captureScreenshot('discover.carOfDay');
   await scrollToHeading('On the map');
@@ -36,6 +57,8 @@ test('sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot
   await page.getByRole('radio').first().click();
   await expect(page.getByText(/Tap to change yours/)).toBeVisible();
   await captureScreenshot('discover.pollVoted');
+  await scrollToHeading('Public garages');
+  await captureScreenshot('discover.garages');
   await scrollToHeading('Up close');
   await captureScreenshot('discover.bottom');
 });
@@ -57,6 +80,34 @@ test('card stack', async ({ app, page, openDiscover, pressButton, captureScreens
   await page.getByRole('alertdialog').getByRole('button', { name: 'Mark all read' }).click();
   await expect(page.getByText('You’re all caught up')).toBeVisible();
   await captureScreenshot('discover.caughtUp');
+});
+
+test('refill of the card stack', async ({ app, page, openDiscover, pressButton, captureScreenshot }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const restoreRoute = app.failRoute(NEW_SPOTS_ROUTE, SERVER_ERROR);
+  await openDiscover();
+  for (let index = 0; index < STACK_PAGE_SIZE; index += 1) await pressButton('Mark read');
+  await expect(page.getByText('Couldn’t load more spots')).toBeVisible();
+  await captureScreenshot('discover.refillFailed');
+  restoreRoute();
+  app.holdRoute(NEW_SPOTS_ROUTE);
+  await pressButton('Retry');
+  await captureScreenshot('discover.refilling');
+});
+
+test('long names', async ({ api, page, demo, openDiscover, scrollToHeading, captureScreenshot }) => {
+  await api.db
+    .updateTable('spot')
+    .set({ brandId: 'mercedes-benz', modelName: 'SLR McLaren', trim: 'Stirling Moss', likeCount: 98_765 })
+    .execute();
+  await api.pool.query(`update "user" set handle = rpad(handle, 20, '_spotter') where id <> $1`, [demo.mainUser.id]);
+  await openDiscover();
+  await expect(page.getByRole('heading', { name: 'New spots' })).toBeVisible();
+  await captureScreenshot('discover.extremes');
+  await scrollToHeading('Car of the Day');
+  await captureScreenshot('discover.extremeCarOfDay');
+  await scrollToHeading('Which would you take?');
+  await captureScreenshot('discover.extremePoll');
 });
 
 test('loading, failed and empty', async ({ api, app, page, openDiscover, pressButton, captureScreenshot }) => {
@@ -118,6 +169,24 @@ test('lists and stories', async ({ app, page, openDiscover, pressButton, capture
   await captureScreenshot('upClose.story');
 });
 
+test('story whose photo fails', async ({ app, page, openDiscover, pressButton, captureScreenshot }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openDiscover();
+  await page.getByRole('heading', { name: 'Up close' }).scrollIntoViewIfNeeded();
+  app.failRoute(FULL_PHOTO_ROUTE);
+  await pressButton(/^Story: /);
+  await expect(page.getByText(/^Couldn’t load the full photo/)).toBeVisible();
+  await captureScreenshot('upClose.photoFailed');
+});
+
+test('story of a hidden spot', async ({ page, openDiscover, openWithoutSpots, captureScreenshot }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openDiscover();
+  await openWithoutSpots(/^Story: /, 'GET /v1/spots/:spotId');
+  await expect(page.getByText('Not available')).toBeVisible();
+  await captureScreenshot('upClose.notAvailable');
+});
+
 test('Car of the Day', async ({ page, openDiscover, pressButton, captureScreenshot }) => {
   await openDiscover();
   await pressButton('See all: Today’s ballot');
@@ -136,13 +205,20 @@ test('Car of the Day', async ({ page, openDiscover, pressButton, captureScreensh
   await captureScreenshot('carOfDay.winnerBadge');
 });
 
-test('lists that have become empty', async ({ api, page, openDiscover, pressButton, captureScreenshot }) => {
-  await openDiscover();
-  await expect(page.getByRole('heading', { name: 'Popular' })).toBeAttached();
-  await api.db.updateTable('spot').set({ hidden: true }).execute();
+test('empty ballot', async ({ api, openDiscover, openWithoutSpots, pressButton, captureScreenshot }) => {
   await api.db.deleteFrom('carOfDay').execute();
-  await pressButton('See all: Today’s ballot');
+  await openDiscover();
+  await openWithoutSpots('See all: Today’s ballot', 'GET /v1/car-of-day/ballot');
   await captureScreenshot('carOfDay.emptyBallot');
   await pressButton('Past winners');
   await captureScreenshot('carOfDay.noWinners');
 });
+
+for (const { title, screenName, route } of LISTS) {
+  test(`empty list: ${title}`, async ({ page, openDiscover, openWithoutSpots, captureScreenshot }) => {
+    await openDiscover();
+    await openWithoutSpots(`See all: ${title}`, route);
+    await expect(page.getByRole('button', { name: 'Add a spot' })).toBeVisible();
+    await captureScreenshot(`${screenName}.empty`);
+  });
+}

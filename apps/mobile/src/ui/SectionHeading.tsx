@@ -22,7 +22,7 @@ export function SectionHeading({ title, badge, note, action }: SectionHeadingPro
         {badge}
       </View>
       {note && (
-        <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.note}>
           {note}
         </Text>
       )}
@@ -42,4 +42,6 @@ const styles = StyleSheet.create({
   },
   titleGroup: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexShrink: 1 },
+  // Keeps a note that has wrapped clear of the content below.
+  note: { paddingVertical: 5 },
 });

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../api/types';
 import { Text } from '../../ui/Text';
 
-const MAX_FONT_SCALE = 1.3;
+/** The cards have a fixed width, in which a larger name would be cut off. */
+const MAX_FONT_SCALE = 1.4;
 
 interface CarTitleProps {
   spot: SpotSummary;
@@ -11,37 +12,43 @@ interface CarTitleProps {
   isOnPhoto?: boolean;
 }
 
-/** The brand above the model, one line each. Only the largest variant has room for the trim. */
-export function CarTitle({ spot, variant, isOnPhoto = false }: CarTitleProps) {
-  const textProps = isOnPhoto && ({ color: 'onPhoto', maxFontSizeMultiplier: MAX_FONT_SCALE } as const);
+export function BrandLabel({ spot, isOnPhoto }: Omit<CarTitleProps, 'variant'>) {
+  return (
+    <Text
+      variant="label"
+      color={isOnPhoto ? 'onPhoto' : 'textSecondary'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {spot.brandName}
+    </Text>
+  );
+}
+
+/** The model on one line. Only the largest variant has room for the trim. */
+export function ModelTitle({ spot, variant, isOnPhoto }: CarTitleProps) {
+  const modelColor = spot.modelName ? 'text' : 'textSecondary';
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  return (
+    <View style={styles.names}>
+      <Text variant={variant} color={isOnPhoto ? 'onPhoto' : modelColor} {...lineProps} style={styles.model}>
+        {spot.modelName ?? UNKNOWN_MODEL_LABEL}
+      </Text>
+      {variant === 'figure' && !!spot.trim && (
+        <Text variant="tileTitle" color={isOnPhoto ? 'onPhoto' : 'textSecondary'} {...lineProps} style={styles.trim}>
+          {spot.trim}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The brand above the model. */
+export function CarTitle(props: CarTitleProps) {
   return (
     <View style={styles.title}>
-      <Text variant="label" color="textSecondary" numberOfLines={1} {...textProps}>
-        {spot.brandName}
-      </Text>
-      <View style={styles.names}>
-        <Text
-          variant={variant}
-          color={spot.modelName ? 'text' : 'textSecondary'}
-          numberOfLines={1}
-          {...textProps}
-          style={styles.model}
-        >
-          {spot.modelName ?? UNKNOWN_MODEL_LABEL}
-        </Text>
-        {variant === 'figure' && !!spot.trim && (
-          <Text
-            variant="tileTitle"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            {...textProps}
-            style={styles.trim}
-          >
-            {spot.trim}
-          </Text>
-        )}
-      </View>
+      <BrandLabel {...props} />
+      <ModelTitle {...props} />
     </View>
   );
 }

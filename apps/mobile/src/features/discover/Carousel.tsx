@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../ui/theme';
 
+/** A narrow item grows with the system's text size, up to this fraction. */
+const MAX_GROWN_FRACTION = 0.66;
+
 interface CarouselProps<Item> {
   items: Item[];
   /** An item's share of the width between the screen margins. */
@@ -12,7 +15,9 @@ interface CarouselProps<Item> {
 
 /** A row that scrolls past the screen margins and snaps to its items. */
 export function Carousel<Item>({ items, widthFraction, getKey, renderItem }: CarouselProps<Item>) {
-  const width = Math.round((useWindowDimensions().width - 2 * spacing.screenMargin) * widthFraction);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scaledFraction = Math.max(widthFraction, Math.min(widthFraction * fontScale, MAX_GROWN_FRACTION));
+  const width = Math.round((windowWidth - 2 * spacing.screenMargin) * scaledFraction);
   return (
     <FlatList
       horizontal

@@ -2,18 +2,19 @@ import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { radii, spacing } from '../../ui/theme';
+import { StackCardBlocks } from './newSpots/StackCardBlocks';
 
 export function DiscoverSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock width={130} height={22} />
-      <SkeletonBlock aspectRatio={1.1} radius={radii.sheet} />
+      <StackCardBlocks />
       <View style={styles.heading}>
         <SkeletonBlock width={90} height={22} />
       </View>
       <View style={styles.row}>
-        <SkeletonBlock width="70%" aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.tile} />
-        <SkeletonBlock width="70%" aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.tile} />
+        <SkeletonBlock width="78%" aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.panel} />
+        <SkeletonBlock width="78%" aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.panel} />
       </View>
     </Skeleton>
   );

@@ -28,7 +28,7 @@ export function Thumbnail({ source, children, style }: ThumbnailProps) {
 /** A row along the bottom of a photo, over a scrim. */
 export function PhotoFooter({ children }: { children: ReactNode }) {
   return (
-    <LinearGradient colors={SCRIM_COLORS} style={styles.footer}>
+    <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.38, 1]} style={styles.footer}>
       {children}
     </LinearGradient>
   );

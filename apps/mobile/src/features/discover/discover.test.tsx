@@ -283,6 +283,29 @@ describe('an Up close story', () => {
     expect(screen.queryByLabelText('Close story')).not.toBeOnTheScreen();
   });
 
+  test('loads a failed photo again on Retry', async () => {
+    await renderStories();
+    await pressButton(/^Story: Ferrari F40/);
+    await screen.findByLabelText('Next photo');
+    fireEvent(screen.getByTestId('storyPhoto'), 'error', { nativeEvent: { error: 'Timeout' } });
+
+    fireEvent.press(await screen.findByText('Couldn’t load the full photo. Retry'));
+
+    expect(screen.queryByText(/^Couldn’t load the full photo/)).not.toBeOnTheScreen();
+  });
+
+  test('skips a story that is no longer available', async () => {
+    const { network } = await renderStories();
+    const restoreRoute = network.respondWith('GET /v1/spots/', 404);
+    await pressButton(/^Story: Volkswagen Golf/);
+    await screen.findByText('Not available');
+    restoreRoute();
+
+    await pressButton('Next story');
+
+    expect(await screen.findByText('Twin turbos')).toBeOnTheScreen();
+  });
+
   test('opens from the cache without a connection', async () => {
     const { network } = await renderStories();
     await screen.findByText('Up close');

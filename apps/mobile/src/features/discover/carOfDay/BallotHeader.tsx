@@ -17,7 +17,7 @@ export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Sche
       <View>
         <SectionHeading title="Today’s ballot" note={countdown.label} />
         <Text variant="caption" color="textSecondary">
-          You have one vote and can move it until the ballot closes. The count stays secret until then.
+          One vote, which you can move. The count is secret until the ballot closes.
         </Text>
       </View>
       <RowPanel>

@@ -16,9 +16,11 @@ import { formatCount, formatRelativeTime, joinDetails } from '../../../ui/format
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
-import { CarTitle } from '../CarTitle';
+import { BrandLabel, ModelTitle } from '../CarTitle';
 import { Thumbnail } from '../Thumbnail';
 import { useCardMotion } from './useCardMotion';
+
+const BUTTON_DIAMETER = 48;
 
 interface StackCardProps {
   spot: SpotSummary;
@@ -62,14 +64,24 @@ export function StackCard({ spot, depth, onRead }: StackCardProps) {
           </Thumbnail>
         </LikeablePhoto>
         <Animated.View style={[styles.footer, footerStyle]}>
-          <View style={styles.texts}>
-            <CarTitle spot={spot} variant="figure" />
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinDetails([`@${spot.ownerHandle}`, formatRelativeTime(parseISO(spot.createdAt)), spot.localityName])}
-            </Text>
+          <View style={styles.actionRow}>
+            <View style={styles.brand}>
+              <BrandLabel spot={spot} />
+            </View>
+            <IconButton
+              icon={Check}
+              label="Mark read"
+              variant="raised"
+              diameter={BUTTON_DIAMETER}
+              onPress={onRead}
+              style={styles.button}
+            />
+            <LikeButton spot={spot} variant="accent" style={styles.button} />
           </View>
-          <IconButton icon={Check} label="Mark read" variant="raised" diameter={48} onPress={onRead} />
-          <LikeButton spot={spot} variant="accent" />
+          <ModelTitle spot={spot} variant="figure" />
+          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {joinDetails([`@${spot.ownerHandle}`, formatRelativeTime(parseISO(spot.createdAt)), spot.localityName])}
+          </Text>
         </Animated.View>
       </Animated.View>
     </GestureDetector>
@@ -99,6 +111,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   readHint: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   readBadge: { transform: [{ scale: 1.6 }] },
-  footer: { padding: 14, paddingTop: 12, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  texts: { flex: 1 },
+  // The buttons overlap the edge of the photo, which leaves the whole width to the name.
+  footer: { marginTop: -20, paddingHorizontal: 14, paddingBottom: 14, pointerEvents: 'box-none' },
+  actionRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
+  brand: { flex: 1 },
+  button: { borderRadius: radii.pill, boxShadow: `0 0 0 3px ${colors.surface}` },
 }));

@@ -49,7 +49,7 @@ export function PollOption({ spot, percentage, isChosen, isDisabled, onChoose }:
           {percentage === undefined && !isDisabled && (
             <View style={styles.prompt}>
               <Icon icon={Circle} size={16} color={isChosen ? 'accentText' : 'textSecondary'} isFilled={isChosen} />
-              <Text variant="captionStrong" color="textSecondary">
+              <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
                 This one
               </Text>
             </View>

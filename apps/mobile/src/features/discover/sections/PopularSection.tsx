@@ -10,7 +10,7 @@ export function PopularSection({ spots }: { spots: SpotSummary[] }) {
     <Section title="Popular" onSeeAll={() => navigation.navigate('PopularSpots')}>
       <Carousel
         items={spots}
-        widthFraction={spots.length > 1 ? 0.72 : 1}
+        widthFraction={spots.length > 1 ? 0.82 : 1}
         getKey={(spot) => spot.id}
         renderItem={(spot, index) => <RankedCard spot={spot} rank={index + 1} />}
       />

@@ -24,7 +24,7 @@ function PairCard({ pair: { olderSpot, newerSpot, yearCount } }: { pair: ThenAnd
       <View style={styles.footer}>
         <Text variant="figure">{olderSpot.year}</Text>
         <View style={styles.half}>
-          <Text variant="captionStrong" align="center" numberOfLines={1}>
+          <Text variant="captionStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {formatCarName(olderSpot)}
           </Text>
           <View style={styles.timeline}>

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { fixedColors, spacing } from '../../../ui/theme';
 import { CarTitle } from '../CarTitle';
+import { StoryBackdrop } from './StoryBackdrop';
 import { StoryHeader } from './StoryHeader';
 import { StoryPhoto } from './StoryPhoto';
 import { StoryProgress } from './StoryProgress';
@@ -51,7 +51,7 @@ export function Story({ spot, isPlaying, isDragging, onPlayingChange, onStepOut 
 
   return (
     <View style={[styles.story, { paddingTop: insets.top + 8, paddingBottom: insets.bottom + 12 }]}>
-      <Image accessibilityLabel="" source={{ thumbhash: photo.thumbHash }} style={styles.backdrop} />
+      <StoryBackdrop thumbHash={photo.thumbHash} />
       <View style={styles.bar}>
         <StoryProgress
           photoIndex={photoIndex}
@@ -93,8 +93,6 @@ export function Story({ spot, isPlaying, isDragging, onPlayingChange, onStepOut 
 
 const styles = StyleSheet.create({
   story: { flex: 1, gap: 12, backgroundColor: fixedColors.black },
-  // Dark enough for white text over a white photo.
-  backdrop: { position: 'absolute', inset: 0, opacity: 0.38 },
   bar: { paddingHorizontal: spacing.screenMargin, gap: 12 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   spotButton: { flex: 1 },

@@ -1,16 +1,21 @@
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Spot } from '../../../api/types';
+import { Avatar } from '../../../components/Avatar';
 import { formatCarName } from '../../../components/formatCarName';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { Badge } from '../../../ui/Badge';
 import { formatCount } from '../../../ui/formatting';
-import { radii } from '../../../ui/theme';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { fixedColors, radii } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { CarTitle } from '../CarTitle';
-import { PhotoFooter, Thumbnail } from '../Thumbnail';
+import { Thumbnail } from '../Thumbnail';
+import { StoryBackdrop } from './StoryBackdrop';
 
-/** A story's first two photos. A tap plays the stories of `playlist`, starting at `spot`. */
+const DETAIL_PHOTO_COUNT = 2;
+
+/** A story in miniature: its cover above the next two photos. A tap plays the stories of `playlist`, from `spot` on. */
 export function StoryCard({ spot, playlist }: { spot: Spot; playlist: Spot[] }) {
   const navigation = useAppNavigation();
   const openStory = () =>
@@ -21,18 +26,34 @@ export function StoryCard({ spot, playlist }: { spot: Spot; playlist: Spot[] }) 
       onPress={openStory}
       style={styles.card}
     >
-      {spot.photos.slice(0, 2).map((photo, index) => (
-        <Thumbnail key={index} source={photo} />
-      ))}
-      <Badge label={String(spot.photoCount)} icon={Play} style={styles.badge} />
-      <PhotoFooter>
+      <StoryBackdrop thumbHash={spot.thumbHash} />
+      <View style={styles.header}>
+        <View style={styles.ring}>
+          <Avatar user={spot.owner} size={22} />
+        </View>
+        <Text variant="badge" color="onPhoto" align="right" style={styles.flexible}>
+          {spot.photoCount}
+        </Text>
+        <Icon icon={Play} size={12} color="onPhoto" isFilled />
+      </View>
+      <Thumbnail source={spot} />
+      <View style={styles.details}>
+        {spot.photos.slice(1, 1 + DETAIL_PHOTO_COUNT).map((photo) => (
+          <Thumbnail key={photo.id} source={photo} style={styles.flexible} />
+        ))}
+      </View>
+      <View style={styles.footer}>
         <CarTitle spot={spot} variant="tileTitle" isOnPhoto />
-      </PhotoFooter>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', gap: 2, borderRadius: radii.panel },
-  badge: { position: 'absolute', top: 8, right: 8 },
+  card: { overflow: 'hidden', borderRadius: radii.panel, backgroundColor: fixedColors.black },
+  header: { padding: 8, paddingRight: 12, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  ring: { padding: 1.5, borderWidth: 1.5, borderRadius: radii.pill, borderColor: fixedColors.accent },
+  details: { marginTop: 2, flexDirection: 'row', gap: 2 },
+  footer: { paddingHorizontal: 12, paddingVertical: 10 },
+  flexible: { flex: 1 },
 });

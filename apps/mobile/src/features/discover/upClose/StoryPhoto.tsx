@@ -1,8 +1,11 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../api/types';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Badge } from '../../../ui/Badge';
+import { sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 
 const HOLD_DELAY_MS = 250;
 
@@ -18,6 +21,7 @@ interface StoryPhotoProps {
 /** The whole photo, under the two areas that step on a tap and pause on a hold. */
 export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: StoryPhotoProps) {
   const [failedUrl, setFailedUrl] = useState<string>();
+  const [retryCount, setRetryCount] = useState(0);
   const holdProps = {
     delayLongPress: HOLD_DELAY_MS,
     onPressIn: () => onHoldChange(true),
@@ -26,13 +30,22 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
     onPressOut: () => onHoldChange(false),
   };
   const hasFailed = failedUrl === photo.url;
+
+  function retryLoad(): void {
+    setFailedUrl(undefined);
+    setRetryCount(retryCount + 1);
+  }
+
   return (
     <View style={styles.stage}>
       {nextPhoto && <RemoteImage url={nextPhoto.url} style={styles.hiddenPhoto} />}
       {hasFailed && <RemoteImage url={photo.thumbnailUrl} contentFit="contain" style={StyleSheet.absoluteFill} />}
       <RemoteImage
-        key={photo.url}
+        key={`${photo.url}#${retryCount}`}
+        testID="storyPhoto"
         url={photo.url}
+        thumbHash={hasFailed ? undefined : photo.thumbHash}
+        placeholderContentFit="contain"
         contentFit="contain"
         onLoad={() => {
           setFailedUrl(undefined);
@@ -41,11 +54,6 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
         onError={() => setFailedUrl(photo.url)}
         style={StyleSheet.absoluteFill}
       />
-      {hasFailed && (
-        <View style={styles.failure}>
-          <Badge label="Couldn’t load the full photo" />
-        </View>
-      )}
       <Pressable
         role="button"
         aria-label="Previous photo"
@@ -54,6 +62,13 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
         {...holdProps}
       />
       <Pressable role="button" aria-label="Next photo" onPress={() => onStep(1)} style={styles.next} {...holdProps} />
+      {hasFailed && (
+        <View style={styles.failure}>
+          <Touchable onPress={retryLoad} style={styles.retryButton}>
+            <Badge label="Couldn’t load the full photo. Retry" icon={RotateCw} />
+          </Touchable>
+        </View>
+      )}
     </View>
   );
 }
@@ -61,7 +76,14 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
 const styles = StyleSheet.create({
   stage: { flex: 1, flexDirection: 'row' },
   hiddenPhoto: { position: 'absolute', inset: 0, opacity: 0 },
-  failure: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'flex-start' },
+  failure: {
+    position: 'absolute',
+    inset: 0,
+    paddingHorizontal: spacing.screenMargin,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  retryButton: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   previous: { flex: 1 },
   next: { flex: 2 },
 });

@@ -4,14 +4,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { isNotFoundError } from '../../../api/apiError';
-import { BackHeader } from '../../../components/BackHeader';
-import { NotAvailableState } from '../../../components/NotAvailableState';
-import { RetryState } from '../../../components/RetryState';
-import { Screen } from '../../../components/Screen';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { fixedColors } from '../../../ui/theme';
 import { Story } from './Story';
+import { StoryPlaceholder } from './StoryPlaceholder';
 import { useDragToClose } from './useDragToClose';
 import { useStorySpot } from './useStorySpot';
 
@@ -37,12 +33,8 @@ export function StoryScreen({ route, navigation }: RootScreenProps<'UpCloseStory
   const { gesture, dragStyle, isDragging } = useDragToClose(closeStory);
 
   if (!spot) {
-    return (
-      <Screen>
-        <BackHeader title="Up close" />
-        {isNotFoundError(error) ? <NotAvailableState /> : error && <RetryState error={error} onRetry={refetch} />}
-      </Screen>
-    );
+    const isLastStory = spotId === spotIds.at(-1);
+    return <StoryPlaceholder error={error} onRetry={refetch} onSkip={isLastStory ? undefined : () => stepStory(1)} />;
   }
   return (
     <View onAccessibilityEscape={closeStory} style={styles.screen}>

@@ -10,7 +10,7 @@ export function UpCloseSection({ spots }: { spots: Spot[] }) {
     <Section title="Up close" onSeeAll={() => navigation.navigate('UpClose')}>
       <Carousel
         items={spots}
-        widthFraction={0.43}
+        widthFraction={0.46}
         getKey={(spot) => spot.id}
         renderItem={(spot) => <StoryCard spot={spot} playlist={spots} />}
       />

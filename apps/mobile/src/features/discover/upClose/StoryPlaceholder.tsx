@@ -1,0 +1,60 @@
+import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isNotFoundError } from '../../../api/apiError';
+import { BackHeader } from '../../../components/BackHeader';
+import { NotAvailableState } from '../../../components/NotAvailableState';
+import { RetryState } from '../../../components/RetryState';
+import { Screen } from '../../../components/Screen';
+import { IconButton } from '../../../ui/IconButton';
+import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
+import { spacing } from '../../../ui/theme';
+
+interface StoryPlaceholderProps {
+  error: Error | null;
+  onRetry: () => unknown;
+  /** Undefined for the last story. */
+  onSkip: (() => void) | undefined;
+}
+
+function StorySkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <View style={styles.photo}>
+        <SkeletonBlock aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={0} />
+      </View>
+      <View style={styles.texts}>
+        <SkeletonBlock width="25%" height={10} />
+        <SkeletonBlock width="55%" height={26} />
+        <SkeletonBlock width="85%" height={14} />
+      </View>
+    </Skeleton>
+  );
+}
+
+/** A story that is loading, has failed to load or is no longer available. */
+export function StoryPlaceholder({ error, onRetry, onSkip }: StoryPlaceholderProps) {
+  const insets = useSafeAreaInsets();
+
+  function renderContent(): ReactNode {
+    if (isNotFoundError(error)) return <NotAvailableState subject="story" />;
+    return error ? <RetryState title="Couldn’t load this story" error={error} onRetry={onRetry} /> : <StorySkeleton />;
+  }
+
+  return (
+    <Screen>
+      <BackHeader title="Up close">
+        {onSkip && <IconButton icon={SkipForward} label="Next story" onPress={onSkip} />}
+      </BackHeader>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>{renderContent()}</ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1 },
+  photo: { flex: 1, justifyContent: 'center' },
+  texts: { padding: spacing.screenMargin, gap: 10 },
+});
