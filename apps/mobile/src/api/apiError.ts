@@ -62,6 +62,10 @@ export function isSuspensionError(error: unknown): boolean {
   return error instanceof ApiRequestError && error.code === 'account_suspended';
 }
 
+export function isDeletedAccountError(error: unknown): boolean {
+  return error instanceof ApiRequestError && error.body?.isAccountDeleted === true;
+}
+
 /** Whether the API refused the request with a 4xx status that a later repeat would get too. */
 export function isPermanentRefusal(error: unknown): boolean {
   if (!(error instanceof ApiRequestError) || error.status === null || isSuspensionError(error)) return false;

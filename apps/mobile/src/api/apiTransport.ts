@@ -1,5 +1,5 @@
 import type { Network } from '../adapters/network';
-import { ApiRequestError, createResponseError, isSuspensionError } from './apiError';
+import { ApiRequestError, createResponseError } from './apiError';
 
 export type RequestOutcome = ApiRequestError['kind'];
 
@@ -12,12 +12,10 @@ export interface TransportOptions {
   onOutcome: (outcome: RequestOutcome) => void;
 }
 
-export interface Credentials {
+export interface AccountOptions {
   getToken(): string;
-  /** Called with the token of a request that got 401. */
-  onUnauthorized?(token: string): void;
-  /** Called when a request is refused because the account is suspended. */
-  onSuspended?(): void;
+  /** Called for each failed request, before its caller gets `error`. */
+  onFailure(error: ApiRequestError, request: { url: string; token: string }): void;
 }
 
 async function fetchWholeResponse({ network, timeoutMs }: TransportOptions, request: Request): Promise<Response> {
@@ -43,9 +41,9 @@ export function buildAuthHeaders(token: string | null): Record<string, string> {
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
-export function createApiTransport(options: TransportOptions, credentials?: Credentials): ApiTransport {
+export function createApiTransport(options: TransportOptions, account?: AccountOptions): ApiTransport {
   return async (request) => {
-    const token = credentials?.getToken();
+    const token = account?.getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
     try {
       const response = await fetchWholeResponse(options, request);
@@ -53,8 +51,7 @@ export function createApiTransport(options: TransportOptions, credentials?: Cred
       return response;
     } catch (error) {
       if (error instanceof ApiRequestError) {
-        if (token && error.status === 401) credentials?.onUnauthorized?.(token);
-        if (isSuspensionError(error)) credentials?.onSuspended?.();
+        if (token) account?.onFailure(error, { url: request.url, token });
         options.onOutcome(error.kind);
       }
       throw error;

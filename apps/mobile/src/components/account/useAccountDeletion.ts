@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { getData, type ApiClient } from '../../api/apiClient';
-import { ApiRequestError, getErrorMessage } from '../../api/apiError';
+import { getErrorMessage, isDeletedAccountError } from '../../api/apiError';
 import { useApi, useServices } from '../../services/ServicesContext';
-import { useToast } from '../../ui/Toast';
 
 const APPLE_ACCOUNT_URL = 'https://account.apple.com/';
 
@@ -19,7 +18,7 @@ async function sendDeletionRequest(api: ApiClient): Promise<{ needsManualAppleRe
   try {
     return await getData(api.DELETE('/v1/me'));
   } catch (error) {
-    if (error instanceof ApiRequestError && error.body?.isAccountDeleted) return { needsManualAppleRevocation: false };
+    if (isDeletedAccountError(error)) return { needsManualAppleRevocation: false };
     throw error;
   }
 }
@@ -28,7 +27,6 @@ export function useAccountDeletion(): AccountDeletion {
   const api = useApi();
   const { session, adapters } = useServices();
   const { dialogs, device } = adapters;
-  const showToast = useToast();
 
   async function explainAppleRevocation(): Promise<void> {
     const shouldOpenApple = await dialogs.requestConfirmation({
@@ -42,13 +40,10 @@ export function useAccountDeletion(): AccountDeletion {
   }
 
   const deletion = useMutation({
-    // Signing out unmounts the caller, so the result is shown by the toast and the dialog, which outlive it.
+    // Signing out unmounts the caller, so the result is shown by `AccountDeletionToast` and the dialog, which outlive it.
     async mutationFn() {
       const { needsManualAppleRevocation } = await sendDeletionRequest(api);
-      await session.eraseAccount().then(
-        () => showToast('Your account is deleted.'),
-        () => showToast('Your account is deleted, but some drafts are still on this phone. Reinstall to remove them.'),
-      );
+      await session.eraseAccount();
       if (needsManualAppleRevocation) await explainAppleRevocation();
     },
   });

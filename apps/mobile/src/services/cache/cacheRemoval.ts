@@ -1,7 +1,7 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { isJsonObject, type JsonObject } from './cachedObjects';
-
-type ObjectMatcher = (object: JsonObject) => boolean;
+import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Garage, Me } from '../../api/types';
+import { isJsonObject, listCachedSpots, type ObjectMatcher } from './cachedObjects';
+import { queryKeys } from './sharedQueries';
 
 /** Whether `value` is a match, or holds one outside any array, as a notification holds its actor. */
 function dependsOnMatch(value: unknown, isMatch: ObjectMatcher): boolean {
@@ -23,27 +23,47 @@ function omitMatchingItems(value: unknown, isMatch: ObjectMatcher): unknown {
   return entries.every(([key, child]) => child === value[key]) ? value : Object.fromEntries(entries);
 }
 
-/** Removes matches from every cached list, and resets each query whose whole response depends on one. */
-function removeMatches(queryClient: QueryClient, isMatch: ObjectMatcher): void {
+/** Drops the response of each query that has one and satisfies `predicate`, and refetches those that a screen uses. */
+export function dropResponses(queryClient: QueryClient, predicate: (query: Query) => boolean): void {
   for (const query of queryClient.getQueryCache().getAll()) {
-    const { data } = query.state;
-    if (dependsOnMatch(data, isMatch)) {
-      query.setState({ data: undefined, status: 'pending', isInvalidated: true });
-      void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true, type: 'active' });
-      continue;
-    }
-    const remainingData = omitMatchingItems(data, isMatch);
-    if (remainingData !== data) query.setState({ data: remainingData, isInvalidated: true });
+    if (query.state.data === undefined || !predicate(query)) continue;
+    query.setState({ data: undefined, status: 'pending', isInvalidated: true });
+    void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true, type: 'active' });
   }
 }
 
-/** Drops a deleted or invisible spot, and every item that refers to it, from all cached responses. */
-export function removeSpotFromCache(queryClient: QueryClient, spotId: string): void {
-  removeMatches(queryClient, (object) => object.id === spotId || object.spotId === spotId);
+/** Removes matches from every cached list, and drops each response that depends on one as a whole. */
+function removeMatches(queryClient: QueryClient, isMatch: ObjectMatcher): void {
+  dropResponses(queryClient, ({ state }) => dependsOnMatch(state.data, isMatch));
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const remainingData = omitMatchingItems(query.state.data, isMatch);
+    if (remainingData !== query.state.data) query.setState({ data: remainingData, isInvalidated: true });
+  }
 }
 
-/** Drops a blocked user, and their spots, comments, corrections and notifications, from all cached responses. */
+/** A tile stands for several spots, so its garage is dropped as a whole. The viewer's own is needed offline, and stays. */
+function dropGaragesWithCover(queryClient: QueryClient, spotIds: ReadonlySet<unknown>): void {
+  const viewerId = queryClient.getQueryData<Me>(queryKeys.me)?.id;
+  dropResponses(queryClient, ({ queryKey: [keyName, ownerId], state }) => {
+    if (keyName !== 'garage' || ownerId === viewerId) return false;
+    const modelGroups = (state.data as Garage).brandGroups.flatMap((brandGroup) => brandGroup.modelGroups);
+    return modelGroups.some(({ coverSpotId }) => spotIds.has(coverSpotId));
+  });
+}
+
+/** Drops deleted or invisible spots, and every item that refers to one, from all cached responses. */
+export function removeSpotsFromCache(queryClient: QueryClient, spotIds: string[]): void {
+  if (spotIds.length === 0) return;
+  const spotIdSet = new Set<unknown>(spotIds);
+  dropGaragesWithCover(queryClient, spotIdSet);
+  removeMatches(queryClient, (object) => spotIdSet.has(object.id) || spotIdSet.has(object.spotId));
+}
+
+/** Drops an invisible user, and their lists, spots, comments, corrections and notifications, from all cached responses. */
 export function removeUserFromCache(queryClient: QueryClient, userId: string): void {
+  const spotIds = listCachedSpots(queryClient, userId).map(({ id }) => id);
+  dropResponses(queryClient, ({ queryKey }) => queryKey.includes(userId));
+  removeSpotsFromCache(queryClient, spotIds);
   removeMatches(queryClient, (object) =>
     [object.id, object.ownerId, object.authorId, object.actorId, object.proposerId].includes(userId),
   );

@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { startSignedInServices } from '../../../test/startServices';
 import { buildProfileQuery } from '../people/peopleQueries';
-import { removeSpotFromCache, removeUserFromCache } from './cacheRemoval';
+import { removeSpotsFromCache, removeUserFromCache } from './cacheRemoval';
 import { createQueryClient } from './queryClient';
 import { MAX_CACHED_CHARACTERS, MAX_CACHED_QUERIES } from './queryPersistence';
 import { buildSpotQuery, queryKeys } from './sharedQueries';
@@ -125,7 +125,7 @@ describe('removal from the cache', () => {
       pageParams: [null, 1],
     });
 
-    removeSpotFromCache(queryClient, firstSpot.id);
+    removeSpotsFromCache(queryClient, [firstSpot.id]);
 
     expect(queryClient.getQueryData(['list'])).toMatchObject({ pages: [{ items: [secondSpot] }, { items: [] }] });
   });

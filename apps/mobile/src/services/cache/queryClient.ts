@@ -1,6 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isNotFoundError } from '../../api/apiError';
-import { removeSpotFromCache, removeUserFromCache } from './cacheRemoval';
 
 const STALE_TIME_MS = 30_000;
 const MUTATION_GC_TIME_MS = 500;
@@ -10,7 +9,7 @@ const MUTATION_GC_TIME_MS = 500;
  * queries are refetched on reconnection and foregrounding. `persistQueries` bounds the cache, not `gcTime`.
  */
 export function createQueryClient(): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
+  return new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -23,16 +22,8 @@ export function createQueryClient(): QueryClient {
     },
     queryCache: new QueryCache({
       onError(error, query) {
-        if (!isNotFoundError(error)) return;
-        const [keyName, id, ...otherKeyParts] = query.queryKey;
-        query.setState({ data: undefined });
-        // A card lasts as long as its spot.
-        const isSpotMissing = (keyName === 'spot' || keyName === 'card') && otherKeyParts.length === 0;
-        if (isSpotMissing) removeSpotFromCache(queryClient, String(id));
-        // The user has blocked the viewer, or is suspended or deleted.
-        if (keyName === 'profile') removeUserFromCache(queryClient, String(id));
+        if (isNotFoundError(error)) query.setState({ data: undefined });
       },
     }),
   });
-  return queryClient;
 }

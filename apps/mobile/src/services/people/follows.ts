@@ -2,7 +2,8 @@ import type { FollowStatus } from '@carspotting/domain/follows';
 import { getData } from '../../api/apiClient';
 import { updateCachedObjects } from '../cache/cacheUpdates';
 import type { Account } from '../session/account';
-import { refreshAfterFollowChange } from './peopleQueries';
+import { removeFollowerOnlyContent } from './followerOnlyContent';
+import { isFollowListQuery, refreshAfterFollowChange } from './peopleQueries';
 
 function cacheFollowStatus({ queryClient }: Account, userId: string, followStatus: FollowStatus): void {
   updateCachedObjects(queryClient, (object) => {
@@ -26,7 +27,11 @@ export async function followUser(account: Account, userId: string): Promise<Foll
 /** Also withdraws a follow request. */
 export async function unfollowUser(account: Account, userId: string): Promise<void> {
   await account.api.DELETE('/v1/users/{userId}/follow', { params: { path: { userId } } });
+  // A response that was requested earlier can still contain the user's spots.
+  await account.queryClient.cancelQueries({ predicate: (query) => !isFollowListQuery(query) });
+  removeFollowerOnlyContent(account.queryClient, userId);
   cacheFollowStatus(account, userId, 'none');
+  await account.saveCache();
 }
 
 /** Resolves once the lists on screen have been refetched. */

@@ -1,4 +1,4 @@
-import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, type Query, type QueryClient } from '@tanstack/react-query';
 import { getData, type ApiClient } from '../../api/apiClient';
 import type { Schemas } from '../../api/types';
 
@@ -26,11 +26,15 @@ export function buildProfileQuery(api: ApiClient, userId: string) {
   });
 }
 
+export function isFollowListQuery({ queryKey }: Query): boolean {
+  return queryKey[0] === 'followList';
+}
+
 /**
  * Invalidates every query, since a follow changes which spots the viewer sees. An open follow list keeps its rows until
  * it is opened again, so that an accidental unfollow can be undone.
  */
 export function refreshAfterFollowChange(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: ['followList'], refetchType: 'none' });
-  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'followList' });
+  void queryClient.invalidateQueries({ predicate: isFollowListQuery, refetchType: 'none' });
+  void queryClient.invalidateQueries({ predicate: (query) => !isFollowListQuery(query) });
 }

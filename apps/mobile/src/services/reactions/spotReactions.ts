@@ -1,6 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { DurableStore } from '../../storage/durableStore';
-import { removeSpotFromCache } from '../cache/cacheRemoval';
 import type { RequestQueue } from '../requestQueue';
 import type { ReactionRows, ReactionState } from './reactionRows';
 
@@ -22,7 +20,6 @@ export interface SpotReactions {
 interface ReactionResources {
   store: DurableStore;
   requestQueue: RequestQueue;
-  queryClient: QueryClient;
 }
 
 function applyLike(state: ReactionState, isLiked: boolean): ReactionState {
@@ -30,16 +27,14 @@ function applyLike(state: ReactionState, isLiked: boolean): ReactionState {
 }
 
 export function createSpotReactions(rows: ReactionRows, resources: ReactionResources): SpotReactions {
-  const { store, requestQueue, queryClient } = resources;
+  const { store, requestQueue } = resources;
   const getConfirmedState = (spot: ReactionSpot) => rows.getRow(spot.id) ?? spot;
 
   requestQueue.subscribeToSettlements(({ key, method }, isAccepted) => {
     if (!key.startsWith(LIKE_KEY_PREFIX)) return;
     const spotId = key.slice(LIKE_KEY_PREFIX.length);
     const row = rows.getRow(spotId);
-    // The API refuses a like only when the viewer may not see the spot.
-    if (!isAccepted) removeSpotFromCache(queryClient, spotId);
-    else if (row) rows.setRow(spotId, applyLike(row, method === 'PUT'));
+    if (isAccepted && row) rows.setRow(spotId, applyLike(row, method === 'PUT'));
   });
 
   return {

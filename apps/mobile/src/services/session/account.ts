@@ -2,14 +2,17 @@ import { hashKey, type QueryClient } from '@tanstack/react-query';
 import type { AppAdapters } from '../../adapters/appAdapters';
 import type { PhotoFiles } from '../../adapters/photoFiles';
 import { createApiClient, type ApiClient } from '../../api/apiClient';
-import { createApiTransport, type Credentials, type TransportOptions } from '../../api/apiTransport';
+import { isDeletedAccountError, isSuspensionError } from '../../api/apiError';
+import { createApiTransport, type TransportOptions } from '../../api/apiTransport';
 import { openCacheStore } from '../../storage/cacheStore';
 import { openDurableStore, type DurableStore } from '../../storage/durableStore';
+import { removeMissingResource } from '../cache/missingResources';
 import { createQueryClient } from '../cache/queryClient';
 import { persistQueries } from '../cache/queryPersistence';
 import { queryKeys } from '../cache/sharedQueries';
 import { createDrafts, type Drafts } from '../drafts/drafts';
 import { createPhotoFileCleaner, type PhotoFileCleaner } from '../drafts/photoFileCleaner';
+import { watchForLostAccess } from '../people/followerOnlyContent';
 import { createReactionRows } from '../reactions/reactionRows';
 import { createReadMarks, type ReadMarks } from '../reactions/readMarks';
 import { createSpotReactions, type SpotReactions } from '../reactions/spotReactions';
@@ -46,8 +49,12 @@ export interface AccountEnvironment {
   timing: Timing;
 }
 
-export interface AccountCredentials extends Credentials {
+export interface AccountCredentials {
+  getToken(): string;
   isExpired(): boolean;
+  /** Called with the token of a request that got 401 while the account still exists. */
+  onExpired(token: string): void;
+  onAccountDeleted(): void;
 }
 
 /** Opens the stores of `userId`. It sends no request. */
@@ -65,8 +72,16 @@ export async function openAccount(
   await photoFileCleaner.sweepFiles();
 
   const queryClient = createQueryClient();
-  const onSuspended = () => recordSuspension(queryClient);
-  const transport = createApiTransport(transportOptions, { ...credentials, onSuspended });
+  watchForLostAccess(queryClient, userId);
+  const transport = createApiTransport(transportOptions, {
+    getToken: credentials.getToken,
+    onFailure(error, { url, token }) {
+      if (isDeletedAccountError(error)) credentials.onAccountDeleted();
+      else if (error.status === 401) credentials.onExpired(token);
+      else if (isSuspensionError(error)) recordSuspension(queryClient);
+      else if (error.code === 'not_found') removeMissingResource(queryClient, url);
+    },
+  });
   const api = createApiClient(apiUrl, transport);
   const queryPersistence = persistQueries(queryClient, cache, {
     saveDelayMs: timing.cacheSaveDelayMs,

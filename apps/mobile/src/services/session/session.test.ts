@@ -63,6 +63,38 @@ describe('a 401 response', () => {
   });
 });
 
+describe('an account that was deleted on another phone', () => {
+  test('loses its session, cache, drafts and photo files at the next request', async () => {
+    const { api, user, adapters, services, account } = await startSignedInServices();
+    const draft = await createDraft(account);
+    await account.drafts.saveDraft(draft);
+    await api.fetchJson(user, '/v1/me', { method: 'DELETE' });
+
+    await Promise.allSettled([account.api.GET('/v1/me'), account.api.GET('/v1/feed')]);
+    await services.session.close();
+
+    expect(adapters.secureStore.items.has('session')).toBe(false);
+    expect([...adapters.storePersistence.savedJsonByStoreName.values()].join()).not.toContain(user.id);
+    expect(await adapters.photoFiles.hasFile(draft.photos[0].fileName)).toBe(false);
+    expect(adapters.device.clearImageCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not erase the next account with a late response', async () => {
+    const { api, user, services, account, network } = await startSignedInServices();
+    const nextUser = await api.createUser();
+    await api.fetchJson(user, '/v1/me', { method: 'DELETE' });
+    const heldRequest = network.holdRequest('GET /v1/feed');
+    const lateResponse = account.api.GET('/v1/feed');
+    await services.session.signIn(nextUser.token);
+
+    heldRequest.release();
+    await expect(lateResponse).rejects.toMatchObject({ status: 401 });
+    await services.session.close();
+
+    expect(await services.adapters.secureStore.getItem('session')).toContain(nextUser.id);
+  });
+});
+
 describe('signing out', () => {
   test('deletes the session on the server', async () => {
     const { api, services } = await startSignedInServices();

@@ -13,12 +13,16 @@ interface SavedSession {
   userId: string;
 }
 
+/** Whether all of a deleted account's drafts, queued writes and photo files could be deleted from the phone. */
+export type ErasureOutcome = 'complete' | 'incomplete';
+
 export type SessionState =
-  | { status: 'signedOut'; isExpired: false; token: null; userId: null; account: null }
+  /** Has `erasureOutcome` when the session ended because its account was deleted. */
+  | { status: 'signedOut'; isExpired: false; token: null; userId: null; account: null; erasureOutcome?: ErasureOutcome }
   /** While `isExpired`, cached data stays readable and the queues wait. */
   | { status: 'signedIn'; isExpired: boolean; token: string; userId: string; account: Account };
 
-const SIGNED_OUT: SessionState = { status: 'signedOut', isExpired: false, token: null, userId: null, account: null };
+const SIGNED_OUT = { status: 'signedOut', isExpired: false, token: null, userId: null, account: null } as const;
 
 export interface Session extends Observable<SessionState> {
   /** Opens the saved session, if any, without a request. */
@@ -34,7 +38,7 @@ export interface Session extends Observable<SessionState> {
 
 export function createSession(environment: AccountEnvironment, api: ApiClient, revoker: SessionRevoker): Session {
   const { secureStore, device, pushNotifications, sharing } = environment.adapters;
-  const state = createObservable(SIGNED_OUT);
+  const state = createObservable<SessionState>(SIGNED_OUT);
   const runSerially = createSerialExecutor();
 
   function markExpired(rejectedToken: string): void {
@@ -50,7 +54,9 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
         return current.account === account ? current.token : token;
       },
       isExpired: () => state.getValue().isExpired,
-      onUnauthorized: markExpired,
+      onExpired: markExpired,
+      // When this fails, the session stays open and the next request repeats it.
+      onAccountDeleted: () => void runSerially(() => eraseAccount(account)).catch(() => undefined),
     });
     return account;
   }
@@ -67,12 +73,12 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     activateSession(savedSession, await openSession(savedSession));
   }
 
-  async function signOut(): Promise<void> {
+  async function signOut(erasureOutcome?: ErasureOutcome): Promise<void> {
     const { account, token } = state.getValue();
     if (!account) return;
     await revoker.enqueueToken(token);
     await secureStore.deleteItem(STORAGE_KEY);
-    state.setValue(SIGNED_OUT);
+    state.setValue({ ...SIGNED_OUT, erasureOutcome });
     await Promise.all([
       account.close({ shouldClearCache: true }),
       device.clearImageCache(),
@@ -82,12 +88,13 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     await Promise.allSettled([pushNotifications.dismissAllNotifications(), pushNotifications.setBadgeCount(0)]);
   }
 
-  async function eraseAccount(): Promise<void> {
-    try {
-      await state.getValue().account?.eraseDurableData();
-    } finally {
-      await signOut();
-    }
+  async function eraseAccount(account: Account | null): Promise<void> {
+    if (!account || account !== state.getValue().account) return;
+    const erasureOutcome = await account.eraseDurableData().then(
+      (): ErasureOutcome => 'complete',
+      (): ErasureOutcome => 'incomplete',
+    );
+    await signOut(erasureOutcome);
   }
 
   async function signIn(token: string): Promise<void> {
@@ -115,8 +122,8 @@ export function createSession(environment: AccountEnvironment, api: ApiClient, r
     subscribe: state.subscribe,
     restore: () => runSerially(restoreSession),
     signIn: (token) => runSerially(() => signIn(token)),
-    signOut: () => runSerially(signOut),
-    eraseAccount: () => runSerially(eraseAccount),
+    signOut: () => runSerially(() => signOut()),
+    eraseAccount: () => runSerially(() => eraseAccount(state.getValue().account)),
     close: () => runSerially(closeSession),
   };
 }

@@ -3,7 +3,7 @@ import { ApiRequestError, isNotFoundError } from '../../api/apiError';
 import { buildAuthHeaders } from '../../api/apiTransport';
 import type { Photo, Spot, SpotEditBody } from '../../api/types';
 import { buildPhotoFileName, type SpotDraft } from '../../storage/spotDraft';
-import { removeSpotFromCache } from '../cache/cacheRemoval';
+import { removeSpotsFromCache } from '../cache/cacheRemoval';
 import { buildSpotChanges } from '../drafts/draftChanges';
 import type { Account } from '../session/account';
 import { sendSpotWithPhotos } from './photoUpload';
@@ -45,7 +45,7 @@ export async function deleteSpot(account: Account, spotId: string): Promise<void
   } catch (error) {
     if (!isNotFoundError(error)) throw error;
   }
-  removeSpotFromCache(account.queryClient, spotId);
+  removeSpotsFromCache(account.queryClient, [spotId]);
   startRefresh(account);
   if (account.drafts.getDraft(spotId)) await account.drafts.discardDraft(spotId);
 }

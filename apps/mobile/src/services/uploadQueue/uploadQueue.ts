@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { QueuedRequest } from '../../storage/durableRecords';
 import type { SpotDraft } from '../../storage/spotDraft';
-import { removeSpotFromCache } from '../cache/cacheRemoval';
+import { removeSpotsFromCache } from '../cache/cacheRemoval';
 import { validateDraft } from '../drafts/draftConversion';
 import type { RequestQueue } from '../requestQueue';
 import { refreshAfterOwnSpotChange } from '../spots/spotCache';
@@ -88,7 +88,7 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
       store.queuedRequests.setRow(deleteRequest.key, deleteRequest);
     });
     worker.abortUpload(spotId);
-    removeSpotFromCache(options.queryClient, spotId);
+    removeSpotsFromCache(options.queryClient, [spotId]);
     void requestQueue.drain();
     await photoFileCleaner.deleteUnusedFiles(photos);
   }
