@@ -49,6 +49,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: 8,
     borderRadius: radii.tile,
+    // Over a map, the fill alone has the colour of the land.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
   message: { flex: 1, paddingVertical: 9 },

@@ -6,15 +6,20 @@ import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { createStylesHook } from '../../ui/theme';
 
+/** A preview has a fixed height. */
+const MAX_FONT_SCALE = 1.2;
+
 /** Takes the place of a map that has failed to load. */
 export function MapUnavailable({ message, onRetry }: { message?: string; onRetry?: () => void }) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
       <Icon icon={MapPinOff} size={28} color="textSecondary" />
-      <Text variant="bodyStrong">Map unavailable</Text>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Map unavailable
+      </Text>
       {message && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {message}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import { roundToPublicCoordinates, type Coordinates } from '@carspotting/domain/coordinates';
 import { getCountryName } from '@carspotting/domain/countries';
 import { calculateBounds, type Bounds } from '@carspotting/domain/maps/mapBounds';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { getData } from '../../api/apiClient';
 import type { SpotSummary } from '../../api/types';
 import { usePinMarkers } from '../../components/map/usePinMarkers';
@@ -12,10 +12,10 @@ import type { MapPin } from '../../services/maps/mapPins';
 import { useAdapters, useApi } from '../../services/ServicesContext';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { formatSpotCount } from '../../ui/formatting';
-import { FullScreenMap, PIN_DIAMETER } from './FullScreenMap';
+import { FullScreenMap, PIN_DIAMETER, type FullScreenMapHandle } from './FullScreenMap';
 import { MapPanel, type MapPanelProps } from './MapPanel';
 import { PanelPlaceholder } from './PanelPlaceholder';
-import { buildTileCaption, PinTile } from './PinTile';
+import { formatLocalities, formatSpottedDate, PinTile } from './PinTile';
 import { useDiscoverPins } from './useDiscoverPins';
 
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
@@ -28,6 +28,7 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
   const { countryCode, focus } = params;
   const api = useApi();
   const { haptics } = useAdapters();
+  const mapRef = useRef<FullScreenMapHandle>(null);
   const [bounds, setBounds] = useState(() => params.bounds ?? calculateBounds(focus ? [focus] : []) ?? WORLD_BOUNDS);
   const [selection, setSelection] = useState(focus);
   const selectionKey = selection && buildLocationKey(selection);
@@ -68,16 +69,21 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
         isLoading={isLoading}
         error={error}
         onRetry={refetch}
-        emptyMessage="Nothing has been spotted here yet. Zoom out, or be the first."
+        emptyMessage="Nothing has been spotted here yet."
+        emptyAction={{
+          label: 'Show other spots',
+          onPress: () => mapRef.current?.showRegion({ bounds: params.bounds }),
+        }}
       />
     ),
   };
   const groupPanel: MapPanelProps<SpotSummary> = {
     title: groupCount.spotCount > 0 ? `${formatSpotCount(groupCount)} at this place` : 'At this place',
+    label: formatLocalities(groupSpots.items ?? []),
     listKey: `group:${selectionKey}`,
     items: groupSpots.items ?? [],
     renderTile: (spot) => (
-      <SpotTile spot={spot} caption={buildTileCaption(spot)} captionLineCount={1} onPress={openSpot} />
+      <SpotTile spot={spot} caption={formatSpottedDate(spot)} captionLineCount={1} onPress={openSpot} />
     ),
     placeholder: (
       <PanelPlaceholder
@@ -100,6 +106,7 @@ export function DiscoverMapScreen({ route: { params = {} }, navigation }: RootSc
 
   return (
     <FullScreenMap
+      ref={mapRef}
       caption={isCountKnown ? `${formatSpotCount(visibleCount)} here` : 'Map'}
       initialRegion={params}
       markers={markers}

@@ -2,7 +2,7 @@ import type { Coordinates } from '@carspotting/domain/coordinates';
 import { useMutation } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapBounds, MapCamera, MapMarker, MapViewHandle, MapViewport } from '../../adapters/mapView';
@@ -36,7 +36,12 @@ function buildCamera({ focus, bounds }: MapRegion, topInset: number): MapCamera 
   return bounds ? { bounds, padding: CAMERA_PADDING, topInset } : WORLD_CAMERA;
 }
 
+export interface FullScreenMapHandle {
+  showRegion(region: MapRegion): void;
+}
+
 interface FullScreenMapProps {
+  ref: Ref<FullScreenMapHandle>;
   caption: string;
   /** Null while the region to show is unknown. */
   initialRegion: MapRegion | null;
@@ -48,13 +53,17 @@ interface FullScreenMapProps {
 }
 
 export function FullScreenMap(props: FullScreenMapProps) {
-  const { caption, initialRegion, markers, onViewportChange, onMapPress, children } = props;
+  const { ref, caption, initialRegion, markers, onViewportChange, onMapPress, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const panelHeight = useCollapsedPanelHeight();
   const { location } = useAdapters();
   const mapRef = useRef<MapViewHandle>(null);
+  const topInset = insets.top + TOP_BAR_HEIGHT / 2;
+  useImperativeHandle(ref, () => ({
+    showRegion: (region) => mapRef.current?.moveCamera(buildCamera(region, topInset)),
+  }));
   const locating = useMutation({
     mutationFn: () => location.getCurrentPosition(),
     onSuccess(result) {
@@ -74,7 +83,7 @@ export function FullScreenMap(props: FullScreenMapProps) {
           <AppMap
             ref={mapRef}
             isInteractive
-            initialCamera={buildCamera(initialRegion, insets.top + TOP_BAR_HEIGHT / 2)}
+            initialCamera={buildCamera(initialRegion, topInset)}
             markers={allMarkers}
             bottomInset={radii.sheet}
             onViewportChange={onViewportChange}

@@ -1,5 +1,5 @@
 import { isWithinBounds } from '@carspotting/domain/maps/mapBounds';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { MapViewport } from '../../adapters/mapView';
 import { usePinMarkers } from '../../components/map/usePinMarkers';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -7,10 +7,10 @@ import type { MapPin } from '../../services/maps/mapPins';
 import { useGarageMap, useVisibleClusters, type ClusterPin } from '../../services/maps/useGarageMap';
 import { useAdapters } from '../../services/ServicesContext';
 import { formatCount, formatNumber } from '../../ui/formatting';
-import { FullScreenMap, PIN_DIAMETER } from './FullScreenMap';
+import { FullScreenMap, PIN_DIAMETER, type FullScreenMapHandle } from './FullScreenMap';
 import { MapPanel } from './MapPanel';
 import { PanelPlaceholder } from './PanelPlaceholder';
-import { PinTile } from './PinTile';
+import { formatLocalities, PinTile } from './PinTile';
 
 const NO_PINS: MapPin[] = [];
 
@@ -18,6 +18,7 @@ export function GarageMapScreen({ route, navigation }: RootScreenProps<'GarageMa
   const focus = route.params?.focus;
   const { haptics } = useAdapters();
   const { spotPins, bounds, error, refetch } = useGarageMap();
+  const mapRef = useRef<FullScreenMapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [selectedSpotId, setSelectedSpotId] = useState(focus?.spotId);
   const clusters = useVisibleClusters(spotPins ?? NO_PINS, viewport);
@@ -50,11 +51,13 @@ export function GarageMapScreen({ route, navigation }: RootScreenProps<'GarageMa
     setSelectedSpotId(undefined);
   }
 
-  const emptyMessage = bounds
-    ? 'None of your spots is here. Zoom out to find them.'
-    : 'Give a spot a location, and it shows up on your map.';
+  const emptyMessage = bounds ? 'None of your spots is here.' : 'Give a spot a location, and it shows up on your map.';
+  const emptyAction = bounds
+    ? { label: 'Show all my spots', onPress: () => mapRef.current?.showRegion({ bounds }) }
+    : { label: 'Add a spot', onPress: () => navigation.navigate('SpotForm') };
   return (
     <FullScreenMap
+      ref={mapRef}
       caption={spotPins ? `${formatNumber(spotPins.length)} on your map` : 'Your map'}
       initialRegion={focus || spotPins ? { focus: focus?.coordinates, bounds } : null}
       markers={markers}
@@ -63,15 +66,17 @@ export function GarageMapScreen({ route, navigation }: RootScreenProps<'GarageMa
     >
       <MapPanel
         title={selectedCluster ? `${formatCount(selectedCluster.spotCount, 'spot')} at this pin` : 'In this area'}
+        label={selectedCluster && formatLocalities(selectedCluster.members.map((pin) => pin.newestSpot))}
         listKey={selectedCluster?.id ?? 'area'}
         items={selectedCluster?.members ?? visiblePins}
-        renderTile={(pin) => <PinTile pin={pin} onPress={openSpot} />}
+        renderTile={(pin) => <PinTile pin={pin} isLocalityHidden={selectedCluster !== undefined} onPress={openSpot} />}
         placeholder={
           <PanelPlaceholder
             isLoading={!spotPins}
             error={spotPins ? null : error}
             onRetry={refetch}
             emptyMessage={emptyMessage}
+            emptyAction={emptyAction}
           />
         }
         onClose={selectedCluster && clearSelection}

@@ -9,6 +9,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { TILE_MAX_FONT_SCALE } from '../../components/tiles/PhotoTile';
 import { TILE_COLUMN_COUNT, TILE_ROW_GAP } from '../../components/tiles/TileRow';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -16,7 +17,7 @@ import { createStylesHook, radii, spacing } from '../../ui/theme';
 
 export const PANEL_TILE_WIDTH = 160;
 
-const HEADER_HEIGHT = 64;
+const HEADER_HEIGHT = 76;
 const TILE_TEXT_HEIGHT = 58;
 const CELL_PADDING = spacing.gridGap / 2;
 /** Keeps the map's top controls visible above the expanded panel. */
@@ -26,6 +27,8 @@ const HEIGHT_TRANSITION = { transitionProperty: 'height', transitionDuration: 22
 
 export interface MapPanelProps<Item> {
   title: string;
+  /** Drawn above the title. */
+  label?: string;
   /** A new value scrolls the list to its start. */
   listKey: string;
   items: Item[];
@@ -40,13 +43,14 @@ export interface MapPanelProps<Item> {
 
 export function useCollapsedPanelHeight(): number {
   const { fontScale } = useWindowDimensions();
-  const tileHeight = PANEL_TILE_WIDTH / THUMBNAIL_ASPECT_RATIO + TILE_TEXT_HEIGHT * fontScale;
+  const tileHeight =
+    PANEL_TILE_WIDTH / THUMBNAIL_ASPECT_RATIO + TILE_TEXT_HEIGHT * Math.min(fontScale, TILE_MAX_FONT_SCALE);
   return HEADER_HEIGHT + tileHeight + TILE_ROW_GAP + 8 + useSafeAreaInsets().bottom;
 }
 
 /** The list below a full-screen map: one row of tiles, which expands to a grid. */
 export function MapPanel<Item extends { id: string }>(props: MapPanelProps<Item>) {
-  const { title, listKey, items, renderTile, placeholder, footer, onEndReached, onClose } = props;
+  const { title, label, listKey, items, renderTile, placeholder, footer, onEndReached, onClose } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -69,16 +73,16 @@ export function MapPanel<Item extends { id: string }>(props: MapPanelProps<Item>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
-          <Text
-            role="heading"
-            aria-live="polite"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
+          <View style={styles.titles}>
+            {!!label && (
+              <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {label}
+              </Text>
+            )}
+            <Text role="heading" aria-live="polite" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+          </View>
           <IconButton
             icon={isExpanded ? ChevronDown : LayoutGrid}
             label={isExpanded ? 'Collapse list' : 'Expand list'}
@@ -131,7 +135,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   header: {
     height: HEADER_HEIGHT,
-    paddingTop: 12,
+    paddingTop: 14,
+    paddingBottom: 4,
     paddingLeft: spacing.screenMargin,
     paddingRight: spacing.screenMargin - 5,
     flexDirection: 'row',
@@ -147,7 +152,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  title: { flex: 1 },
+  titles: { flex: 1 },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: TILE_ROW_GAP },
   rowCell: { width: PANEL_TILE_WIDTH + 2 * CELL_PADDING },
 }));

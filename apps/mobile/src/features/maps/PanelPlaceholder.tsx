@@ -3,6 +3,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
+import { TILE_MAX_FONT_SCALE } from '../../components/tiles/PhotoTile';
 import { Icon } from '../../ui/Icon';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
@@ -17,10 +18,11 @@ interface PanelPlaceholderProps {
   error?: unknown;
   onRetry?: () => void;
   emptyMessage: string;
+  emptyAction?: { label: string; onPress: () => void };
 }
 
 /** The loading, error and empty states of `MapPanel`. */
-export function PanelPlaceholder({ isLoading, error, onRetry, emptyMessage }: PanelPlaceholderProps) {
+export function PanelPlaceholder({ isLoading, error, onRetry, emptyMessage, emptyAction }: PanelPlaceholderProps) {
   if (isLoading && !error) {
     return (
       <Skeleton style={styles.skeleton}>
@@ -36,12 +38,18 @@ export function PanelPlaceholder({ isLoading, error, onRetry, emptyMessage }: Pa
   }
   return (
     <ScrollView contentContainerStyle={styles.message}>
-      <Icon icon={MapPinned} size={28} color="textSecondary" />
-      {!!error && <Text variant="bodyStrong">Couldn’t load these spots</Text>}
-      <Text color="textSecondary" align="center">
+      {error ? (
+        <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+          Couldn’t load these spots
+        </Text>
+      ) : (
+        <Icon icon={MapPinned} size={28} color="textSecondary" />
+      )}
+      <Text color="textSecondary" align="center" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
         {error ? getErrorMessage(error) : emptyMessage}
       </Text>
       {!!error && onRetry && <TextButton label="Retry" icon={RotateCw} onPress={onRetry} />}
+      {!error && emptyAction && <TextButton {...emptyAction} />}
     </ScrollView>
   );
 }

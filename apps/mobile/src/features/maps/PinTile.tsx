@@ -1,19 +1,30 @@
 import { parseISO } from 'date-fns/parseISO';
 import Layers from 'lucide-react-native/icons/layers';
 import { StyleSheet } from 'react-native';
-import type { SpotSummary } from '../../api/types';
 import { RemoteImage } from '../../components/RemoteImage';
 import { PhotoTile } from '../../components/tiles/PhotoTile';
 import type { MapPin, MapSpot } from '../../services/maps/mapPins';
 import { Badge } from '../../ui/Badge';
-import { formatDate, formatSpotCount, joinDetails } from '../../ui/formatting';
+import { formatDate, formatSpotCount } from '../../ui/formatting';
 
-export function buildTileCaption({ localityName, spottedAt }: MapSpot | SpotSummary): string {
-  return joinDetails([localityName, formatDate(parseISO(spottedAt))]);
+export function formatSpottedDate({ spottedAt }: Pick<MapSpot, 'spottedAt'>): string {
+  return formatDate(parseISO(spottedAt));
+}
+
+/** Lists each town of `spots` once: `Amsterdam, Zandvoort`. */
+export function formatLocalities(spots: Pick<MapSpot, 'localityName'>[]): string {
+  return [...new Set(spots.map((spot) => spot.localityName))].filter(Boolean).join(', ');
+}
+
+interface PinTileProps {
+  pin: MapPin;
+  /** Set below a heading that names the town. The caption is then the date. */
+  isLocalityHidden?: boolean;
+  onPress: (pin: MapPin) => void;
 }
 
 /** A pin as a list item: its newest spot, and its count when it has several. */
-export function PinTile({ pin, onPress }: { pin: MapPin; onPress: (pin: MapPin) => void }) {
+export function PinTile({ pin, isLocalityHidden, onPress }: PinTileProps) {
   const spot = pin.newestSpot;
   const isGroup = pin.spotCount > 1;
   return (
@@ -22,7 +33,7 @@ export function PinTile({ pin, onPress }: { pin: MapPin; onPress: (pin: MapPin) 
       brandName={spot.brandName}
       modelName={spot.modelName}
       rarity={spot.rarity}
-      caption={buildTileCaption(spot)}
+      caption={spot.localityName && !isLocalityHidden ? spot.localityName : formatSpottedDate(spot)}
       captionLineCount={1}
       overlay={isGroup && <Badge label={formatSpotCount(pin)} icon={Layers} variant="accent" style={styles.badge} />}
       onPress={() => onPress(pin)}

@@ -54,6 +54,17 @@ describe.each([
     expect(labels.size).toBe(30);
   });
 
+  test('names the town of a selected pin once', async () => {
+    const { api, owner } = await createOwner();
+    await createNumberedSpots(api, owner, 2, AMSTERDAM);
+    await renderRoute(api, owner, routeName);
+
+    await pressButton('Pin: 2 spots in Amsterdam');
+
+    await screen.findByLabelText('Porsche Result 1');
+    expect(queryMapPanel().getAllByText(/Amsterdam/)).toHaveLength(1);
+  });
+
   test('keeps the list when the map fails', async () => {
     const { api, owner } = await createThreeSpots();
     await renderRoute(api, owner, routeName);
@@ -87,6 +98,17 @@ describe('the Garage map', () => {
     await moveMap(13, AMSTERDAM_BOUNDS);
 
     expect(listLabels(PIN_PATTERN)).toEqual(['Pin: Porsche Macan in Amsterdam', 'Pin: Porsche 911 in Amsterdam']);
+  });
+
+  test('returns to all spots from an area without any', async () => {
+    const { api, owner } = await createThreeSpots();
+    await renderRoute(api, owner, 'GarageMap');
+    await waitForPinCount(2);
+    await moveMap(10, [-10, -10, -9, -9]);
+
+    await pressButton('Show all my spots');
+
+    await waitForPinCount(2);
   });
 
   test('shows its pins offline after a restart', async () => {
