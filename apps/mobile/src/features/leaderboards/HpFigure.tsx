@@ -1,9 +1,9 @@
 import { formatNumber } from '../../ui/formatting';
 import { Text } from '../../ui/Text';
 
-export function HpFigure({ hp }: { hp: number }) {
+export function HpFigure({ hp, variant = 'heading' }: { hp: number; variant?: 'heading' | 'tileTitle' }) {
   return (
-    <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.2}>
       {formatNumber(hp)}{' '}
       <Text variant="badge" color="accentText" maxFontSizeMultiplier={1.2}>
         HP

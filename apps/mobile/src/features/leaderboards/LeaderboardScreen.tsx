@@ -15,6 +15,7 @@ import { RefreshControl } from '../../ui/RefreshControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { LeaderboardFilters } from './LeaderboardFilters';
 import { LeaderboardSkeleton } from './LeaderboardSkeleton';
 import { formatEntryLabel, formatWeekEnd } from './leaderboardText';
@@ -23,11 +24,15 @@ import { RankRow } from './RankRow';
 import { useLeaderboard, type LeaderboardEntry, type LeaderboardSelection } from './useLeaderboard';
 import { ViewerRankBar } from './ViewerRankBar';
 
+/** Below this text-scaled width, the HP beside a handle would cut it off. */
+const MIN_INLINE_HP_WIDTH = 360;
+
 export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>) {
   const viewerId = useViewerId();
   const [selection, setSelection] = useState<LeaderboardSelection>({ period: 'week', scope: 'world' });
   const { data: leaderboard, error, refetch } = useLeaderboard(selection);
   const { refresh, isRefreshing } = useRefresh(refetch);
+  const hasStackedRows = useTextScaledWidth() < MIN_INLINE_HP_WIDTH;
   const isWeekly = selection.period === 'week';
   const findFriendsAction =
     selection.scope === 'friends'
@@ -47,6 +52,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
           title={`@${user.handle}`}
           subtitle={user.level === null ? 'Private account' : `Level ${user.level}`}
           isViewer={user.id === viewerId}
+          isStacked={hasStackedRows}
         />
       </Touchable>
     );
@@ -67,7 +73,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
     }
     return (
       <>
-        <Text variant="label" color="textSecondary" align="center" style={styles.period}>
+        <Text variant="label" color="textSecondary" align="center" maxFontSizeMultiplier={1.4} style={styles.period}>
           {isWeekly ? formatWeekEnd(leaderboard.weekEndsAt) : 'Total HP'}
         </Text>
         <Podium entries={leaderboard.items} />

@@ -57,7 +57,7 @@ function PodiumStep({ entry, step }: { entry: LeaderboardEntry | undefined; step
         <Avatar user={entry.user} size={avatarSize} />
         <View style={styles.flag}>{entry.country && <CountryFlag countryCode={entry.country} height={14} />}</View>
       </View>
-      <Text variant="badge" numberOfLines={1} style={styles.handle}>
+      <Text variant="tileTitle" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.handle}>
         @{entry.user.handle}
       </Text>
       <HpFigure hp={entry.hp} />
@@ -106,7 +106,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.pill,
     borderColor: colors.border,
   },
-  handle: { maxWidth: '100%' },
+  handle: { maxWidth: '100%', fontSize: 15, lineHeight: 18 },
   block: {
     marginTop: 6,
     alignSelf: 'stretch',

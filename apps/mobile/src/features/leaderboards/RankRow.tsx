@@ -13,9 +13,11 @@ interface RankRowProps {
   subtitle: string;
   country?: string | null;
   isViewer: boolean;
+  /** Puts the HP beside the subtitle, which leaves a whole line to the title. */
+  isStacked?: boolean;
 }
 
-export function RankRow({ rank, hp, user, title, subtitle, country, isViewer }: RankRowProps) {
+export function RankRow({ rank, hp, user, title, subtitle, country, isViewer, isStacked }: RankRowProps) {
   return (
     <View style={styles.row}>
       <Text variant="heading" color={isViewer ? 'accentText' : 'textSecondary'} align="center" style={styles.rank}>
@@ -31,9 +33,10 @@ export function RankRow({ rank, hp, user, title, subtitle, country, isViewer }: 
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.texts}>
             {subtitle}
           </Text>
+          {isStacked && <HpFigure hp={hp} variant="tileTitle" />}
         </View>
       </View>
-      <HpFigure hp={hp} />
+      {!isStacked && <HpFigure hp={hp} />}
     </View>
   );
 }
