@@ -32,18 +32,19 @@ function listDependencyDirectories(workspace: string): string[] {
 }
 
 /** Joins the lines of each paragraph, so that the text wraps to the width of a phone. */
-function unwrapParagraphs(text: string): string {
+function splitIntoParagraphs(text: string): string[] {
   const paragraphs = text.trim().split(/\n\s*\n/);
-  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
+  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
 }
 
-function readLicence(directory: string): { name: string; summary: string; text: string } {
+/** Hermes stores equal strings once, so the paragraphs that licences share take no extra space in the bundle. */
+function readLicence(directory: string): { name: string; summary: string; paragraphs: string[] } {
   const { name, license } = readManifest(directory);
   if (!license) throw new Error(`The package.json of ${name} has no license field`);
   const fileNames = readdirSync(directory).filter((fileName) => LICENCE_FILE_PATTERN.test(fileName));
   const texts = fileNames.sort().map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
-  const text = unwrapParagraphs(texts.join('\n\n'));
-  return { name, summary: license, text: text || `Used under the ${license} licence. See npmjs.com/package/${name}.` };
+  const text = texts.join('\n\n') || `Used under the ${license} licence. See npmjs.com/package/${name}.`;
+  return { name, summary: license, paragraphs: splitIntoParagraphs(text) };
 }
 
 const directories = new Set(BUNDLED_WORKSPACES.flatMap(listDependencyDirectories));

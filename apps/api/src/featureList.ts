@@ -6,6 +6,7 @@ import { brandsFeature } from './features/brands/brandsFeature';
 import { cardsFeature } from './features/cards/cardsFeature';
 import { commentsFeature } from './features/comments/commentsFeature';
 import { correctionsFeature } from './features/corrections/correctionsFeature';
+import { countryFlagsFeature } from './features/countryFlags/countryFlagsFeature';
 import { feedFeature } from './features/feed/feedFeature';
 import { carOfDayFeature } from './features/carOfDay/carOfDayFeature';
 import { dataExportFeature } from './features/dataExport/dataExportFeature';
@@ -48,6 +49,7 @@ export const apiFeatures: ApiFeature[] = [
   photosFeature,
   avatarsFeature,
   brandsFeature,
+  countryFlagsFeature,
   platesFeature,
   seenBeforeFeature,
   searchFeature,

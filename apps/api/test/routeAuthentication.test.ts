@@ -10,6 +10,7 @@ const PUBLIC_ROUTES = [
   'GET /v1/config',
   'GET /v1/brands',
   'GET /v1/brands/:brandId/logo.png',
+  'GET /v1/countries/:countryCode/flag.png',
   'POST /v1/auth/email/code',
   'POST /v1/auth/email/verify',
   'POST /v1/auth/apple/nonce',

@@ -1,4 +1,4 @@
-import { countries } from 'countries-list';
+import countryNames from 'countries-list/minimal/countries.en.min.json' with { type: 'json' };
 import { z } from 'zod';
 
 export interface Country {
@@ -7,7 +7,7 @@ export interface Country {
   name: string;
 }
 
-const countryNamesByCode = new Map(Object.entries(countries).map(([code, { name }]) => [code, name]));
+const countryNamesByCode = new Map(Object.entries(countryNames));
 
 export const countryCodeSchema = z
   .string()

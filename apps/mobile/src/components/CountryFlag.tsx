@@ -1,26 +1,27 @@
-import * as flagSvgs from 'country-flag-icons/string/3x2';
-import { memo } from 'react';
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { useAdapters } from '../services/ServicesContext';
+import { useLoadFailure } from '../services/useLoadFailure';
 
-const flagSvgsByCode: Record<string, string | undefined> = { ...flagSvgs };
-
-export const CountryFlag = memo(function CountryFlag({
-  countryCode,
-  height = 12,
-}: {
-  countryCode: string;
-  height?: number;
-}) {
-  const svg = flagSvgsByCode[countryCode];
-  if (!svg) return null;
+/** Shows only its outline until the image has loaded for the first time. */
+export function CountryFlag({ countryCode, height = 12 }: { countryCode: string; height?: number }) {
+  const flagUrl = `${useAdapters().apiUrl}/v1/countries/${countryCode}/flag.png`;
+  const { retryCount, reportFailure } = useLoadFailure(flagUrl);
   return (
     <View aria-hidden style={{ borderRadius: height / 6, overflow: 'hidden' }}>
-      <SvgXml xml={svg} width={height * 1.5} height={height} />
+      <Image
+        key={retryCount}
+        recyclingKey={flagUrl}
+        accessibilityLabel=""
+        source={flagUrl}
+        cachePolicy="memory-disk"
+        onError={reportFailure}
+        style={{ width: height * 1.5, height }}
+      />
       <View style={[styles.outline, { borderRadius: height / 6 }]} />
     </View>
   );
-});
+}
 
 // Separates a black or white stripe from the background.
 const styles = StyleSheet.create({

@@ -11,6 +11,11 @@ import { spacing } from '../../ui/theme';
 import { CREDITS, type Credit } from './credits';
 import packageLicences from './packageLicences.json';
 
+const PACKAGE_CREDITS = packageLicences.map(({ paragraphs, ...credit }) => ({
+  ...credit,
+  text: paragraphs.join('\n\n'),
+}));
+
 export function LicencesScreen() {
   const insets = useSafeAreaInsets();
   const [selectedCredit, setSelectedCredit] = useState<Credit>();
@@ -29,7 +34,7 @@ export function LicencesScreen() {
       <BackHeader title="Licences" />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.screenMargin }]}>
         <RowSection title="Credits">{CREDITS.map(renderCredit)}</RowSection>
-        <RowSection title="Open-source software">{packageLicences.map(renderCredit)}</RowSection>
+        <RowSection title="Open-source software">{PACKAGE_CREDITS.map(renderCredit)}</RowSection>
       </ScrollView>
       <Sheet isVisible={isSheetVisible} title={selectedCredit?.name} onRequestClose={() => setIsSheetVisible(false)}>
         <Text selectable color="textSecondary">

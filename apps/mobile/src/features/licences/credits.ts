@@ -17,6 +17,11 @@ export const CREDITS: Credit[] = [
     text: 'Car brand names and logos are trademarks of their owners, who don’t sponsor or endorse this app. They are shown only to identify cars. The artwork comes from Simple Icons (CC0 1.0), car-makes-icons (MIT) and car-brand-logos (MIT).',
   },
   {
+    name: 'Country flags',
+    summary: 'country-flag-icons, MIT',
+    text: 'The flags come from country-flag-icons, © @catamphetamine, used under the MIT License.',
+  },
+  {
     name: 'Fonts',
     summary: 'Barlow Condensed and Inter, OFL-1.1',
     text: 'Barlow Condensed is © The Barlow Project Authors, and Inter is © The Inter Project Authors. Both are used under the SIL Open Font License 1.1, whose text is with the @expo-google-fonts packages in this list.',
