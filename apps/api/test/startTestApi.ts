@@ -9,6 +9,7 @@ import type { ApiServer } from '../src/http/apiServer';
 import { createLogger } from '../src/logger';
 import { createServer } from '../src/server';
 import { createJobHelpers } from './jobHelpers';
+import { createRequestTracker } from './requestTracker';
 import { createSpotFactories } from './spotFactories';
 import { cloneDatabase } from './testDatabases';
 import { createUserFactories, type TestUser } from './userFactories';
@@ -31,9 +32,11 @@ export async function startTestApi(templateUrl: string, options: TestApiOptions 
     createFakeDependencies(createDatabase(pool), TEST_SESSION_SECRET),
     options.dependencies,
   );
+  const requestTracker = createRequestTracker();
   const server = createServer(dependencies, (rootServer) => {
     allowBrowserRequests(rootServer);
     options.configureServer?.(rootServer);
+    requestTracker.registerHooks(rootServer);
   });
   await server.ready();
 
@@ -75,6 +78,7 @@ export async function startTestApi(templateUrl: string, options: TestApiOptions 
     async close() {
       server.server.closeAllConnections();
       await server.close();
+      await requestTracker.waitUntilIdle();
       await pool.end();
       await dropNamedDatabase(databaseUrl);
     },

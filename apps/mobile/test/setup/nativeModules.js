@@ -6,6 +6,13 @@ require('@shopify/react-native-skia/jestSetup');
 // Node 20 lacks this global, which React Native defines.
 globalThis.navigator ??= { product: 'ReactNative' };
 
+// Under Jest, Reanimated reads the gyroscope through the Generic Sensor API. This one never reports a movement.
+globalThis.Gyroscope = class {
+  addEventListener() {}
+  start() {}
+  stop() {}
+};
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
