@@ -6,7 +6,7 @@ import {
   intersectBoxes,
   type FrameInput,
 } from '@carspotting/domain/thumbnailFrame';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import {
   convertToRegion,
@@ -47,11 +47,20 @@ function paintMask({ pixels, width, height }: Bitmap, mask: Box): void {
   }
 }
 
+/** By default sharp converts a colour profile before scaling, which costs three times as much as after it. */
+async function openOriginal(original: Buffer): Promise<Sharp> {
+  // An original can be a copy of the upload, with irregularities that `failOn: 'warning'` would refuse.
+  const image = sharp(original, { failOn: 'error', ignoreIcc: true });
+  const { hasProfile } = await image.metadata();
+  return hasProfile ? image.withIccProfile('srgb') : image;
+}
+
 /** Every rendition derives from this bitmap, so none can show a masked or cropped-off pixel. */
 async function renderMaskedCrop(original: Buffer, { photoSize, crop, plateMasks }: RenditionInput): Promise<Bitmap> {
   const bounds = crop ?? FULL_BOX;
+  const image = await openOriginal(original);
   const bitmap = await renderBitmap(
-    sharp(original)
+    image
       .extract(convertToRegion(bounds, photoSize))
       .resize(FULL_LONG_EDGE, FULL_LONG_EDGE, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' }),
   );

@@ -1,12 +1,19 @@
 import { LIMITS } from '@carspotting/domain/limits';
 import type { Size } from '@carspotting/domain/photoEdits';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors';
 import type { ContentReader } from './imageBody';
-import { runImageTask } from './imageProcessing';
+import { RGB_CHANNEL_COUNT, runImageTask } from './imageProcessing';
+import { stripJpegMetadata } from './jpegMetadata';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const TRANSPARENCY_BACKGROUND = '#ffffff';
+const UPRIGHT_ORIENTATION = 1;
+
+/** Encoding a larger JPEG again saves storage. The app's files have 1 to 3 MB. */
+const MAX_COPIED_JPEG_BYTES = 5 * 1024 * 1024;
+
+const FIRST_PIXEL = { left: 0, top: 0, width: 1, height: 1 };
 
 /** Recognised without a decoder, so that no other format's decoder reads an upload. */
 const FORMAT_SIGNATURES: [format: string, pattern: RegExp][] = [
@@ -23,6 +30,15 @@ export interface EncodedImage extends Size {
   content: Buffer;
 }
 
+/** A file of an accepted format and size, of which only the header is decoded. */
+interface UploadedImage {
+  content: Buffer;
+  image: Sharp;
+  metadata: Metadata;
+}
+
+type ImageEncoder = (image: Sharp, uprightSize: Size) => Sharp;
+
 function assertAcceptedFormat(content: Buffer): void {
   const header = content.toString('latin1', 0, 12);
   const format = FORMAT_SIGNATURES.find(([, pattern]) => pattern.test(header))?.[0];
@@ -35,39 +51,75 @@ function throwDamagedImageError(): never {
   throw new ApiError(422, 'damaged_image', 'This photo is damaged or incomplete. Choose it again.');
 }
 
+async function openUploadedImage(readContent: ContentReader): Promise<UploadedImage> {
+  const content = await readContent();
+  if (content.length === 0) throwDamagedImageError();
+  assertAcceptedFormat(content);
+
+  // Some cameras write harmless irregularities, which `failOn: 'warning'` would refuse.
+  const image = sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const metadata = await image.metadata().catch(throwDamagedImageError);
+  if (metadata.width * metadata.height > LIMITS.uploadPixels) {
+    throw new ApiError(413, 'image_too_large', `A photo can have at most ${LIMITS.uploadPixels / 1e6} megapixels.`);
+  }
+  return { content, image, metadata };
+}
+
+async function encodeImage({ image, metadata }: UploadedImage, encode: ImageEncoder): Promise<EncodedImage> {
+  const { data, info } = await encode(image.flatten({ background: TRANSPARENCY_BACKGROUND }), metadata.autoOrient)
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwDamagedImageError);
+  return { content: data, width: info.width, height: info.height };
+}
+
 /**
  * Decodes the untrusted file of `readContent` and passes it, upright and opaque, to `encode`. The result is in sRGB and has
  * no metadata. Throws a 4xx error that names the cause when the file is not an acceptable photo.
  */
-export async function convertUploadedImage(
-  readContent: ContentReader,
-  encode: (image: Sharp, uprightSize: Size) => Sharp,
-): Promise<EncodedImage> {
-  return runImageTask(async () => {
-    const content = await readContent();
-    if (content.length === 0) throwDamagedImageError();
-    assertAcceptedFormat(content);
-
-    // Some cameras write harmless irregularities, which `failOn: 'warning'` would refuse.
-    const image = sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-    const { autoOrient: uprightSize } = await image.metadata().catch(throwDamagedImageError);
-    if (uprightSize.width * uprightSize.height > LIMITS.uploadPixels) {
-      throw new ApiError(413, 'image_too_large', `A photo can have at most ${LIMITS.uploadPixels / 1e6} megapixels.`);
-    }
-
-    const { data, info } = await encode(image.flatten({ background: TRANSPARENCY_BACKGROUND }), uprightSize)
-      .toBuffer({ resolveWithObject: true })
-      .catch(throwDamagedImageError);
-    return { content: data, width: info.width, height: info.height };
-  });
+export function convertUploadedImage(readContent: ContentReader, encode: ImageEncoder): Promise<EncodedImage> {
+  return runImageTask(async () => encodeImage(await openUploadedImage(readContent), encode));
 }
 
-/** Converts an uploaded file to the JPEG that is stored as a photo's original. */
-export function createOriginal(readContent: ContentReader): Promise<EncodedImage> {
+/**
+ * Decodes the tables and the first rows of the complete baseline `jpeg`. The other rows cannot make a decoder fail,
+ * because it conceals faults in entropy-coded data.
+ */
+async function isDecodable(jpeg: Buffer): Promise<boolean> {
+  try {
+    await sharp(jpeg, { failOn: 'warning', ignoreIcc: true }).extract(FIRST_PIXEL).raw().toBuffer();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Removes the metadata of a JPEG such as the app sends, without encoding it again. Returns null for any other file. */
+async function copyAsOriginal({ content, metadata }: UploadedImage): Promise<EncodedImage | null> {
+  const { format, channels, width, height, orientation = UPRIGHT_ORIENTATION } = metadata;
+  const isUprightRgbJpeg = format === 'jpeg' && channels === RGB_CHANNEL_COUNT && orientation === UPRIGHT_ORIENTATION;
+  const isWithinLimits =
+    Math.max(width, height) <= LIMITS.photoLongEdgePixels && content.length <= MAX_COPIED_JPEG_BYTES;
+  if (!isUprightRgbJpeg || !isWithinLimits) return null;
+
+  const strippedJpeg = stripJpegMetadata(content);
+  if (!strippedJpeg || !(await isDecodable(strippedJpeg))) return null;
+  return { content: strippedJpeg, width, height };
+}
+
+function encodeOriginal(image: Sharp): Sharp {
   const longEdge = LIMITS.photoLongEdgePixels;
-  return convertUploadedImage(readContent, (image) =>
-    image
-      .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 90, optimiseCoding: false }),
-  );
+  return image
+    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 90, optimiseCoding: false });
+}
+
+/**
+ * Converts an uploaded file to a photo's original: an upright JPEG without metadata, in sRGB unless it has a colour
+ * profile. Throws as `convertUploadedImage` does.
+ */
+export function createOriginal(readContent: ContentReader): Promise<EncodedImage> {
+  return runImageTask(async () => {
+    const upload = await openUploadedImage(readContent);
+    return (await copyAsOriginal(upload)) ?? encodeImage(upload, encodeOriginal);
+  });
 }

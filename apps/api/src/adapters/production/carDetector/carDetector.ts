@@ -59,7 +59,7 @@ export function createCarDetector(
     try {
       return await runExclusively(async () => {
         queueTimeout.throwIfAborted();
-        const pixels = await sharp(image)
+        const pixels = await sharp(image, { failOn: 'error' })
           .resize(INPUT_EDGE, INPUT_EDGE, { fit: 'fill' })
           .removeAlpha()
           .raw()
