@@ -9,6 +9,8 @@ import { seenBeforeMigration } from './migrations/0008-seen-before';
 import { moderationMigration } from './migrations/0009-moderation';
 import { locationPrivacyMigration } from './migrations/0010-location-privacy';
 import { ownerStateMigration } from './migrations/0011-owner-state';
+import { collectionIndexesMigration } from './migrations/0012-collection-indexes';
+import { weeklySearchIndexMigration } from './migrations/0013-weekly-search-index';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -23,4 +25,6 @@ export const migrationScripts: Record<string, string> = {
   '0009-moderation': moderationMigration,
   '0010-location-privacy': locationPrivacyMigration,
   '0011-owner-state': ownerStateMigration,
+  '0012-collection-indexes': collectionIndexesMigration,
+  '0013-weekly-search-index': weeklySearchIndexMigration,
 };

@@ -52,6 +52,18 @@ test('ranks an exact handle, then prefixes, then other matches', async () => {
   expect((await searchHandles('ap')).sort()).toEqual(['apex', 'apex_hunter', 'apollo']);
 });
 
+test('lists the shortest of the handles that start with the text first', async () => {
+  const searchHandles = await createUserSearch();
+
+  expect(await searchHandles('ap')).toEqual(['apex', 'apollo', 'apex_hunter']);
+});
+
+test('finds three letters inside a handle', async () => {
+  const searchHandles = await createUserSearch();
+
+  expect(await searchHandles('unt')).toEqual(['apex_hunter']);
+});
+
 test('finds a handle despite case, @, spaces, accents and typos', async () => {
   const searchHandles = await createUserSearch();
 

@@ -2,6 +2,7 @@ import { findBrand, getBrandName, listBrands, resolveModel } from '@carspotting/
 import { getCountryName, listCountries } from '@carspotting/domain/countries';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { buildOpaqueText, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { findCountryPreview } from '../../services/maps/mapPreview';
 import {
   buildBoundedCount,
@@ -9,14 +10,15 @@ import {
   LARGE_COUNT_LIMIT,
   SMALL_COUNT_LIMIT,
   type CappedCount,
-  type VisibleSpotQuery,
 } from '../../services/spots/spotCounts';
 import type { Viewer } from '../../services/viewer';
-import { buildBlockedUserIds, selectVisibleSpots } from '../../services/visibility';
+import { buildBlockedUserIds } from '../../services/visibility';
+import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { BrandCategory, BrandPage, CountryCategory, CountryPage } from './categorySchemas';
 
 const COUNTRIES = listCountries();
 
+type SpotKeyQuery = ReturnType<typeof selectVisibleSpotKeys>;
 type CategoryColumn = 'spot.publicCountryCode' | 'spot.brandId' | 'spot.modelKey';
 
 /** Twice the count limit, so that spots withdrawn since the last refresh of `categoryReach` do not matter. */
@@ -36,16 +38,19 @@ function buildCappedCategoryFilter(viewerId: string): Expression<SqlBool> {
 async function countSpotsByCategory<Category extends { id: string | null; key: string }>(
   db: Database,
   viewerId: string,
-  spots: VisibleSpotQuery,
+  spots: SpotKeyQuery,
   column: CategoryColumn,
   categories: Category[],
 ): Promise<(Category & CappedCount)[]> {
   const spotCount = buildBoundedCount(spots.where(column, '=', sql.ref<string>('category.key')), SMALL_COUNT_LIMIT);
+  const keys = categories.map(({ key }) => key);
+  const ids = categories.map(({ id }) => id);
   const { rows } = await sql<{ key: string; spotCount: number }>`
     select key, case
       when ${buildCappedCategoryFilter(viewerId)} then ${sql.lit(SMALL_COUNT_LIMIT + 1)} else ${spotCount}
     end as "spotCount"
-    from unnest(${categories.map(({ key }) => key)}::text[], ${categories.map(({ id }) => id)}::text[]) as category (key, id)
+    from unnest((select ${keys}::text[]), (select ${ids}::text[])) as category (key, id)
+    ${PREPARED_STATEMENT}
   `.execute(db);
   const countsByKey = new Map(rows.map((row) => [row.key, row.spotCount]));
   return categories
@@ -53,9 +58,10 @@ async function countSpotsByCategory<Category extends { id: string | null; key: s
     .filter((category) => category.spotCount > 0);
 }
 
-async function countSpots(db: Database, spots: VisibleSpotQuery): Promise<CappedCount> {
+async function countSpots(db: Database, spots: SpotKeyQuery): Promise<CappedCount> {
   const { spotCount } = await db
     .selectNoFrom(buildBoundedCount(spots, LARGE_COUNT_LIMIT).as('spotCount'))
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirstOrThrow();
   return buildCappedCount(spotCount, LARGE_COUNT_LIMIT);
 }
@@ -66,7 +72,7 @@ export function listCountryCategories(db: Database, viewerId: string): Promise<C
   return countSpotsByCategory(
     db,
     viewerId,
-    selectVisibleSpots(db, viewerId, 'listed'),
+    selectVisibleSpotKeys(db, viewerId, 'listed'),
     'spot.publicCountryCode',
     countries,
   );
@@ -75,17 +81,21 @@ export function listCountryCategories(db: Database, viewerId: string): Promise<C
 /** Lists the brands that have listed spots, in the catalog's order. */
 export function listBrandCategories(db: Database, viewerId: string): Promise<BrandCategory[]> {
   const brands = listBrands().map(({ id, name }) => ({ id, key: id, brandId: id, name }));
-  return countSpotsByCategory(db, viewerId, selectVisibleSpots(db, viewerId, 'listed'), 'spot.brandId', brands);
+  return countSpotsByCategory(db, viewerId, selectVisibleSpotKeys(db, viewerId, 'listed'), 'spot.brandId', brands);
 }
 
 export async function getCountryPage(db: Database, viewer: Viewer, countryCode: string): Promise<CountryPage> {
-  const spots = selectVisibleSpots(db, viewer.viewerId, 'listed').where('spot.publicCountryCode', '=', countryCode);
+  const spots = selectVisibleSpotKeys(db, viewer.viewerId, 'listed').where(
+    'spot.publicCountryCode',
+    '=',
+    buildOpaqueText(countryCode),
+  );
   const [count, map] = await Promise.all([countSpots(db, spots), findCountryPreview(db, viewer, countryCode)]);
   return { countryCode, name: getCountryName(countryCode), ...count, map };
 }
 
 export async function getBrandPage(db: Database, viewerId: string, brandId: string): Promise<BrandPage> {
-  const spots = selectVisibleSpots(db, viewerId, 'listed').where('spot.brandId', '=', brandId);
+  const spots = selectVisibleSpotKeys(db, viewerId, 'listed').where('spot.brandId', '=', buildOpaqueText(brandId));
   const catalogModels = (findBrand(brandId)?.models ?? []).map(({ name }) => {
     const { modelId, modelKey } = resolveModel(brandId, name);
     return { id: modelId, key: modelKey, modelName: name };

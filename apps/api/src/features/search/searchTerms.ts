@@ -5,6 +5,12 @@ import { buildLexeme } from '../../services/search/searchVector';
 
 const MAX_WORD_COUNT = 10;
 
+/** Matches a spot with a lexeme that starts with one of `prefixes` or equals one of `lexemes`. */
+export interface SearchTerm {
+  prefixes: string[];
+  lexemes: string[];
+}
+
 /** Splits typed text into lexemes: `#V8, Citroën` gives `v8` and `citroen`. */
 export function splitSearchWords(text: string): string[] {
   const words = text.split(/[^\p{L}\p{M}\p{N}+]+/u).map(buildLexeme);
@@ -12,16 +18,26 @@ export function splitSearchWords(text: string): string[] {
 }
 
 /**
- * Builds `tsquery` text that requires each of `words`: as a prefix, as a prefix together with the word before it
- * (`mc laren`), or as one of the `knownWords` that it misspells.
+ * Builds a term for each of `words`, which matches the word as a prefix, as a prefix together with the word before it
+ * (`mc laren`), or one of the `knownWords` that it misspells.
  */
-export function buildTextQuery(words: string[], knownWords: string[] = []): string {
-  const terms = words.map((word, index) => {
-    const prefixes = index === 0 ? [word] : [word, buildLexeme(`${words[index - 1]}${word}`)];
-    const corrections = knownWords.filter((knownWord) => isTypoOf(word, knownWord));
-    return `(${[...prefixes.map((prefix) => `${prefix}:*`), ...corrections].join(' | ')})`;
-  });
-  return terms.join(' & ');
+export function buildSearchTerms(words: string[], knownWords: string[] = []): SearchTerm[] {
+  return words.map((word, index) => ({
+    prefixes: index === 0 ? [word] : [word, buildLexeme(`${words[index - 1]}${word}`)],
+    lexemes: knownWords.filter((knownWord) => !knownWord.startsWith(word) && isTypoOf(word, knownWord)),
+  }));
+}
+
+/** Builds `tsquery` text that requires each of `terms`, with `lexemeStart` before each of their strings. */
+export function formatTextQuery(terms: SearchTerm[], lexemeStart = ''): string {
+  const quoteLexeme = (lexeme: string) => `'${lexemeStart}${lexeme.replace(/['\\]/g, '\\$&')}'`;
+  return terms
+    .map(({ prefixes, lexemes }) => [
+      ...prefixes.map((prefix) => `${quoteLexeme(prefix)}:*`),
+      ...lexemes.map(quoteLexeme),
+    ])
+    .map((alternatives) => `(${alternatives.join(' | ')})`)
+    .join(' & ');
 }
 
 /**
