@@ -6,21 +6,21 @@ import { migrationScripts } from './migrationList';
 
 export const MIGRATION_LOCK_ID = 7_201_001;
 
-function buildMigrations(): Record<string, Migration> {
+function buildMigrations(scripts: Record<string, string>): Record<string, Migration> {
   const migrations: Record<string, Migration> = {};
-  for (const [name, script] of Object.entries(migrationScripts)) {
+  for (const [name, script] of Object.entries(scripts)) {
     migrations[name] = { up: async (db) => void (await sql.raw(script).execute(db)) };
   }
   return migrations;
 }
 
 /** Brings the job queue's and the product's tables up to date. Simultaneous callers run one after another. */
-export async function migrateDatabase(pool: pg.Pool): Promise<void> {
+export async function migrateDatabase(pool: pg.Pool, scripts = migrationScripts): Promise<void> {
   const lockConnection = await pool.connect();
   try {
     await lockConnection.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await runMigrations({ pgPool: pool, logger: new WorkerLogger(() => () => {}) });
-    const provider = { getMigrations: async () => buildMigrations() };
+    const provider = { getMigrations: async () => buildMigrations(scripts) };
     const { error } = await new Migrator({ db: createDatabase(pool), provider }).migrateToLatest();
     if (error) throw error;
   } finally {

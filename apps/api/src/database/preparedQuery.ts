@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 import { PREPARED_STATEMENT } from './preparedStatements';
 
@@ -7,7 +7,10 @@ export type QueryParameters<Values> = { [Name in keyof Values]: RawBuilder<Value
 
 export type PreparedQuery<Values, Row> = (db: Database, values: Values) => Promise<Row[]>;
 
-export type QueryBuilder<Values, Row> = (db: Database, parameters: QueryParameters<Values>) => Compilable<Row>;
+export type QueryBuilder<Values, Row> = (
+  db: Database,
+  parameters: QueryParameters<Values>,
+) => { compile(db: Database): CompiledQuery<Row> };
 
 class Placeholder {
   constructor(readonly name: string) {}
@@ -19,7 +22,7 @@ function compileQuery<Values, Row>(
   parameterNames: string[],
 ): CompiledQuery<Row> {
   const entries = parameterNames.map((name) => [name, sql.val(new Placeholder(name))]);
-  const query = buildQuery(db, Object.fromEntries(entries) as QueryParameters<Values>).compile();
+  const query = buildQuery(db, Object.fromEntries(entries) as QueryParameters<Values>).compile(db);
   return { ...query, sql: `${query.sql} ${PREPARED_STATEMENT.compile(db).sql}` };
 }
 

@@ -105,7 +105,9 @@ export function createSpotNotFoundError(spotId: string): NotFoundError {
 export type SpotQueryParameters = QueryParameters<{ viewerId: string; spotId: string }>;
 
 function selectSpotKeys(db: Database, viewerId: string, spotId: string, scope: SpotScope) {
-  return selectVisibleSpots(db, viewerId, scope).select(['spot.id', 'spot.ownerId']).where('spot.id', '=', spotId);
+  return selectVisibleSpots(db, viewerId, scope)
+    .select(['spot.id', 'spot.ownerId', 'spot.brandId'])
+    .where('spot.id', '=', spotId);
 }
 
 /** Throws the same 404 for a missing and for an invisible spot. */
@@ -114,7 +116,7 @@ export async function getVisibleSpot(
   viewerId: string,
   spotId: string,
   scope: SpotScope = 'viewable',
-): Promise<{ id: string; ownerId: string }> {
+): Promise<{ id: string; ownerId: string; brandId: string }> {
   const spot = await selectSpotKeys(db, viewerId, spotId, scope).modifyEnd(PREPARED_STATEMENT).executeTakeFirst();
   if (!spot) throw createSpotNotFoundError(spotId);
   return spot;
@@ -126,7 +128,7 @@ export async function lockVisibleSpot(
   viewerId: string,
   spotId: string,
   scope: SpotScope = 'viewable',
-): Promise<{ id: string; ownerId: string }> {
+): Promise<{ id: string; ownerId: string; brandId: string }> {
   const spot = await selectSpotKeys(transaction, viewerId, spotId, scope)
     .forKeyShare('spot')
     .modifyEnd(PREPARED_STATEMENT)

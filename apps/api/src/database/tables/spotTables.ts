@@ -130,6 +130,13 @@ export interface UserSpotTable {
   createdAt: Date;
 }
 
+export interface SavedSpotTable extends UserSpotTable {
+  /** The spot's brand. The foreign key keeps it current. */
+  brandId: string;
+  /** Brand ids are slugs of the names, so their byte order is the directory's. "Other brand" is `~`, the last. */
+  brandSortKey: GeneratedAlways<string>;
+}
+
 export interface SpotTables {
   spotClaim: SpotClaimTable;
   spot: SpotTable;
@@ -141,5 +148,5 @@ export interface SpotTables {
   hpDistribution: HpDistributionView;
   firstAppearance: FirstAppearanceTable;
   spotLike: UserSpotTable;
-  savedSpot: UserSpotTable;
+  savedSpot: SavedSpotTable;
 }

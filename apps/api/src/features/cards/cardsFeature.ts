@@ -40,7 +40,7 @@ function registerCardRoutes(server: ApiServer, { db, clock }: ApiDependencies): 
   server.get('/v1/users/:userId/cards', { schema: collectionRouteSchema }, async (request) => {
     const { viewerId, params, query } = request;
     if (params.userId !== viewerId) await getVisibleUser(db, viewerId, params.userId);
-    return fetchCardPage(db, request, params.userId, query);
+    return fetchCardPage(db, request, params.userId, query.cursor);
   });
 }
 

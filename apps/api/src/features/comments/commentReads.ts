@@ -50,7 +50,10 @@ function buildComment({ viewerId, publicUrl }: Viewer, row: CommentRow): Comment
 
 /** Throws the same 404 for a missing and for an invisible comment. */
 export async function getComment(db: Database, viewer: Viewer, commentId: string): Promise<Comment> {
-  const row = await selectComments(db, viewer.viewerId).where('comment.id', '=', commentId).executeTakeFirst();
+  const row = await selectComments(db, viewer.viewerId)
+    .where('comment.id', '=', commentId)
+    .modifyEnd(PREPARED_STATEMENT)
+    .executeTakeFirst();
   if (!row) throw createCommentNotFoundError(commentId);
   return buildComment(viewer, row);
 }

@@ -7,6 +7,7 @@ import {
 import type { InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { NotFoundError } from '../../http/errors';
 import { timestampSchema } from '../../http/schemas';
 import { buildProposerVisibilityFilter } from '../../services/corrections/correctionCredits';
@@ -101,7 +102,10 @@ export function createCorrectionNotFoundError(correctionId: string): NotFoundErr
 
 /** Throws the same 404 for a missing and for an invisible correction. */
 export async function getCorrection(db: Database, viewer: Viewer, correctionId: string): Promise<Correction> {
-  const row = await selectCorrections(db, viewer.viewerId).where('correction.id', '=', correctionId).executeTakeFirst();
+  const row = await selectCorrections(db, viewer.viewerId)
+    .where('correction.id', '=', correctionId)
+    .modifyEnd(PREPARED_STATEMENT)
+    .executeTakeFirst();
   if (!row) throw createCorrectionNotFoundError(correctionId);
   return buildCorrection(viewer, row);
 }

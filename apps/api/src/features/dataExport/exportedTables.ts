@@ -29,7 +29,7 @@ export const EXPORTED_TABLES: { [Table in TableName]?: TableExport<ColumnName<Ta
   block: { userColumns: ['blockerId'] },
   privacyZone: { userColumns: ['userId'] },
   spotLike: { userColumns: ['userId'] },
-  savedSpot: { userColumns: ['userId'] },
+  savedSpot: { userColumns: ['userId'], omittedColumns: ['brandId', 'brandSortKey'] },
   comment: { userColumns: ['authorId'] },
   notification: { userColumns: ['userId'], omittedColumns: ['actorId', 'refId', 'sequenceNumber'] },
   mutedPushGroup: { userColumns: ['userId'] },

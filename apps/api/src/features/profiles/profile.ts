@@ -1,24 +1,15 @@
 import { calculateLevel } from '@carspotting/domain/hp';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
-import { countCards, fetchCardPage } from '../../services/cards/cardCollection';
 import { cardSummarySchema } from '../../services/cards/cardSchemas';
-import { spotSummarySchema, type SpotSummary } from '../../services/spots/spotSchemas';
-import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';
-import { buildFollowStatus, followStatusSchema } from '../../services/users/followStatus';
-import {
-  buildListedUser,
-  canSeeAccountDetails,
-  listedUserSchema,
-  selectListedUsers,
-} from '../../services/users/listedUsers';
+import { buildCardSummary } from '../../services/cards/cardSummaries';
+import { spotSummarySchema } from '../../services/spots/spotSchemas';
+import { buildSpotSummary } from '../../services/spots/spotSummaries';
+import { followStatusSchema } from '../../services/users/followStatus';
+import { buildListedUser, canSeeAccountDetails, listedUserSchema } from '../../services/users/listedUsers';
 import type { Viewer } from '../../services/viewer';
-import { buildUserVisibilityFilter, createUserNotFoundError, selectVisibleSpots } from '../../services/visibility';
-
-const RECENT_SPOT_COUNT = 6;
-const TOP_CARD_COUNT = 6;
+import { createUserNotFoundError } from '../../services/visibility';
+import { queryProfile, queryRecentSpots, queryTopCards } from './profileQueries';
 
 const profileDetailsSchema = z
   .object({
@@ -44,60 +35,20 @@ export const profileSchema = listedUserSchema
   .meta({ id: 'Profile' });
 type Profile = z.infer<typeof profileSchema>;
 
-function selectFollowCount(db: Database, viewerId: string, countedColumn: 'follow.followerId' | 'follow.followeeId') {
-  return db
-    .selectFrom('follow')
-    .innerJoin('user', 'user.id', countedColumn)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('follow.status', '=', 'active')
-    .where(buildUserVisibilityFilter(viewerId));
-}
-
-function selectCounts(db: Database, viewerId: string, userId: string) {
-  const followerCount = selectFollowCount(db, viewerId, 'follow.followerId').where('follow.followeeId', '=', userId);
-  const followingCount = selectFollowCount(db, viewerId, 'follow.followeeId').where('follow.followerId', '=', userId);
-  return selectVisibleSpots(db, viewerId)
-    .where('spot.ownerId', '=', userId)
-    .select((eb) => [
-      eb.fn.countAll<number>().as('spotCount'),
-      eb.fn.count<number>('spot.brandId').distinct().as('brandCount'),
-      followerCount.$asScalar().as('followerCount'),
-      followingCount.$asScalar().as('followingCount'),
-    ]);
-}
-
-async function listRecentSpots(db: Database, viewer: Viewer, userId: string): Promise<SpotSummary[]> {
-  const rows = await selectSpotSummaries(db, viewer.viewerId)
-    .where('spot.ownerId', '=', userId)
-    .orderBy('spot.createdAt', 'desc')
-    .orderBy('spot.id', 'desc')
-    .limit(sql.lit(RECENT_SPOT_COUNT))
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
-  return rows.map((row) => buildSpotSummary(viewer, row));
-}
-
 /** Throws the same 404 for a missing and for an invisible user. */
 export async function getProfile(db: Database, viewer: Viewer, userId: string): Promise<Profile> {
   const { viewerId, publicUrl } = viewer;
-  const user = await selectListedUsers(db, viewerId)
-    .select(['user.country', buildFollowStatus(userId, viewerId).as('followerStatus')])
-    .where('user.id', '=', userId)
-    .modifyEnd(PREPARED_STATEMENT)
-    .executeTakeFirst();
+  const [user] = await queryProfile(db, { viewerId, userId });
   if (!user) throw createUserNotFoundError(userId);
 
   const { id, handle, avatarUrl, isPrivate, followStatus } = buildListedUser(publicUrl, user);
   const header = { id, handle, avatarUrl, isPrivate, followStatus, followerStatus: user.followerStatus };
   if (!canSeeAccountDetails(viewerId, user)) return { ...header, details: null };
 
-  const counts = await selectCounts(db, viewerId, userId).modifyEnd(PREPARED_STATEMENT).executeTakeFirstOrThrow();
-  const recentSpots = await listRecentSpots(db, viewer, userId);
-  const cardCount = await countCards(db, viewerId, userId);
-  const topCards = cardCount > 0 ? (await fetchCardPage(db, viewer, userId, { pageSize: TOP_CARD_COUNT })).items : [];
-  const { country, hp } = user;
-  return {
-    ...header,
-    details: { country, hp, level: calculateLevel(hp), ...counts, cardCount, recentSpots, topCards },
-  };
+  const { country, hp, counts } = user;
+  const spotRows = await queryRecentSpots(db, { viewerId, userId });
+  const cardRows = counts.cardCount > 0 ? await queryTopCards(db, { viewerId, userId }) : [];
+  const recentSpots = spotRows.map((row) => buildSpotSummary(viewer, row));
+  const topCards = cardRows.map((row) => buildCardSummary(viewer, row));
+  return { ...header, details: { country, hp, level: calculateLevel(hp), ...counts, recentSpots, topCards } };
 }

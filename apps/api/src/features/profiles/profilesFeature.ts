@@ -2,6 +2,7 @@ import { LIMITS } from '@carspotting/domain/limits';
 import { buildSingleLineSchema } from '@carspotting/domain/text';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { buildPageSchema, pageQuerySchema } from '../../http/pagination';
@@ -38,7 +39,8 @@ function registerProfileRoutes(server: ApiServer, { db }: ApiDependencies): void
   server.get('/v1/me/hidden-spots', { schema: hiddenRouteSchema }, (request) => {
     const hiddenSpots = selectSpotSummaries(db, request.viewerId)
       .where('spot.ownerId', '=', request.viewerId)
-      .where('spot.hidden', '=', sql.lit(true));
+      .where('spot.hidden', '=', sql.lit(true))
+      .modifyEnd(PREPARED_STATEMENT);
     return fetchSpotPage(request, hiddenSpots, request.query.cursor);
   });
 }

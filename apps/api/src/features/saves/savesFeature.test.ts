@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createSocialScenario } from '../../../test/socialScenario';
+import { patchSpot } from '../../../test/spotRequests';
 
 /** Saves one spot of each of `brandIds`, in that order. */
 async function createSavedSpots(brandIds: string[]) {
@@ -45,6 +46,14 @@ test('orders saved spots by brand, with "Other brand" last', async () => {
   const { listBrandIds } = await createSavedSpots(BRAND_IDS);
 
   expect(await listBrandIds()).toEqual(['alfa-romeo', 'audi', 'audi', 'porsche', 'volvo', 'other']);
+});
+
+test('moves a saved spot to its new brand when the owner edits it', async () => {
+  const { api, owner, spots, listBrandIds } = await createSavedSpots(['audi', 'porsche']);
+
+  await patchSpot(api, owner, spots[0], { brandId: 'volvo' });
+
+  expect(await listBrandIds()).toEqual(['porsche', 'volvo']);
 });
 
 test('starts the list at a letter, or narrows it to a brand', async () => {

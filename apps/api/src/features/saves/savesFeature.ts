@@ -27,7 +27,7 @@ function registerSaveRoutes(server: ApiServer, { db, clock }: ApiDependencies): 
       if (spot.ownerId === viewerId) throw new InvalidInputError('Your own spots are already in your garage.');
       await transaction
         .insertInto('savedSpot')
-        .values({ userId: viewerId, spotId: spot.id, createdAt: clock.getCurrentTime() })
+        .values({ userId: viewerId, spotId: spot.id, brandId: spot.brandId, createdAt: clock.getCurrentTime() })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     });

@@ -2,6 +2,7 @@ import { spotFieldSchemas } from '@carspotting/domain/spotFields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { buildPageSchema, pageQuerySchema } from '../../http/pagination';
@@ -26,7 +27,8 @@ function selectEarlierSpots(db: Database, ownerId: string, { plate, beforeSpotId
         where reference.id = ${beforeSpotId ?? null} and reference."ownerId" = ${ownerId}
           and (reference."createdAt", reference.id) <= (spot."createdAt", spot.id)
       )`,
-    );
+    )
+    .modifyEnd(PREPARED_STATEMENT);
 }
 
 function registerSeenBeforeRoutes(server: ApiServer, { db }: ApiDependencies): void {

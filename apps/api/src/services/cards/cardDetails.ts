@@ -2,10 +2,13 @@ import { FULL_BOX } from '@carspotting/domain/photoEdits';
 import { calculateThumbnailFrame, convertToRelativeBox } from '@carspotting/domain/thumbnailFrame';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
+import { buildOpaqueText, PREPARED_STATEMENT } from '../../database/preparedStatements';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import { buildBoundedCount, buildCappedCount, LARGE_COUNT_LIMIT, type CappedCount } from '../spots/spotCounts';
 import type { Viewer } from '../viewer';
-import { ANONYMOUS_VIEWER_ID, buildSpotVisibilityFilter, selectVisibleSpots, type SpotScope } from '../visibility';
+import { ANONYMOUS_VIEWER_ID, buildSpotVisibilityFilter, type SpotScope } from '../visibility';
+import { selectVisibleSpotKeys } from '../visibleSpotKeys';
 import { listCardReasons } from './cardReasons';
 import type { Card } from './cardSchemas';
 import { buildCardSummary, selectCardSummaries } from './cardSummaries';
@@ -17,19 +20,23 @@ interface CardQuery {
 }
 
 /** Counts only public spots of public accounts, so that the figure reveals nothing private. */
+const queryOtherSpotCount = prepareQuery(
+  (db, { viewerId, spotId, modelId }: QueryParameters<{ viewerId: string; spotId: string; modelId: string }>) => {
+    const otherSpots = selectVisibleSpotKeys(db, viewerId, 'featured')
+      .where('spot.modelId', '=', buildOpaqueText(modelId))
+      .where('spot.id', '!=', spotId);
+    return db.selectNoFrom(buildBoundedCount(otherSpots, LARGE_COUNT_LIMIT).as('rowCount'));
+  },
+);
+
 async function countOtherPublicSpots(
   db: Database,
   viewerId: string,
   spotId: string,
   modelId: string,
 ): Promise<CappedCount> {
-  const otherSpots = selectVisibleSpots(db, viewerId, 'featured')
-    .where('spot.modelId', '=', modelId)
-    .where('spot.id', '!=', spotId);
-  const { rowCount } = await db
-    .selectNoFrom(buildBoundedCount(otherSpots, LARGE_COUNT_LIMIT).as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return buildCappedCount(rowCount, LARGE_COUNT_LIMIT);
+  const [row] = await queryOtherSpotCount(db, { viewerId, spotId, modelId });
+  return buildCappedCount(row?.rowCount ?? 0, LARGE_COUNT_LIMIT);
 }
 
 /** Returns undefined when the spot is missing, invisible to `viewer` in `scope`, or has no card. */
@@ -46,6 +53,7 @@ export async function findCard(db: Database, viewer: Viewer, query: CardQuery): 
       sql<boolean>`${buildSpotVisibilityFilter(ANONYMOUS_VIEWER_ID, 'featured')}`.as('isPublic'),
     ])
     .where('spot.id', '=', query.spotId)
+    .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();
   if (!row) return undefined;
 

@@ -4,11 +4,11 @@ import type { Database } from '../../database/database';
 import { buildLogoUrl, findLogoSource } from '../brands/logoSources';
 import { buildSpotSummary, selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
-import type { SpotScope } from '../visibility';
+import type { SpotScope, UserIdOperand } from '../visibility';
 import type { CardSummary } from './cardSchemas';
 
 /** Selects the columns of `buildCardSummary` from the cards of the spots in `scope` that `viewerId` may see. */
-export function selectCardSummaries(db: Database, viewerId: string, scope: SpotScope = 'viewable') {
+export function selectCardSummaries(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
   return selectSpotSummaries(db, viewerId, scope)
     .innerJoin('card', 'card.spotId', 'spot.id')
     .select([

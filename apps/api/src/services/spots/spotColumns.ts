@@ -37,7 +37,16 @@ export type SpotChanges = Partial<SpotFields>;
 
 export type SpotColumns = Omit<
   Selectable<SpotTable>,
-  'id' | 'ownerId' | 'removedAt' | 'removalReason' | 'photoCount' | 'likeCount' | 'createdAt'
+  | 'id'
+  | 'ownerId'
+  | 'removedAt'
+  | 'removalReason'
+  | 'photoCount'
+  | 'likeCount'
+  | 'createdAt'
+  | 'isOwnerPrivate'
+  | 'ownerSuspendedAt'
+  | 'ownerDeletedAt'
 >;
 
 /** A new brand clears a catalog model of the old brand, unless it has that model too (Fiat 500 and Abarth 500). */
