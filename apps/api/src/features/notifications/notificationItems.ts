@@ -1,16 +1,15 @@
-import { OTHER_BRAND_ID } from '@carspotting/domain/catalog/catalog';
+import { getBrandName, OTHER_BRAND_ID } from '@carspotting/domain/catalog/catalog';
 import { buildNotificationSegments } from '@carspotting/domain/notifications/notificationText';
 import { NOTIFICATION_TYPES } from '@carspotting/domain/notifications/notificationTypes';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { timestampSchema } from '../../http/schemas';
-import type { SpotSummary } from '../../services/spots/spotSchemas';
-import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
-import { buildUserSummary, USER_SUMMARY_COLUMNS, userSummarySchema } from '../../services/users/userSummary';
-import type { Viewer } from '../../services/viewer';
-import { buildOtherActorCount } from './notificationVisibility';
+import { buildRenditionUrl } from '../../services/photos/photoUrls';
+import { buildUserSummary, userSummarySchema, type UserSummaryRow } from '../../services/users/userSummary';
+import type { UserIdOperand } from '../../services/visibility';
+import { buildOtherActorCount, selectVisibleNotifications } from './notificationVisibility';
 
 export const notificationSchema = z
   .object({
@@ -27,37 +26,40 @@ export const notificationSchema = z
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
 
-/** Selects the columns of `buildNotifications`. The caller adds a visibility filter. */
-export function selectNotifications(db: Database, recipientId: string) {
-  return db
-    .selectFrom('notification')
-    .select((eb) => [
-      'notification.id',
-      'notification.sequenceNumber',
-      'notification.event',
-      'notification.refId',
-      'notification.spotId',
-      'notification.isRead',
-      'notification.createdAt',
-      buildOtherActorCount(recipientId).as('otherActorCount'),
-      eb.selectFrom('comment').select('text').whereRef('comment.id', '=', 'notification.commentId').as('commentText'),
-      jsonObjectFrom(
-        eb.selectFrom('user').select(USER_SUMMARY_COLUMNS).whereRef('user.id', '=', 'notification.actorId'),
-      ).as('actor'),
-    ]);
+/** Selects the columns of `buildNotification` from the notifications that `recipientId` may see. */
+export function selectNotifications(db: Database, recipientId: UserIdOperand) {
+  return selectVisibleNotifications(db, recipientId).select((eb) => [
+    'notification.id',
+    'notification.sequenceNumber',
+    'notification.event',
+    'notification.refId',
+    'notification.isRead',
+    'notification.createdAt',
+    'spot.brandId',
+    'spot.modelName',
+    sql<UserSummaryRow | null>`to_json(actor)`.as('actor'),
+    buildOtherActorCount(recipientId).as('otherActorCount'),
+    eb.selectFrom('comment').select('text').whereRef('comment.id', '=', 'notification.commentId').as('commentText'),
+    jsonObjectFrom(
+      eb
+        .selectFrom('photo')
+        .select(['photo.spotId', 'photo.id as photoId', 'photo.renditionKey', 'photo.thumbHash'])
+        .whereRef('photo.spotId', '=', 'spot.id')
+        .where('photo.sortIndex', '=', sql.lit(0)),
+    ).as('cover'),
+  ]);
 }
 
 type NotificationRow = InferResult<ReturnType<typeof selectNotifications>>[number];
 
-function buildCarName({ brandId, brandName, modelName }: SpotSummary): string | null {
-  if (brandId === OTHER_BRAND_ID) return modelName;
-  return modelName === null ? brandName : `${brandName} ${modelName}`;
+function buildCarName({ brandId, modelName }: NotificationRow): string | null {
+  if (brandId === null || brandId === OTHER_BRAND_ID) return modelName;
+  return modelName === null ? getBrandName(brandId) : `${getBrandName(brandId)} ${modelName}`;
 }
 
-function buildNotification(publicUrl: string, row: NotificationRow, spot: SpotSummary | undefined): Notification {
-  const { actor, event, otherActorCount, commentText } = row;
-  const carName = spot ? buildCarName(spot) : null;
-  const context = { actorHandle: actor?.handle ?? null, otherActorCount, carName, commentText };
+export function buildNotification(publicUrl: string, row: NotificationRow): Notification {
+  const { actor, cover, event, otherActorCount, commentText } = row;
+  const context = { actorHandle: actor?.handle ?? null, otherActorCount, carName: buildCarName(row), commentText };
   return {
     id: row.id,
     type: event.type,
@@ -65,19 +67,12 @@ function buildNotification(publicUrl: string, row: NotificationRow, spot: SpotSu
     segments: buildNotificationSegments(event, context),
     actor: actor && buildUserSummary(publicUrl, actor),
     otherActorCount,
-    spot: spot ? { id: spot.id, thumbnailUrl: spot.thumbnailUrl, thumbHash: spot.thumbHash } : null,
+    spot: cover && {
+      id: cover.spotId,
+      thumbnailUrl: buildRenditionUrl(publicUrl, cover, 'thumbnail'),
+      thumbHash: cover.thumbHash,
+    },
     isRead: row.isRead,
     createdAt: row.createdAt.toISOString(),
   };
-}
-
-/** Loads the spots of `rows` in one query. */
-export async function buildNotifications(
-  db: Database,
-  recipient: Viewer,
-  rows: NotificationRow[],
-): Promise<Notification[]> {
-  const spotIds = rows.flatMap((row) => row.spotId ?? []);
-  const spots = await fetchSpotSummariesById(db, recipient, spotIds);
-  return rows.map((row) => buildNotification(recipient.publicUrl, row, row.spotId ? spots.get(row.spotId) : undefined));
 }

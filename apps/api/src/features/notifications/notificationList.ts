@@ -1,50 +1,54 @@
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import { buildPage, cursorTimeSchema, PAGE_QUERY_LIMIT, parseCursor, type Page } from '../../http/pagination';
 import type { Viewer } from '../../services/viewer';
-import { buildNotifications, selectNotifications, type Notification } from './notificationItems';
-import { buildListedNotificationFilter } from './notificationVisibility';
+import { buildNotification, selectNotifications, type Notification } from './notificationItems';
+import { buildNewestOfGroupFilter, selectVisibleNotifications } from './notificationVisibility';
 
 const sortKeySchema = z.tuple([cursorTimeSchema, z.int()]);
 const sortKey = sql`(notification."createdAt", notification."sequenceNumber")`;
 
+/** Sorts after every notification. */
+const FIRST_PAGE_SORT_KEY = ['infinity', 0] as const;
+
+type PageParameters = QueryParameters<{ recipientId: string; time: string; sequenceNumber: number }>;
+
+const queryPage = prepareQuery((db, { recipientId, time, sequenceNumber }: PageParameters) =>
+  selectNotifications(db, recipientId)
+    .where(buildNewestOfGroupFilter(db, recipientId))
+    .where(sql<SqlBool>`${sortKey} < (${time}::timestamptz, ${sequenceNumber}::bigint)`)
+    .orderBy('notification.createdAt', 'desc')
+    .orderBy('notification.sequenceNumber', 'desc')
+    .limit(PAGE_QUERY_LIMIT),
+);
+
+const queryUnreadCount = prepareQuery((db, { recipientId }: QueryParameters<{ recipientId: string }>) =>
+  selectVisibleNotifications(db, recipientId)
+    .where(buildNewestOfGroupFilter(db, recipientId))
+    .where('notification.isRead', '=', sql.lit(false))
+    .select((eb) => eb.fn.countAll<number>().as('unreadCount')),
+);
+
 /** Lists the viewer's notifications, newest first. */
 export async function fetchNotificationPage(
   db: Database,
-  viewer: Viewer,
+  { viewerId, publicUrl }: Viewer,
   cursor?: string,
 ): Promise<Page<Notification>> {
-  let query = selectNotifications(db, viewer.viewerId).where(buildListedNotificationFilter(viewer.viewerId));
-  if (cursor) {
-    const [time, sequenceNumber] = parseCursor(cursor, sortKeySchema);
-    query = query.where(sql<SqlBool>`${sortKey} < (${time}::timestamptz, ${sequenceNumber}::bigint)`);
-  }
-  const rows = await query
-    .orderBy('notification.createdAt', 'desc')
-    .orderBy('notification.sequenceNumber', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
-  const { items: pageRows, nextCursor } = buildPage(
-    rows,
+  const [time, sequenceNumber] = cursor ? parseCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
+  return buildPage(
+    await queryPage(db, { recipientId: viewerId, time, sequenceNumber }),
     (row) => [row.createdAt, row.sequenceNumber],
-    (row) => row,
+    (row) => buildNotification(publicUrl, row),
   );
-  return { items: await buildNotifications(db, viewer, pageRows), nextCursor };
 }
 
 /** Counts the items of the list that have `isRead: false`. */
 export async function countUnreadNotifications(db: Database, recipientId: string): Promise<number> {
-  const { unreadCount } = await db
-    .selectFrom('notification')
-    .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
-    .where('notification.isRead', '=', sql.lit(false))
-    .where(buildListedNotificationFilter(recipientId))
-    .modifyEnd(PREPARED_STATEMENT)
-    .executeTakeFirstOrThrow();
-  return unreadCount;
+  const [row] = await queryUnreadCount(db, { recipientId });
+  return row?.unreadCount ?? 0;
 }
 
 /** Marks the notification `upToId` and every older one as read. An unknown `upToId` marks nothing. */

@@ -3,8 +3,7 @@ import { getPushGroup, PUSH_GROUP_LABELS } from '@carspotting/domain/notificatio
 import type { PushMessage } from '../../adapters/pushSender';
 import type { Database } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
-import { buildNotifications, selectNotifications } from './notificationItems';
-import { buildNotificationVisibilityFilter } from './notificationVisibility';
+import { buildNotification, selectNotifications } from './notificationItems';
 import { recordPushTickets } from './pushReceipts';
 import { getPushPreferences } from './pushSettings';
 
@@ -29,15 +28,13 @@ async function buildPushMessages(db: Database, notificationId: string): Promise<
     .executeTakeFirst();
   if (!recipient) return [];
 
-  const rows = await selectNotifications(db, recipient.id)
+  const row = await selectNotifications(db, recipient.id)
     .where('notification.id', '=', notificationId)
-    .where(buildNotificationVisibilityFilter(recipient.id))
-    .execute();
-  // A push message has no URL.
-  const [notification] = await buildNotifications(db, { viewerId: recipient.id, publicUrl: '' }, rows);
-  if (!notification || notification.isRead) return [];
+    .executeTakeFirst();
+  if (!row || row.isRead) return [];
 
-  const { type, refId, segments } = notification;
+  // A push message has no URL.
+  const { type, refId, segments } = buildNotification('', row);
   if (recipient.suspendedAt && type !== 'accountSuspended') return [];
   const pushGroup = getPushGroup(type);
   const preferences = await getPushPreferences(db, recipient.id);

@@ -1,6 +1,7 @@
 import type { ModerationQueue, NotificationEvent } from '@carspotting/domain/notifications/notificationTypes';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
+import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 
 export const SEND_PUSH_TASK_NAME = 'sendPush';
 
@@ -10,9 +11,9 @@ const MAX_PUSH_ATTEMPTS = 8;
 export interface NewNotification {
   event: NotificationEvent;
   /** The user whom the wording names. Leave it out for a moderator or the system. */
-  actorId?: string;
+  actorId?: string | Expression<string>;
   /** Required for every type about a spot, a comment or a correction. */
-  spotId?: string;
+  spotId?: string | Expression<string>;
   /** Deleting this comment deletes the notification. */
   commentId?: string;
 }
@@ -27,7 +28,7 @@ export interface NewNotification {
 export function buildNotificationInsert(
   recipientIds: Expression<unknown>,
   { event, actorId, spotId, commentId }: NewNotification,
-  now: Date,
+  now: Date | Expression<Date>,
 ): RawBuilder<unknown> {
   const refId = event.type === 'moderationWork' ? event.queue : (spotId ?? actorId);
   return sql`
@@ -62,7 +63,8 @@ export async function notifyUser(
   notification: NewNotification,
   now: Date,
 ): Promise<void> {
-  await buildNotificationInsert(sql`(select ${userId}::uuid)`, notification, now).execute(db);
+  const statement = buildNotificationInsert(sql`(select ${userId}::uuid)`, notification, now);
+  await sql`${statement} ${PREPARED_STATEMENT}`.execute(db);
 }
 
 /** Tells every moderator that `queue` has new work. Pass the transaction of the write as `db`. */
