@@ -18,7 +18,7 @@ const voteDeletionRouteSchema = { response: { 204: noContentSchema } };
 
 function registerCarOfDayRoutes(server: ApiServer, dependencies: ApiDependencies): void {
   server.get('/v1/car-of-day/ballot', { schema: ballotRouteSchema }, (request) =>
-    getBallot(dependencies, request, request.query.cursor),
+    getBallot(dependencies, request, request.query),
   );
 
   server.get('/v1/car-of-day/winners', { schema: winnersRouteSchema }, (request) =>

@@ -14,6 +14,7 @@ import { buildProposerVisibilityFilter } from '../../services/corrections/correc
 import { spotSummarySchema } from '../../services/spots/spotSchemas';
 import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
+import type { UserIdOperand } from '../../services/visibility';
 
 export const correctionSchema = z
   .object({
@@ -40,7 +41,7 @@ export const correctionSchema = z
 export type Correction = z.infer<typeof correctionSchema>;
 
 /** Starts every query that reads corrections: those of featured spots, by proposers whom `viewerId` may see. */
-export function selectCorrections(db: Database, viewerId: string) {
+export function selectCorrections(db: Database, viewerId: UserIdOperand) {
   return selectSpotSummaries(db, viewerId, 'featured')
     .innerJoin('correction', 'correction.spotId', 'spot.id')
     .innerJoin('user as proposer', 'proposer.id', 'correction.proposerId')

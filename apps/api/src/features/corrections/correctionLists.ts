@@ -1,6 +1,8 @@
 import { CORRECTION_QUORUM } from '@carspotting/domain/corrections';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { preparePageQuery } from '../../database/preparedPages';
+import type { QueryParameters } from '../../database/preparedQuery';
 import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import {
   buildPage,
@@ -11,11 +13,25 @@ import {
   type Page,
 } from '../../http/pagination';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
-import { fetchSpotPage, selectSpotSummaries } from '../../services/spots/spotSummaries';
+import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
-import { buildCorrection, selectCorrections, type Correction, type CorrectionQuery } from './correctionItems';
+import {
+  buildCorrection,
+  selectCorrections,
+  type Correction,
+  type CorrectionQuery,
+  type CorrectionRow,
+} from './correctionItems';
 
 const IS_OPEN = sql<boolean>`correction.status = 'open'`;
+
+function buildCorrectionPage(viewer: Viewer, rows: CorrectionRow[]): Page<Correction> {
+  return buildPage(
+    rows,
+    (row) => [row.proposedAt, row.correctionId],
+    (row) => buildCorrection(viewer, row),
+  );
+}
 
 async function fetchPage(viewer: Viewer, query: CorrectionQuery, order: 'asc' | 'desc'): Promise<Page<Correction>> {
   const rows = await query
@@ -24,23 +40,26 @@ async function fetchPage(viewer: Viewer, query: CorrectionQuery, order: 'asc' | 
     .limit(PAGE_QUERY_LIMIT)
     .modifyEnd(PREPARED_STATEMENT)
     .execute();
-  return buildPage(
-    rows,
-    (row) => [row.proposedAt, row.correctionId],
-    (row) => buildCorrection(viewer, row),
-  );
+  return buildCorrectionPage(viewer, rows);
 }
 
 function fetchNewestFirst(viewer: Viewer, query: CorrectionQuery, cursor?: string): Promise<Page<Correction>> {
   return fetchPage(viewer, query.where(buildTimeCursorFilter(cursor, 'correction.createdAt', 'correction.id')), 'desc');
 }
 
-/** Lists other users' open corrections. Those with the viewer's vote stay, so that it can be changed. */
-export function listVotableCorrections(db: Database, viewer: Viewer, cursor?: string): Promise<Page<Correction>> {
-  const query = selectCorrections(db, viewer.viewerId)
+const queryVotableCorrections = preparePageQuery((db, { viewerId }: QueryParameters<{ viewerId: string }>, bounds) =>
+  selectCorrections(db, viewerId)
     .where(IS_OPEN)
-    .where('correction.proposerId', '!=', viewer.viewerId);
-  return fetchNewestFirst(viewer, query, cursor);
+    .where('correction.proposerId', '!=', viewerId)
+    .where(bounds.buildCursorFilter('correction.createdAt', 'correction.id'))
+    .orderBy('correction.createdAt', 'desc')
+    .orderBy('correction.id', 'desc')
+    .limit(bounds.rowLimit),
+);
+
+/** Lists other users' open corrections. Those with the viewer's vote stay, so that it can be changed. */
+export async function listVotableCorrections(db: Database, viewer: Viewer, cursor?: string): Promise<Page<Correction>> {
+  return buildCorrectionPage(viewer, await queryVotableCorrections(db, { viewerId: viewer.viewerId }, { cursor }));
 }
 
 /** Lists the open corrections of `spotId`. There is at most one per field, so they fit on one page. */
@@ -78,15 +97,27 @@ export function listModerationQueue(db: Database, moderator: Viewer, cursor?: st
   return fetchPage(moderator, query, 'asc');
 }
 
-/** Lists other users' featured spots that have no model and no open correction that proposes one. */
-export function listSpotsWithoutModel(db: Database, viewer: Viewer, cursor?: string): Promise<Page<SpotSummary>> {
-  const hasProposedModel = sql<boolean>`exists (
-    select from correction
-    where "spotId" = spot.id and ${IS_OPEN} and (field = 'modelName' or "newModelName" is not null)
-  )`;
-  const query = selectSpotSummaries(db, viewer.viewerId, 'featured')
+const HAS_PROPOSED_MODEL = sql<boolean>`exists (
+  select from correction
+  where "spotId" = spot.id and ${IS_OPEN} and (field = 'modelName' or "newModelName" is not null)
+)`;
+
+const querySpotsWithoutModel = preparePageQuery((db, { viewerId }: QueryParameters<{ viewerId: string }>, bounds) =>
+  selectSpotSummaries(db, viewerId, 'featured')
     .where('spot.modelName', 'is', null)
-    .where('spot.ownerId', '!=', viewer.viewerId)
-    .where((eb) => eb.not(hasProposedModel));
-  return fetchSpotPage(viewer, query.modifyEnd(PREPARED_STATEMENT), cursor);
+    .where('spot.ownerId', '!=', viewerId)
+    .where((eb) => eb.not(HAS_PROPOSED_MODEL))
+    .where(bounds.buildCursorFilter('spot.createdAt', 'spot.id'))
+    .orderBy('spot.createdAt', 'desc')
+    .orderBy('spot.id', 'desc')
+    .limit(bounds.rowLimit),
+);
+
+/** Lists other users' featured spots that have no model and no open correction that proposes one. */
+export async function listSpotsWithoutModel(db: Database, viewer: Viewer, cursor?: string): Promise<Page<SpotSummary>> {
+  return buildPage(
+    await querySpotsWithoutModel(db, { viewerId: viewer.viewerId }, { cursor }),
+    (row) => [row.createdAt, row.id],
+    (row) => buildSpotSummary(viewer, row),
+  );
 }

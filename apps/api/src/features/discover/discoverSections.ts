@@ -31,10 +31,11 @@ const SECTION_LOADERS: Record<DiscoverSectionType, SectionLoader> = {
     return popular.spots.length > 0 ? { type: 'popular', ...popular } : null;
   },
   async carOfDay(dependencies, viewer) {
-    const winner = await findVisibleWinner(dependencies.db, viewer, getCalendarDay(dependencies, -1).date);
-    const ballot = await getBallot(dependencies, viewer);
-    const items = ballot.items.slice(0, SPOT_ROW_SIZE);
-    return winner || items.length > 0 ? { type: 'carOfDay', winner, ballot: { ...ballot, items } } : null;
+    const [winner, ballot] = await Promise.all([
+      findVisibleWinner(dependencies.db, viewer, getCalendarDay(dependencies, -1).date),
+      getBallot(dependencies, viewer, { pageSize: SPOT_ROW_SIZE }),
+    ]);
+    return winner || ballot.items.length > 0 ? { type: 'carOfDay', winner, ballot } : null;
   },
   async map({ db }, viewer) {
     const preview = await findDiscoverPreview(db, viewer);

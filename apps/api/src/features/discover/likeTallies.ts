@@ -1,13 +1,14 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { runTransaction } from '../../database/database';
 import { acquireTransactionLock } from '../../database/locks';
+import type { QueryParameters } from '../../database/preparedQuery';
 import type { LikeTallyTable } from '../../database/tables/discoverTables';
 import type { ApiDependencies } from '../../dependencies';
 import { DAY_MS, HOUR_MS } from '../../services/rateLimit';
 
 export type LikePeriod = LikeTallyTable['period'];
 
-const TALLY_SPOT_COUNT = 500;
+export const TALLY_SPOT_COUNT = 500;
 /** An older tally, as after downtime, is ignored. */
 const MAX_TALLY_AGE_MS = 3 * HOUR_MS;
 
@@ -32,19 +33,30 @@ export async function refreshLikeTallies({ db, clock }: ApiDependencies): Promis
   });
 }
 
-/** Builds a subquery of the most liked spots of `period`: the stored tally plus the likes since it was counted. */
-export function buildLikeCounts(period: LikePeriod, now: Date): RawBuilder<{ spotId: string; likeCount: number }> {
+export type LikeCountValues = { period: LikePeriod; periodStart: Date; oldestTallyTime: Date; now: Date };
+
+export function getLikeCountValues(period: LikePeriod, now: Date): LikeCountValues {
   const oldestTallyTime = new Date(now.getTime() - MAX_TALLY_AGE_MS);
+  return { period, periodStart: getPeriodStart(period, now), oldestTallyTime, now };
+}
+
+/** Builds a subquery of the `spotLimit` most liked spots of `period`: the stored tally plus the likes since then. */
+export function buildLikeCounts(
+  { period, periodStart, oldestTallyTime, now }: QueryParameters<LikeCountValues>,
+  spotLimit: Expression<number>,
+): RawBuilder<{ spotId: string; likeCount: number }> {
   return sql`(
-    with tally as (select * from "likeTally" where period = ${period} and "countedAt" > ${oldestTallyTime}),
+    with tally as (
+      select * from "likeTally" where period = ${period} and "countedAt" > (select ${oldestTallyTime}::timestamptz)
+    ),
     counts as (
       select "spotId", "likeCount" from tally
       union all
       select "spotId", 1 from "spotLike"
-      where "createdAt" >= coalesce((select max("countedAt") from tally), ${getPeriodStart(period, now)})
-        and "createdAt" <= ${now}
+      where "createdAt" >= coalesce((select max("countedAt") from tally), ${periodStart})
+        and "createdAt" <= (select ${now}::timestamptz)
     )
     select "spotId", sum("likeCount") as "likeCount" from counts
-    group by "spotId" order by 2 desc limit ${sql.lit(TALLY_SPOT_COUNT)}
+    group by "spotId" order by 2 desc limit (select ${spotLimit}::integer)
   )`;
 }

@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { ApiDependencies } from '../../dependencies';
 import { DAY_MS } from '../../services/rateLimit';
 import { buildCappedCount, SMALL_COUNT_LIMIT } from '../../services/spots/spotCounts';
@@ -13,14 +13,19 @@ const STACK_SIZE = 20;
 /** More than one user can publish in a day. */
 const CANDIDATE_COUNT = 500;
 
-function selectUnreadSpots({ db, clock }: ApiDependencies, viewerId: string) {
-  const oldestTime = new Date(clock.getCurrentTime().getTime() - NEW_SPOT_MAX_AGE_MS);
-  const readUntil = sql<Date>`(select "readUntil" from "readPosition" where "userId" = ${viewerId})`;
-  return selectVisibleSpotKeys(db, viewerId, 'listed')
-    .where('spot.ownerId', '<>', viewerId)
-    .where('spot.createdAt', '>', sql<Date>`greatest(${oldestTime}::timestamptz, ${readUntil})`)
-    .where(sql<SqlBool>`not exists (select from "readMark" where "userId" = ${viewerId} and "spotId" = spot.id)`);
-}
+const queryUnreadSpots = prepareQuery(
+  (db, { viewerId, oldestTime }: QueryParameters<{ viewerId: string; oldestTime: Date }>) => {
+    const readUntil = sql<Date>`(select "readUntil" from "readPosition" where "userId" = ${viewerId})`;
+    return selectVisibleSpotKeys(db, viewerId, 'listed')
+      .select(['spot.id', 'spot.ownerId'])
+      .where('spot.ownerId', '<>', viewerId)
+      .where('spot.createdAt', '>', sql<Date>`greatest(${oldestTime}::timestamptz, ${readUntil})`)
+      .where(sql<SqlBool>`not exists (select from "readMark" where "userId" = ${viewerId} and "spotId" = spot.id)`)
+      .orderBy('spot.createdAt', 'desc')
+      .orderBy('spot.id', 'desc')
+      .limit(sql.lit(CANDIDATE_COUNT));
+  },
+);
 
 /** Orders `spots` in rounds: the first spot of each owner, then the second of each, and so on. */
 function interleaveByOwner<Spot extends { ownerId: string }>(spots: Spot[]): Spot[] {
@@ -36,21 +41,16 @@ function interleaveByOwner<Spot extends { ownerId: string }>(spots: Spot[]): Spo
 
 /** Returns the next cards of the stack. `excludedIds` are left out of the cards, but count while they are unread. */
 export async function getNewSpots(
-  dependencies: ApiDependencies,
+  { db, clock }: ApiDependencies,
   viewer: Viewer,
   excludedIds: string[] = [],
 ): Promise<NewSpots> {
-  const candidates = await selectUnreadSpots(dependencies, viewer.viewerId)
-    .select(['spot.id', 'spot.ownerId'])
-    .orderBy('spot.createdAt', 'desc')
-    .orderBy('spot.id', 'desc')
-    .limit(sql.lit(CANDIDATE_COUNT))
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
+  const oldestTime = new Date(clock.getCurrentTime().getTime() - NEW_SPOT_MAX_AGE_MS);
+  const candidates = await queryUnreadSpots(db, { viewerId: viewer.viewerId, oldestTime });
   const spotIds = interleaveByOwner(candidates.filter(({ id }) => !excludedIds.includes(id)))
     .slice(0, STACK_SIZE)
     .map(({ id }) => id);
-  const spotsById = await fetchSpotSummariesById(dependencies.db, viewer, spotIds, 'listed');
+  const spotsById = await fetchSpotSummariesById(db, viewer, spotIds, 'listed');
   const { spotCount, isCountCapped } = buildCappedCount(candidates.length, SMALL_COUNT_LIMIT);
   return { spots: spotIds.flatMap((spotId) => spotsById.get(spotId) ?? []), unreadCount: spotCount, isCountCapped };
 }

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
-import { listIds } from '../../../test/discoverRequests';
+import { copySpot, fetchSection, listIds } from '../../../test/discoverRequests';
 import { createSocialRequests } from '../../../test/socialRequests';
 import { DAY_MS } from '../../services/rateLimit';
 
@@ -19,12 +20,22 @@ async function createScenario() {
     return spot;
   }
 
+  /** Creates spots of one owner that had `talliedCount` likes at the last tally, and have `likeCount` now. */
+  async function createTalliedSpots(spotCount: number, { talliedCount, likeCount = talliedCount }) {
+    const spotIds = await copySpot(api, await createLikedSpot(0), spotCount);
+    const countedAt = api.clock.getCurrentTime();
+    const tallies = spotIds.map((spotId) => ({ period: 'week' as const, spotId, likeCount: talliedCount, countedAt }));
+    await api.db.insertInto('likeTally').values(tallies).execute();
+    await sql`update spot set "likeCount" = ${likeCount} where id = any(${spotIds})`.execute(api.db);
+    return spotIds;
+  }
+
   async function fetchRanking() {
     const { period, spots } = await api.fetchJson(viewer, '/v1/discover/popular');
     return { period, spotIds: listIds(spots) };
   }
 
-  return { api, viewer, social, addLikes, createLikedSpot, fetchRanking };
+  return { api, viewer, social, addLikes, createLikedSpot, createTalliedSpots, fetchRanking };
 }
 
 test('ranks spots by the likes of the last 7 days, and omits those without any', async () => {
@@ -56,6 +67,26 @@ test('shows at most two spots of one owner', async () => {
   const otherSpot = await createLikedSpot(1);
 
   expect((await fetchRanking()).spotIds).toEqual(listIds([...bestSpots, otherSpot]));
+});
+
+test('shows a spot that ranks behind 40 spots of one owner', async () => {
+  const { api, viewer, createTalliedSpots } = await createScenario();
+  await createTalliedSpots(40, { talliedCount: 5 });
+  const [otherSpotId] = await createTalliedSpots(1, { talliedCount: 1 });
+
+  const { spots } = await fetchSection(api, viewer, 'popular');
+
+  expect(listIds(spots)).toEqual([expect.any(String), expect.any(String), otherSpotId]);
+});
+
+test('ranks a spot first when the 40 spots above it in the tally have lost their likes', async () => {
+  const { api, viewer, createTalliedSpots } = await createScenario();
+  for (let index = 0; index < 10; index++) await createTalliedSpots(4, { talliedCount: 5, likeCount: 1 });
+  const [leaderId] = await createTalliedSpots(1, { talliedCount: 2 });
+
+  const { spots } = await fetchSection(api, viewer, 'popular');
+
+  expect(spots[0].id).toBe(leaderId);
 });
 
 test('adds newer likes to the stored tally', async () => {

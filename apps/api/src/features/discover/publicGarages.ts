@@ -1,22 +1,24 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
-import { buildPage, buildTimeCursorFilter, PAGE_SIZE, type Page, type PageRequest } from '../../http/pagination';
+import { preparePageQuery } from '../../database/preparedPages';
+import type { QueryParameters } from '../../database/preparedQuery';
+import { buildPage, type Page, type PageRequest } from '../../http/pagination';
 import { buildBoundedCount, buildCappedCount, LARGE_COUNT_LIMIT } from '../../services/spots/spotCounts';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import { buildUserSummary, USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';
 import type { Viewer } from '../../services/viewer';
+import type { UserIdOperand } from '../../services/visibility';
 import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { PublicGarage } from './discoverSchemas';
 
 const PREVIEW_SPOT_COUNT = 3;
 
-function selectPublicSpotsOfOwner(db: Database, viewerId: string) {
+function selectPublicSpotsOfOwner(db: Database, viewerId: UserIdOperand) {
   return selectVisibleSpotKeys(db, viewerId, 'featured').where('spot.ownerId', '=', sql.ref<string>('latest.ownerId'));
 }
 
 /** Reads public spots newest first, and keeps each that is the newest of at least three by its owner. */
-function selectGarages(db: Database, viewerId: string) {
+function selectGarages(db: Database, viewerId: UserIdOperand) {
   const publicSpots = selectVisibleSpotKeys(db, viewerId, 'featured').select([
     'spot.id',
     'spot.ownerId',
@@ -42,17 +44,13 @@ function selectGarages(db: Database, viewerId: string) {
     .orderBy('latest.id', 'desc');
 }
 
+const queryGarages = preparePageQuery((db, { viewerId }: QueryParameters<{ viewerId: string }>, bounds) =>
+  selectGarages(db, viewerId).where(bounds.buildCursorFilter('latest.createdAt', 'latest.id')).limit(bounds.rowLimit),
+);
+
 /** Lists the public accounts with at least three public spots, by the time of their newest one. */
-export async function listPublicGarages(
-  db: Database,
-  viewer: Viewer,
-  { cursor, pageSize = PAGE_SIZE }: PageRequest,
-): Promise<Page<PublicGarage>> {
-  const rows = await selectGarages(db, viewer.viewerId)
-    .where(buildTimeCursorFilter(cursor, 'latest.createdAt', 'latest.id'))
-    .limit(sql.lit(pageSize + 1))
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
+export async function listPublicGarages(db: Database, viewer: Viewer, page: PageRequest): Promise<Page<PublicGarage>> {
+  const rows = await queryGarages(db, { viewerId: viewer.viewerId }, page);
   const spotIds = rows.flatMap((row) => row.spotIds);
   const spotsById = await fetchSpotSummariesById(db, viewer, spotIds, 'featured');
   return buildPage(
@@ -63,6 +61,6 @@ export async function listPublicGarages(
       ...buildCappedCount(row.spotCount, LARGE_COUNT_LIMIT),
       spots: row.spotIds.flatMap((spotId) => spotsById.get(spotId) ?? []),
     }),
-    pageSize,
+    page.pageSize,
   );
 }

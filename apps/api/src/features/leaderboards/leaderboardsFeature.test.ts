@@ -35,6 +35,21 @@ describe('ranks', () => {
     expect((await fetchLeaderboard(query)).viewerRank).toBe(expectedRank);
   });
 
+  test.each(['world', 'friends'])(
+    'count the followed private accounts beyond the first 50 in the %s scope',
+    async (scope) => {
+      const { api, viewer, fetchLeaderboard } = await setUpLeaderboard();
+      await api.updateUser(viewer, { hp: 10 });
+      for (let hp = 9; hp <= 65; hp++) {
+        await api.followUser({ follower: viewer, followee: await api.createUser({ hp, isPrivate: true }) });
+      }
+
+      const { items, viewerRank } = await fetchLeaderboard(`period=overall&scope=${scope}`);
+
+      expect([items.length, viewerRank]).toEqual([50, 56]);
+    },
+  );
+
   test('are equal for equal HP', async () => {
     const { api, viewer, fetchLeaderboard } = await setUpLeaderboard();
     await api.updateUser(viewer, { hp: 20 });

@@ -1,21 +1,23 @@
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { GarageMap } from '../../services/maps/mapSchemas';
 import { buildMapSpot, selectMapSpots } from '../../services/maps/mapSpots';
 import type { Viewer } from '../../services/viewer';
 
-/** Lists the viewer's own spots that have a location, at their exact coordinates, newest first. */
-export async function getGarageMap(db: Database, viewer: Viewer): Promise<GarageMap> {
-  const rows = await selectMapSpots(db, viewer.viewerId)
+const queryOwnSpots = prepareQuery((db, { viewerId }: QueryParameters<{ viewerId: string }>) =>
+  selectMapSpots(db, viewerId)
     .select(['spot.lat', 'spot.lng'])
-    .where('spot.ownerId', '=', viewer.viewerId)
+    .where('spot.ownerId', '=', viewerId)
     .where('spot.lat', 'is not', null)
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .orderBy('spot.createdAt', 'desc')
-    .orderBy('spot.id', 'desc')
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
+    .orderBy('spot.id', 'desc'),
+);
+
+/** Lists the viewer's own spots that have a location, at their exact coordinates, newest first. */
+export async function getGarageMap(db: Database, viewer: Viewer): Promise<GarageMap> {
+  const rows = await queryOwnSpots(db, { viewerId: viewer.viewerId });
   return {
     type: 'FeatureCollection',
     features: rows.map((row) => ({

@@ -64,6 +64,15 @@ test('totals 100 when both percentages end in a half', async () => {
   expect((await fetchPoll()).results).toEqual({ voteCount: 8, percentageA: 63, percentageB: 37 });
 });
 
+test('shows the results after the close to a user who has not voted', async () => {
+  const { api, pollId, fetchPoll } = await createOpenPoll();
+  await voteInPoll(api, await api.createUser(), pollId, 'A');
+
+  api.clock.advanceTime(DAY_MS);
+
+  expect((await fetchPoll()).results).toEqual({ voteCount: 1, percentageA: 100, percentageB: 0 });
+});
+
 test('refuses a change after 24 hours', async () => {
   const { api, viewer, pollId, fetchPoll } = await createOpenPoll();
   await voteInPoll(api, viewer, pollId, 'A');

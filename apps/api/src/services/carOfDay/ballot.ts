@@ -1,50 +1,93 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { PREPARED_STATEMENT } from '../../database/preparedStatements';
+import type { Database } from '../../database/database';
+import { preparePageQuery } from '../../database/preparedPages';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { ApiDependencies } from '../../dependencies';
+import { buildPage, type PageRequest } from '../../http/pagination';
 import { getCalendarDay } from '../calendarDays';
 import type { Spot } from '../spots/spotSchemas';
-import { buildSpotSummary, fetchSpotPage, selectSpotSummaries } from '../spots/spotSummaries';
+import { buildSpotSummary, selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
 import { ANONYMOUS_VIEWER_ID, selectVisibleSpots } from '../visibility';
 import type { Ballot } from './carOfDaySchemas';
 
 export const HAS_NOT_WON_FILTER = sql<SqlBool>`not exists (select from "carOfDay" where "spotId" = spot.id)`;
 
-/** Matches the spots that were published today or yesterday and have not won. */
-export function buildCandidateFilter(dependencies: ApiDependencies): Expression<SqlBool> {
-  const { startTime } = getCalendarDay(dependencies, -1);
-  return sql<SqlBool>`(spot."createdAt" >= ${startTime} and ${HAS_NOT_WON_FILTER})`;
+/** The values that select the candidates and the viewer's vote of the day `date`. */
+type BallotValues = { viewerId: string; date: string; oldestTime: Date };
+
+function getOldestCandidateTime(dependencies: ApiDependencies): Date {
+  return getCalendarDay(dependencies, -1).startTime;
 }
 
-function buildVotedFilter(viewerId: string, date: string) {
+function getBallotValues(dependencies: ApiDependencies, viewerId: string): BallotValues {
+  return { viewerId, date: getCalendarDay(dependencies).date, oldestTime: getOldestCandidateTime(dependencies) };
+}
+
+function buildCandidateSinceFilter(oldestTime: Date | Expression<Date>): Expression<SqlBool> {
+  return sql<SqlBool>`(spot."createdAt" >= (select ${oldestTime}::timestamptz) and ${HAS_NOT_WON_FILTER})`;
+}
+
+/** Matches the spots that were published today or yesterday and have not won. */
+export function buildCandidateFilter(dependencies: ApiDependencies): Expression<SqlBool> {
+  return buildCandidateSinceFilter(getOldestCandidateTime(dependencies));
+}
+
+function buildVotedFilter({ viewerId, date }: QueryParameters<BallotValues>) {
   return sql<SqlBool>`spot.id = (select "spotId" from "carOfDayVote" where "userId" = ${viewerId} and date = ${date})`;
 }
 
-/** Lists today's candidates, newest first, without any tally. The viewer's own spots are included. */
-export async function getBallot(dependencies: ApiDependencies, viewer: Viewer, cursor?: string): Promise<Ballot> {
-  const { date } = getCalendarDay(dependencies);
-  const closesAt = getCalendarDay(dependencies, 1).startTime.toISOString();
-  const candidates = selectSpotSummaries(dependencies.db, viewer.viewerId, 'featured')
-    .where(buildCandidateFilter(dependencies))
-    .modifyEnd(PREPARED_STATEMENT);
-  const page = await fetchSpotPage(viewer, candidates, cursor);
-  const votedRow = await candidates.where(buildVotedFilter(viewer.viewerId, date)).executeTakeFirst();
-  return { ...page, date, closesAt, votedSpot: votedRow ? buildSpotSummary(viewer, votedRow) : null };
+function selectCandidates(db: Database, { viewerId, oldestTime }: QueryParameters<BallotValues>) {
+  return selectSpotSummaries(db, viewerId, 'featured').where(buildCandidateSinceFilter(oldestTime));
 }
+
+const queryCandidates = preparePageQuery((db, parameters: QueryParameters<BallotValues>, bounds) =>
+  selectCandidates(db, parameters)
+    .where(bounds.buildCursorFilter('spot.createdAt', 'spot.id'))
+    .orderBy('spot.createdAt', 'desc')
+    .orderBy('spot.id', 'desc')
+    .limit(bounds.rowLimit),
+);
+
+const queryVotedCandidate = prepareQuery((db, parameters: QueryParameters<BallotValues>) =>
+  selectCandidates(db, parameters).where(buildVotedFilter(parameters)),
+);
+
+/** Lists today's candidates, newest first, without any tally. The viewer's own spots are included. */
+export async function getBallot(dependencies: ApiDependencies, viewer: Viewer, page: PageRequest): Promise<Ballot> {
+  const values = getBallotValues(dependencies, viewer.viewerId);
+  const rows = await queryCandidates(dependencies.db, values, page);
+  const [votedRow] = await queryVotedCandidate(dependencies.db, values);
+  return {
+    ...buildPage(
+      rows,
+      (row) => [row.createdAt, row.id],
+      (row) => buildSpotSummary(viewer, row),
+      page.pageSize,
+    ),
+    date: values.date,
+    closesAt: getCalendarDay(dependencies, 1).startTime.toISOString(),
+    votedSpot: votedRow ? buildSpotSummary(viewer, votedRow) : null,
+  };
+}
+
+const queryCandidateVote = prepareQuery((db, parameters: QueryParameters<BallotValues & { spotId: string }>) =>
+  selectVisibleSpots(db, parameters.viewerId, 'featured')
+    .select(buildVotedFilter(parameters).as('hasVoted'))
+    .where('spot.id', '=', parameters.spotId)
+    .where(buildCandidateSinceFilter(parameters.oldestTime)),
+);
 
 /** Returns whether `viewerId` can vote for `spot` today, or has done so. */
 export async function getVoteStatus(
   dependencies: ApiDependencies,
   viewerId: string,
-  spot: Pick<Spot, 'id' | 'ownerId'>,
+  spot: Pick<Spot, 'id' | 'ownerId' | 'createdAt'>,
 ): Promise<Spot['carOfDayVote']> {
   if (viewerId === ANONYMOUS_VIEWER_ID || viewerId === spot.ownerId) return 'unavailable';
-  const candidate = await selectVisibleSpots(dependencies.db, viewerId, 'featured')
-    .select(buildVotedFilter(viewerId, getCalendarDay(dependencies).date).as('hasVoted'))
-    .where('spot.id', '=', spot.id)
-    .where(buildCandidateFilter(dependencies))
-    .modifyEnd(PREPARED_STATEMENT)
-    .executeTakeFirst();
+  const values = getBallotValues(dependencies, viewerId);
+  if (new Date(spot.createdAt) < values.oldestTime) return 'unavailable';
+  const [candidate] = await queryCandidateVote(dependencies.db, { ...values, spotId: spot.id });
   if (!candidate) return 'unavailable';
   return candidate.hasVoted ? 'cast' : 'available';
 }

@@ -1,6 +1,7 @@
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../database/database';
-import { buildAnyId, PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
+import { buildAnyId } from '../../database/preparedStatements';
 import { buildBoundedCount, buildCappedCount, SMALL_COUNT_LIMIT } from '../spots/spotCounts';
 import type { Viewer } from '../viewer';
 import { selectVisibleSpotKeys } from '../visibleSpotKeys';
@@ -9,23 +10,28 @@ import { listNewestSpotIds, type MapGroupFilter } from './groupSearch';
 import type { DiscoverMap } from './mapSchemas';
 import { buildMapSpot, selectMapSpots } from './mapSpots';
 
-/** Loads each of `spotIds` with the number of listed spots at its public coordinates, in the order of `spotIds`. */
+/** Loads each of `spotIds` with the number of listed spots at its public coordinates. */
+const queryGroups = prepareQuery(
+  (db, { viewerId, spotIds }: QueryParameters<{ viewerId: string; spotIds: string[] }>) => {
+    const newestSpots = selectMapSpots(db, viewerId, 'listed')
+      .select('spot.publicLngThousandths')
+      .where('spot.id', '=', buildAnyId(spotIds))
+      .where('spot.publicLatThousandths', 'is not', null)
+      .$narrowType<{ publicLatThousandths: NotNull; publicLngThousandths: NotNull }>();
+    const groupSpots = selectVisibleSpotKeys(db, viewerId, 'listed').where(
+      buildPointFilter(sql.ref<number>('newest.publicLatThousandths'), sql.ref<number>('newest.publicLngThousandths')),
+    );
+    return db
+      .selectFrom(newestSpots.as('newest'))
+      .selectAll()
+      .select(buildBoundedCount(groupSpots, SMALL_COUNT_LIMIT).as('spotCount'));
+  },
+);
+
+/** Resolves to the rows in the order of `spotIds`. */
 async function fetchGroupRows(db: Database, viewerId: string, spotIds: string[]) {
   if (spotIds.length === 0) return [];
-  const newestSpots = selectMapSpots(db, viewerId, 'listed')
-    .select('spot.publicLngThousandths')
-    .where('spot.id', '=', buildAnyId(spotIds))
-    .where('spot.publicLatThousandths', 'is not', null)
-    .$narrowType<{ publicLatThousandths: NotNull; publicLngThousandths: NotNull }>();
-  const groupSpots = selectVisibleSpotKeys(db, viewerId, 'listed').where(
-    buildPointFilter(sql.ref<number>('newest.publicLatThousandths'), sql.ref<number>('newest.publicLngThousandths')),
-  );
-  const rows = await db
-    .selectFrom(newestSpots.as('newest'))
-    .selectAll()
-    .select(buildBoundedCount(groupSpots, SMALL_COUNT_LIMIT).as('spotCount'))
-    .modifyEnd(PREPARED_STATEMENT)
-    .execute();
+  const rows = await queryGroups(db, { viewerId, spotIds });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return spotIds.flatMap((spotId) => rowsById.get(spotId) ?? []);
 }

@@ -1,5 +1,6 @@
 import { wrapLongitude } from '@carspotting/domain/coordinates';
 import type { Database } from '../../database/database';
+import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { Viewer } from '../viewer';
 import type { BoundingBox } from './boundingBox';
 import { getMapGroups } from './mapGroups';
@@ -46,9 +47,13 @@ async function findNewestPinPreview(db: Database, viewer: Viewer): Promise<MapPr
   return buildPreview(await getMapGroups(db, viewer, { boundingBox, groupLimit: PREVIEW_GROUP_LIMIT }), null);
 }
 
+const queryUserCountry = prepareQuery((db, { userId }: QueryParameters<{ userId: string }>) =>
+  db.selectFrom('user').select('country').where('id', '=', userId),
+);
+
 /** Shows the viewer's country if that has pins, else the area around the newest pin. Returns null without any pin. */
 export async function findDiscoverPreview(db: Database, viewer: Viewer): Promise<MapPreview | null> {
-  const user = await db.selectFrom('user').select('country').where('id', '=', viewer.viewerId).executeTakeFirst();
+  const [user] = await queryUserCountry(db, { userId: viewer.viewerId });
   const countryPreview = user?.country ? await findCountryPreview(db, viewer, user.country) : null;
   return countryPreview ?? findNewestPinPreview(db, viewer);
 }

@@ -4,11 +4,11 @@ import type { Database } from '../../database/database';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import { buildLocality, selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
-import type { SpotScope } from '../visibility';
+import type { SpotScope, UserIdOperand } from '../visibility';
 import type { MapSpot } from './mapSchemas';
 
 /** Selects only the columns of `buildMapSpot`, because a map has hundreds of rows. */
-export function selectMapSpots(db: Database, viewerId: string, scope: SpotScope = 'viewable') {
+export function selectMapSpots(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
   return selectSpotSummaries(db, viewerId, scope)
     .clearSelect()
     .select([
