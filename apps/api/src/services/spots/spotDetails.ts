@@ -90,8 +90,6 @@ function buildLocation(row: SpotRow, isOwner: boolean): Pick<Spot, 'lat' | 'lng'
 export function buildSpot(viewer: Viewer, row: SpotRow): Spot {
   const isOwner = row.ownerId === viewer.viewerId;
   return {
-    ...buildSpotSummary(viewer, row),
-    ...buildLocation(row, isOwner),
     isInPrivacyZone: isOwner && row.isInPrivacyZone,
     locationDelayedUntil: isOwner ? (row.locationDelayedUntil?.toISOString() ?? null) : null,
     owner: buildUserSummary(viewer.publicUrl, {
@@ -122,6 +120,9 @@ export function buildSpot(viewer: Viewer, row: SpotRow): Spot {
     carOfDayDate: row.carOfDayDate,
     correctionCredits: row.correctionCredits,
     photos: row.photos.map((photo) => buildPhoto(viewer.publicUrl, photo, isOwner)),
+    // With a spread before this many properties, V8 takes 100 times as long to build the object.
+    ...buildSpotSummary(viewer, row),
+    ...buildLocation(row, isOwner),
   };
 }
 
