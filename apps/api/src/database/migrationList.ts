@@ -11,6 +11,7 @@ import { locationPrivacyMigration } from './migrations/0010-location-privacy';
 import { ownerStateMigration } from './migrations/0011-owner-state';
 import { collectionIndexesMigration } from './migrations/0012-collection-indexes';
 import { weeklySearchIndexMigration } from './migrations/0013-weekly-search-index';
+import { modelCountryIndexMigration } from './migrations/0014-model-country-index';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrationScripts: Record<string, string> = {
   '0011-owner-state': ownerStateMigration,
   '0012-collection-indexes': collectionIndexesMigration,
   '0013-weekly-search-index': weeklySearchIndexMigration,
+  '0014-model-country-index': modelCountryIndexMigration,
 };

@@ -1,5 +1,8 @@
 import { OTHER_BRAND_ID, resolveModel } from '@carspotting/domain/catalog/catalog';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database';
+import { preparePageQuery, type PageBounds } from '../../database/preparedPages';
+import type { QueryParameters } from '../../database/preparedQuery';
 import { buildOpaqueText } from '../../database/preparedStatements';
 
 export interface SearchFilters {
@@ -8,30 +11,42 @@ export interface SearchFilters {
   countryCode?: string;
 }
 
-/** A column of `spot` and the value that it must have. */
-export interface ColumnFilter {
-  column: 'brandId' | 'modelKey' | 'publicCountryCode';
-  value: string;
+/** The required values, by column of `spot`. */
+export type ColumnFilters = Record<string, string>;
+
+export interface SearchBounds extends PageBounds {
+  /** Matches the spots after the cursor that pass the column filters. */
+  isInRange: Expression<SqlBool>;
 }
 
-export function listColumnFilters({ brandId, modelName, countryCode }: SearchFilters): ColumnFilter[] {
-  const filters: ColumnFilter[] = [];
-  if (brandId) filters.push({ column: 'brandId', value: brandId });
-  if (modelName)
-    filters.push({ column: 'modelKey', value: resolveModel(brandId ?? OTHER_BRAND_ID, modelName).modelKey });
-  if (countryCode) filters.push({ column: 'publicCountryCode', value: countryCode });
+export function buildColumnFilters({ brandId, modelName, countryCode }: SearchFilters): ColumnFilters {
+  const filters: ColumnFilters = {};
+  if (brandId) filters.brandId = brandId;
+  if (modelName) filters.modelKey = resolveModel(brandId ?? OTHER_BRAND_ID, modelName).modelKey;
+  if (countryCode) filters.publicCountryCode = countryCode;
   return filters;
 }
 
-/** Except for a model in a country, each combination of filters has an index, so one plan suits all its values. */
-export function isPlanReusable(filters: ColumnFilter[]): boolean {
-  const columns = filters.map(({ column }) => column);
-  return !(columns.includes('modelKey') && columns.includes('publicCountryCode'));
-}
+/** Like `preparePageQuery`, with one query for each combination of filter columns. Each combination has an index. */
+export function prepareSearchQuery<Values extends Record<string, string>, Row>(
+  buildQuery: (db: Database, parameters: QueryParameters<Values>, bounds: SearchBounds) => Compilable<Row>,
+): (db: Database, values: Values, filters: ColumnFilters, cursor?: string) => Promise<Row[]> {
+  function prepareColumnQuery(columns: string[]) {
+    return preparePageQuery<ColumnFilters, Row>((db, parameters, bounds) => {
+      const filterConditions = Object.entries(parameters)
+        .filter(([name]) => columns.includes(name))
+        .map(([column, value]) => sql`${sql.ref(`spot.${column}`)} = ${buildOpaqueText(value)}`);
+      const conditions = [...filterConditions, bounds.buildCursorFilter('spot.createdAt', 'spot.id')];
+      const isInRange = sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
+      return buildQuery(db, parameters as QueryParameters<Values>, { ...bounds, isInRange });
+    });
+  }
 
-export function buildFilterCondition(filters: ColumnFilter[]): Expression<SqlBool> {
-  if (filters.length === 0) return sql.lit(true);
-  const buildOperand = isPlanReusable(filters) ? buildOpaqueText : sql.val;
-  const conditions = filters.map(({ column, value }) => sql`${sql.ref(`spot.${column}`)} = ${buildOperand(value)}`);
-  return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
+  const queriesByColumns = new Map<string, ReturnType<typeof prepareColumnQuery>>();
+  return (db, values, filters, cursor) => {
+    const columns = Object.keys(filters);
+    const query = queriesByColumns.get(columns.join()) ?? prepareColumnQuery(columns);
+    queriesByColumns.set(columns.join(), query);
+    return query(db, { ...values, ...filters }, { cursor });
+  };
 }

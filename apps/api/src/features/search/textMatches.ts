@@ -1,10 +1,10 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import type { QueryParameters } from '../../database/preparedQuery';
 import { buildOpaqueText } from '../../database/preparedStatements';
-import { buildTimeCursorFilter, PAGE_QUERY_LIMIT } from '../../http/pagination';
 import { LISTED_CANDIDATE_FILTER } from '../../services/visibility';
 import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
-import { buildFilterCondition, type ColumnFilter } from './searchFilters';
+import type { ColumnFilters, SearchBounds } from './searchFilters';
 import { formatTextQuery, type SearchTerm } from './searchTerms';
 
 /** Fills a page for text that matches more than about 3% of the spots, of which one week has too many to sort. */
@@ -15,73 +15,81 @@ const INDEXED_VALUE_LENGTH = 40;
 
 const WEEK_PLACEHOLDER = '{week}';
 
-export interface TextSearch {
+export type TextValues = {
   viewerId: string;
-  terms: SearchTerm[];
-  filters: ColumnFilter[];
-  cursor?: string;
+  /** A `tsquery` for `searchVector`. */
+  textQuery: string;
+  /** A `tsquery` for `build_weekly_search_vector`, with `WEEK_PLACEHOLDER` for the week number. */
+  weeklyQuery: string;
+};
+
+export function buildTextValues(viewerId: string, terms: SearchTerm[], filters: ColumnFilters): TextValues {
+  const filterTerms = Object.entries(filters).map(([column, value]) => ({
+    prefixes: [],
+    lexemes: [`=${column}=${[...value].slice(0, INDEXED_VALUE_LENGTH).join('')}`],
+  }));
+  return {
+    viewerId,
+    textQuery: formatTextQuery(terms),
+    weeklyQuery: formatTextQuery([...terms, ...filterTerms], `${WEEK_PLACEHOLDER}_`),
+  };
 }
 
-function buildCursorFilter(cursor?: string): Expression<SqlBool> {
-  return buildTimeCursorFilter(cursor, 'spot.createdAt', 'spot.id');
-}
-
-/** Selects up to a page of matches from the first `NEWEST_SPOT_COUNT` spots after the cursor, without the text index. */
-function selectNewestMatches(db: Database, { viewerId, terms, filters, cursor }: TextSearch) {
+/** Selects up to a page of matches from the first `NEWEST_SPOT_COUNT` spots in `bounds`, without the text index. */
+function selectNewestMatches(db: Database, { viewerId, textQuery }: QueryParameters<TextValues>, bounds: SearchBounds) {
   const newestSpots = selectVisibleSpotKeys(db, viewerId, 'listed')
     .select(['spot.id', 'spot.createdAt', 'spot.searchVector'])
-    .where(buildFilterCondition(filters))
-    .where(buildCursorFilter(cursor))
+    .where(bounds.isInRange)
     .orderBy('spot.createdAt', 'desc')
     .orderBy('spot.id', 'desc')
     .limit(sql.lit(NEWEST_SPOT_COUNT));
   return sql`(
     select id from ${newestSpots} as newest
-    where "searchVector" @@ (select ${formatTextQuery(terms)}::tsquery)
-    order by "createdAt" desc, id desc limit ${PAGE_QUERY_LIMIT}
+    where "searchVector" @@ (select ${textQuery}::tsquery)
+    order by "createdAt" desc, id desc limit ${bounds.rowLimit}
   )`;
 }
 
-/** The table `week` counts down from the week of the first spot after `cursor` to that of the oldest spot. */
-function buildWeekTable(cursor?: string) {
-  return sql<{ number: number; ordinal: number }>`generate_series(
-    (select get_week_number(max("createdAt")) from spot where ${LISTED_CANDIDATE_FILTER} and ${buildCursorFilter(cursor)}),
+/** The table `week` counts down from the week of the first spot after the cursor to that of the oldest spot. */
+function buildWeekTable(bounds: SearchBounds) {
+  const isAfterCursor = bounds.buildCursorFilter('spot.createdAt', 'spot.id');
+  return sql`generate_series(
+    (select get_week_number(max("createdAt")) from spot where ${LISTED_CANDIDATE_FILTER} and ${isAfterCursor}),
     (select get_week_number(min("createdAt")) from spot where ${LISTED_CANDIDATE_FILTER}),
     -1
-  ) with ordinality`.as<'week'>(sql`week (number, ordinal)`);
+  ) with ordinality as week (number, ordinal)`;
 }
 
-function buildFilterTerm({ column, value }: ColumnFilter): SearchTerm {
-  return { prefixes: [], lexemes: [`=${column}=${[...value].slice(0, INDEXED_VALUE_LENGTH).join('')}`] };
-}
-
-/** Matches the spots of `week` through the index `spot_listed_search`. */
-function buildWeeklyMatchFilter({ terms, filters }: TextSearch): Expression<SqlBool> {
-  const queryTemplate = formatTextQuery([...terms, ...filters.map(buildFilterTerm)], `${WEEK_PLACEHOLDER}_`);
-  return sql<SqlBool>`build_weekly_search_vector(
+/** Selects a page of matches. The index `spot_listed_search` returns them unordered, so this sorts a week at a time. */
+function selectWeeklyMatches(
+  db: Database,
+  { viewerId, weeklyQuery }: QueryParameters<TextValues>,
+  bounds: SearchBounds,
+) {
+  const isMatchInWeek = sql<SqlBool>`build_weekly_search_vector(
     spot."createdAt", spot."searchVector", spot."brandId", spot."modelKey", spot."publicCountryCode"
-  ) @@ replace(${buildOpaqueText(queryTemplate)}, ${sql.lit(WEEK_PLACEHOLDER)}, week.number::text)::tsquery`;
+  ) @@ replace(${buildOpaqueText(weeklyQuery)}, ${sql.lit(WEEK_PLACEHOLDER)}, week.number::text)::tsquery`;
+  // The offset keeps the outer conditions out of this scan, so that the planner can choose no other index.
+  const matchesInWeek = selectVisibleSpotKeys(db, viewerId, 'listed')
+    .select(['spot.id', 'spot.createdAt', 'spot.brandId', 'spot.modelKey', 'spot.publicCountryCode'])
+    .where(isMatchInWeek)
+    .offset(sql.lit(0));
+  return sql`(
+    select spot.id from ${buildWeekTable(bounds)}, lateral ${matchesInWeek} as spot
+    where ${bounds.isInRange}
+    order by week.ordinal, spot."createdAt" desc, spot.id desc limit ${bounds.rowLimit}
+  )`;
 }
 
-/** Selects a page of matches. A text index returns its matches unordered, so this sorts one week at a time. */
-function selectWeeklyMatches(db: Database, search: TextSearch) {
-  // `is true` keeps the planner from also reading the indexes of these columns, which it would do for each week.
-  const isInRange = sql<SqlBool>`(${buildFilterCondition(search.filters)} and ${buildCursorFilter(search.cursor)}) is true`;
-  return selectVisibleSpotKeys(db, search.viewerId, 'listed')
-    .crossJoin(buildWeekTable(search.cursor))
-    .select('spot.id')
-    .where(buildWeeklyMatchFilter(search))
-    .where(isInRange)
-    .orderBy('week.ordinal')
-    .orderBy('spot.createdAt', 'desc')
-    .orderBy('spot.id', 'desc')
-    .limit(PAGE_QUERY_LIMIT);
-}
-
-/** Matches the spots of one page of `search`. The text index is read only when the newest spots do not fill the page. */
-export function buildTextMatchFilter(db: Database, search: TextSearch): Expression<SqlBool> {
+/** Matches the spots of one page of results. The text index is read only when the newest spots do not fill the page. */
+export function buildTextMatchFilter(
+  db: Database,
+  parameters: QueryParameters<TextValues>,
+  bounds: SearchBounds,
+): Expression<SqlBool> {
+  const newestMatches = selectNewestMatches(db, parameters, bounds);
   return sql<SqlBool>`spot.id = any(coalesce(
-    (select array_agg(id) from ${selectNewestMatches(db, search)} as match having count(*) = ${PAGE_QUERY_LIMIT}),
-    array${selectWeeklyMatches(db, search)}
+    (select array_agg(id) from ${newestMatches} as match having count(*) = ${bounds.rowLimit}),
+    array${selectWeeklyMatches(db, parameters, bounds)}
   ))`;
 }
