@@ -6,6 +6,9 @@ import { Text } from './Text';
 import { createStylesHook, radii, sizes } from './theme';
 import { Touchable } from './Touchable';
 
+/** The label cannot wrap, and at twice its size a few words overflow a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 interface ChipProps {
   label: string;
   accessibilityLabel?: string;
@@ -22,7 +25,13 @@ export function Chip({ label, accessibilityLabel, icon, leading, trailingIcon, i
   const chip = (
     <View style={[styles.chip, isSelected && styles.selectedChip]}>
       {icon ? <Icon icon={icon} size={15} color={color} /> : leading}
-      <Text variant={isSelected ? 'captionStrong' : 'caption'} color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { sizes, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useTextScaledWidth';
 
 interface ListRowProps {
   title: string;
@@ -20,25 +21,30 @@ interface ListRowProps {
 
 export function ListRow({ title, subtitle, icon, leading, trailing, color, onPress }: ListRowProps) {
   const chevron = onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
+  // With large text, the words take the icon's room, and the subtitle takes the row's full width.
+  const hasLargeText = useHasLargeText();
+  const subtitleText = subtitle && (
+    <Text variant="caption" color="textSecondary" style={hasLargeText && styles.fullWidth}>
+      {subtitle}
+    </Text>
+  );
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const content = (
     <>
-      {icon ? <Icon icon={icon} color={color} /> : leading}
+      {icon ? !hasLargeText && <Icon icon={icon} color={color} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        {subtitle && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        {!hasLargeText && subtitleText}
       </View>
       {trailing === undefined ? chevron : trailing}
+      {hasLargeText && subtitleText}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -46,5 +52,7 @@ export function ListRow({ title, subtitle, icon, leading, trailing, color, onPre
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  fullWidth: { width: '100%' },
   texts: { flex: 1 },
 });

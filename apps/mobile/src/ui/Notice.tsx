@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Panel } from './Panel';
 import { Text } from './Text';
 import type { ColorName } from './theme';
+import { useHasLargeText } from './useTextScaledWidth';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -17,10 +18,11 @@ interface NoticeProps {
 
 /** An explanation within a screen: a denied permission, a hidden spot, a failed upload. */
 export function Notice({ icon, iconColor = 'accentText', title, message, children }: NoticeProps) {
+  const isStacked = useHasLargeText();
   return (
-    <Panel aria-live="polite" style={styles.notice}>
-      <Icon icon={icon} color={iconColor} />
-      <View style={styles.content}>
+    <Panel aria-live="polite" style={isStacked ? styles.stackedNotice : styles.notice}>
+      <Icon icon={icon} size={isStacked ? 28 : 20} color={iconColor} />
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
         <Text variant="bodyStrong">{title}</Text>
         {message && (
           <Text variant="caption" color="textSecondary">
@@ -35,6 +37,8 @@ export function Notice({ icon, iconColor = 'accentText', title, message, childre
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12 },
-  content: { flex: 1, gap: 2 },
+  stackedNotice: { gap: 4 },
+  content: { gap: 2 },
+  inlineContent: { flex: 1 },
   actions: { marginBottom: -10, flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
 });

@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
+/** The placeholder is the only visible label, and it cannot wrap. */
+const MAX_FONT_SCALE = 1.4;
+
 interface SearchFieldProps extends TextFieldProps {
   value: string;
   onChangeText: (text: string) => void;
@@ -25,6 +28,7 @@ export function SearchField(props: SearchFieldProps) {
       isLabelHidden
       icon={Search}
       placeholder={props.label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -18,6 +18,7 @@ export function TitleHeader({ title, children }: { title: string; children?: Rea
 const styles = StyleSheet.create({
   header: {
     minHeight: 60,
+    paddingVertical: 8,
     paddingHorizontal: spacing.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,8 +9,14 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { useToast } from '../../ui/Toast';
 
+interface FollowRequestButtonsProps {
+  user: UserReference;
+  /** Set when the buttons have a line to themselves: they fill it, and Decline shows its label. */
+  isFullWidth?: boolean;
+}
+
 /** Answers the follow request of `user`. In a recycling list, set `key` to the user's id. */
-export function FollowRequestButtons({ user }: { user: UserReference }) {
+export function FollowRequestButtons({ user, isFullWidth }: FollowRequestButtonsProps) {
   const account = useAccount();
   const showToast = useToast();
   const answer = useMutation({
@@ -19,8 +25,32 @@ export function FollowRequestButtons({ user }: { user: UserReference }) {
     onError: (error) => showToast(getErrorMessage(error)),
   });
 
+  const declineLabel = `Decline @${user.handle}`;
+  const declineButton = isFullWidth ? (
+    <Button
+      isCompact
+      variant="secondary"
+      label="Decline"
+      accessibilityLabel={declineLabel}
+      isBusy={answer.isPending && !answer.variables}
+      isDisabled={answer.isPending && answer.variables}
+      onPress={() => answer.mutate(false)}
+      style={styles.growingButton}
+    />
+  ) : (
+    <IconButton
+      icon={X}
+      label={declineLabel}
+      variant="plain"
+      color="textSecondary"
+      diameter={34}
+      isDisabled={answer.isPending}
+      onPress={() => answer.mutate(false)}
+    />
+  );
+
   return (
-    <View style={styles.buttons}>
+    <View style={isFullWidth ? styles.fullWidthButtons : styles.buttons}>
       <Button
         isCompact
         label="Accept"
@@ -28,18 +58,15 @@ export function FollowRequestButtons({ user }: { user: UserReference }) {
         isBusy={answer.isPending && answer.variables}
         isDisabled={answer.isPending && !answer.variables}
         onPress={() => answer.mutate(true)}
+        style={isFullWidth && styles.growingButton}
       />
-      <IconButton
-        icon={X}
-        label={`Decline @${user.handle}`}
-        variant="plain"
-        color="textSecondary"
-        diameter={34}
-        isDisabled={answer.isPending}
-        onPress={() => answer.mutate(false)}
-      />
+      {declineButton}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { marginRight: -10, flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  buttons: { marginRight: -10, flexDirection: 'row', alignItems: 'center' },
+  fullWidthButtons: { flexGrow: 1, flexDirection: 'row', gap: 8 },
+  growingButton: { flexGrow: 1 },
+});

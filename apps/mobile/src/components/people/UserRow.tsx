@@ -11,6 +11,10 @@ import { Avatar } from '../Avatar';
 
 /** Below this text-scaled width, the controls move under the handle. */
 const MIN_INLINE_WIDTH = 290;
+const MIN_INLINE_WIDTH_WITH_TWO_CONTROLS = 350;
+const AVATAR_GAP = 12;
+/** A handle is one word, and at twice its size most handles break in the middle. */
+const MAX_FONT_SCALE = 1.5;
 
 interface RowUser {
   id: string;
@@ -26,6 +30,7 @@ interface UserRowProps {
   subtitle?: string;
   /** Replaces opening the profile; null makes the row inert. */
   onPress?: (() => void) | null;
+  hasTwoControls?: boolean;
   /** The trailing controls. */
   children?: ReactNode;
 }
@@ -35,9 +40,9 @@ function describeUser({ level, isPrivate }: RowUser): string | null {
   return isPrivate ? 'Private account' : null;
 }
 
-export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
+export function UserRow({ user, subtitle, onPress, hasTwoControls, children }: UserRowProps) {
   const navigation = useAppNavigation();
-  const isStacked = useTextScaledWidth() < MIN_INLINE_WIDTH;
+  const isStacked = useTextScaledWidth() < (hasTwoControls ? MIN_INLINE_WIDTH_WITH_TWO_CONTROLS : MIN_INLINE_WIDTH);
   const description = subtitle ?? describeUser(user);
   const openProfile = () => navigation.navigate('UserProfile', { userId: user.id });
   const identityStyle = [styles.identity, isStacked && styles.stackedIdentity];
@@ -45,13 +50,13 @@ export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
     <>
       <Avatar user={user} size={sizes.touchTarget} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           @{user.handle}
         </Text>
         {description && (
           <View style={styles.description}>
             {user.isPrivate && <Icon icon={Lock} size={12} color="textSecondary" />}
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.texts}>
               {description}
             </Text>
           </View>
@@ -69,16 +74,17 @@ export function UserRow({ user, subtitle, onPress, children }: UserRowProps) {
           {identity}
         </Touchable>
       )}
-      {children}
+      {isStacked && children ? <View style={styles.controlLine}>{children}</View> : children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  stackedRow: { flexWrap: 'wrap', rowGap: 4 },
   stackedIdentity: { flexBasis: '100%' },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  controlLine: { paddingLeft: sizes.touchTarget + AVATAR_GAP, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },
   texts: { flex: 1 },
   description: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

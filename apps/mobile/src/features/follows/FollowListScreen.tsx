@@ -26,6 +26,7 @@ export function FollowListScreen({ route, navigation }: RootScreenProps<'FollowL
   const { userId, handle, listName } = route.params;
   const api = useApi();
   const isOwn = useViewerId() === userId;
+  const canRemove = isOwn && listName === 'followers';
   const users = usePagedQuery(
     peopleQueryKeys.followList(userId, listName),
     (cursor) => getData(api.GET(`/v1/users/{userId}/${listName}`, { params: { path: { userId }, query: { cursor } } })),
@@ -34,9 +35,9 @@ export function FollowListScreen({ route, navigation }: RootScreenProps<'FollowL
 
   function renderUser(user: ListedUser): ReactElement {
     return (
-      <UserRow user={user}>
+      <UserRow user={user} hasTwoControls={canRemove}>
         <FollowButton user={user} followStatus={user.followStatus} />
-        {isOwn && listName === 'followers' && <RemoveFollowerButton key={user.id} follower={user} />}
+        {canRemove && <RemoveFollowerButton key={user.id} follower={user} />}
       </UserRow>
     );
   }

@@ -1,3 +1,4 @@
+import Share from 'lucide-react-native/icons/share';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
@@ -5,6 +6,7 @@ import { PagedList } from '../../components/PagedList';
 import { FollowRequestButtons } from '../../components/people/FollowRequestButtons';
 import { UserListSkeleton } from '../../components/people/UserListSkeleton';
 import { UserRow } from '../../components/people/UserRow';
+import { useShareProfile } from '../../components/people/useShareProfile';
 import { Screen } from '../../components/Screen';
 import type { ListedUser } from '../../services/people/peopleQueries';
 import { useFollowRequests } from '../../services/people/useFollowRequests';
@@ -12,7 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 
 function renderRequest(user: ListedUser): ReactElement {
   return (
-    <UserRow user={user}>
+    <UserRow hasTwoControls user={user}>
       <FollowRequestButtons key={user.id} user={user} />
     </UserRow>
   );
@@ -20,11 +22,13 @@ function renderRequest(user: ListedUser): ReactElement {
 
 export function FollowRequestsScreen() {
   const requests = useFollowRequests();
+  const shareProfile = useShareProfile();
   const emptyState = (
     <EmptyState
       icon={UserRoundCheck}
       title="No requests waiting"
       message="People who ask to follow you will show up here."
+      action={{ label: 'Invite a friend', icon: Share, onPress: () => shareProfile() }}
     />
   );
   return (

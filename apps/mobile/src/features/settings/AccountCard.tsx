@@ -1,35 +1,36 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import type { Me } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 
 export function AccountCard({ me, onPress }: { me: Me; onPress: () => void }) {
+  const isStacked = useHasLargeText();
   return (
     <Touchable aria-label={`Edit profile, @${me.handle}`} onPress={() => onPress()}>
-      <Panel style={styles.card}>
-        <Avatar user={me} size={60} />
-        <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={1}>
+      <Panel style={[styles.card, !isStacked && styles.inlineCard]}>
+        <Avatar user={me} size={56} />
+        <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
             @{me.handle}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="caption" color="textSecondary">
             {me.email ?? 'Signed in with Apple'}
           </Text>
           <Text variant="captionStrong" color="accentText">
             Edit profile
           </Text>
         </View>
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Panel>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  texts: { flex: 1, gap: 2 },
+  card: { gap: 12 },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
+  texts: { gap: 2 },
+  inlineTexts: { flex: 1 },
 });
