@@ -7,7 +7,6 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../components/PagedList';
-import { UserListSkeleton } from '../../components/people/UserListSkeleton';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNotificationOpener } from '../../navigation/useNotificationOpener';
@@ -18,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { TitleHeader } from '../../ui/TitleHeader';
 import { CorrectionPrompt } from './CorrectionPrompt';
-import { NotificationRow } from './NotificationRow';
+import { NotificationListSkeleton, NotificationRow } from './NotificationRow';
 import { PushCard } from './PushCard';
 import { useActivity } from './useActivity';
 import { useCorrectionPrompt } from './useCorrectionPrompt';
@@ -74,11 +73,6 @@ export function ActivityScreen() {
     );
   }
 
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <UserListSkeleton />
-    </View>
-  );
   const emptyState = (
     <EmptyState
       icon={Bell}
@@ -102,7 +96,7 @@ export function ActivityScreen() {
         query={notifications}
         renderItem={renderNotification}
         header={<PushCard />}
-        skeleton={skeleton}
+        skeleton={<NotificationListSkeleton />}
         emptyState={
           <>
             {emptyState}
@@ -118,5 +112,4 @@ export function ActivityScreen() {
 const styles = StyleSheet.create({
   sectionTitle: { paddingHorizontal: spacing.screenMargin, paddingBottom: 8 },
   laterTitle: { paddingTop: 14 },
-  skeleton: { paddingHorizontal: spacing.screenMargin },
 });

@@ -1,8 +1,13 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createTestApi } from '../../../test/createTestApi';
 import { createSignedInAdapters, renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/spotFormActions';
 import { getNotificationRoute } from '../../navigation/notificationRoutes';
+
+const windowSize = Dimensions.get('window');
+
+afterEach(() => act(async () => Dimensions.set({ window: windowSize })));
 
 /** `user` owns one Porsche 911. Each `receive…` function acts as a new user with `handle`. */
 async function createOwner(columns = {}) {
@@ -87,6 +92,16 @@ describe('list', () => {
     const { details } = await owner.api.fetchJson(owner.user, `/v1/users/${owner.user.id}`);
     expect(details.followerCount).toBe(expectedFollowerCount);
     await waitFor(() => expect(screen.queryByLabelText(/asked to follow you/)).not.toBeOnTheScreen());
+  });
+
+  test('shows Decline as a labelled button in a narrow window', async () => {
+    const owner = await createOwner({ isPrivate: true });
+    await owner.receiveFollow('anna');
+    await renderActivity(owner);
+
+    await act(async () => Dimensions.set({ window: { ...windowSize, width: 320, fontScale: 1 } }));
+
+    expect(await screen.findByText('Decline')).toBeOnTheScreen();
   });
 });
 
