@@ -7,15 +7,10 @@ import { Text } from '../../ui/Text';
 export function FollowRequestPanel({ user }: { user: UserReference }) {
   return (
     <Panel style={styles.panel}>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.text}>
-        Wants to follow you
-      </Text>
-      <FollowRequestButtons user={user} />
+      <Text variant="bodyStrong">Wants to follow you</Text>
+      <FollowRequestButtons isFullWidth user={user} />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ panel: { gap: 10 } });

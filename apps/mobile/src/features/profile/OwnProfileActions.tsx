@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useShareProfile } from '../../components/people/useShareProfile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
-import { RowPanel } from '../../ui/Panel';
-import { spacing } from '../../ui/theme';
+import { IconButton } from '../../ui/IconButton';
+import { sizes } from '../../ui/theme';
 import { FollowRequestsLink } from './FollowRequestsLink';
 
 export function OwnProfileActions({ isPrivate }: { isPrivate: boolean }) {
@@ -18,28 +17,36 @@ export function OwnProfileActions({ isPrivate }: { isPrivate: boolean }) {
         <Button
           isCompact
           variant="secondary"
-          label="Edit profile"
-          onPress={() => navigation.navigate('EditProfile')}
+          label="Leaderboard"
+          icon={Trophy}
+          onPress={() => navigation.navigate('Leaderboard')}
           style={styles.button}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          label="Invite a friend"
-          icon={Share}
-          onPress={shareProfile}
-          style={styles.button}
-        />
+        <View style={styles.lastButtons}>
+          <Button
+            isCompact
+            variant="secondary"
+            label="Edit profile"
+            onPress={() => navigation.navigate('EditProfile')}
+            style={styles.button}
+          />
+          <IconButton
+            icon={Share}
+            label="Invite a friend"
+            variant="raised"
+            diameter={sizes.touchTarget}
+            onPress={shareProfile}
+          />
+        </View>
       </View>
-      <RowPanel>
-        <ListRow icon={Trophy} title="Leaderboard" onPress={() => navigation.navigate('Leaderboard')} />
-      </RowPanel>
       {isPrivate && <FollowRequestsLink />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
-  button: { flexGrow: 1, minWidth: '40%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  // With large text these two wrap together, so that the icon is never alone on a line.
+  lastButtons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 12 },
 });

@@ -1,39 +1,52 @@
 import { getCountryName } from '@carspotting/domain/countries';
+import { calculateLevelProgress } from '@carspotting/domain/hp';
 import Lock from 'lucide-react-native/icons/lock';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { CountryFlag } from '../../components/CountryFlag';
-import type { Profile } from '../../services/people/peopleQueries';
+import type { Profile, ProfileDetails } from '../../services/people/peopleQueries';
 import { Badge } from '../../ui/Badge';
-import { formatNumber, joinDetails } from '../../ui/formatting';
+import { formatNumber } from '../../ui/formatting';
 import { Text } from '../../ui/Text';
-import { createStylesHook, radii } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
+import { LEVEL_RING_CONTENT_SIZE, LevelRing } from './LevelRing';
 
-export const PROFILE_AVATAR_SIZE = 86;
-const RING_WIDTH = 2;
-const RING_GAP = 3;
+function Standing({ details: { level, hp, country } }: { details: ProfileDetails }) {
+  const { hpToNextLevel } = calculateLevelProgress(hp);
+  return (
+    <>
+      <Text variant="figure">Level {level}</Text>
+      <View style={styles.hpLine}>
+        <Text variant="captionStrong" color="accentText">
+          {formatNumber(hp)} HP
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatNumber(hpToNextLevel)} to level {level + 1}
+        </Text>
+      </View>
+      {country && (
+        <View style={styles.country}>
+          <CountryFlag countryCode={country} />
+          <Text variant="caption" color="textSecondary" style={styles.countryName}>
+            {getCountryName(country)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
 
 export function ProfileIdentity({ profile }: { profile: Profile }) {
-  const styles = useStyles();
   const { details, isPrivate, followerStatus } = profile;
   const isFollower = followerStatus === 'active';
+  const isStacked = useHasLargeText();
   return (
-    <View style={styles.row}>
-      <View style={styles.ring}>
-        <Avatar user={profile} size={PROFILE_AVATAR_SIZE - 2 * (RING_WIDTH + RING_GAP)} />
-      </View>
-      <View style={styles.texts}>
-        <Text variant="figure" numberOfLines={2}>
-          {details ? `Level ${details.level}` : profile.handle}
-        </Text>
-        {details && (
-          <View style={styles.origin}>
-            {details.country && <CountryFlag countryCode={details.country} />}
-            <Text color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.texts}>
-              {joinDetails([details.country && getCountryName(details.country), `${formatNumber(details.hp)}\u00A0HP`])}
-            </Text>
-          </View>
-        )}
+    <View style={isStacked ? styles.column : styles.row}>
+      <LevelRing fraction={details ? calculateLevelProgress(details.hp).fraction : 0}>
+        <Avatar user={profile} size={LEVEL_RING_CONTENT_SIZE} />
+      </LevelRing>
+      <View style={!isStacked && styles.inlineTexts}>
+        {details ? <Standing details={details} /> : <Text variant="heading">{profile.handle}</Text>}
         {(isPrivate || isFollower) && (
           <View style={styles.badges}>
             {isPrivate && <Badge label="Private" icon={Lock} variant="neutral" />}
@@ -45,10 +58,12 @@ export function ProfileIdentity({ profile }: { profile: Profile }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  ring: { padding: RING_GAP, borderWidth: RING_WIDTH, borderRadius: radii.pill, borderColor: colors.accent },
-  texts: { flex: 1 },
-  origin: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  column: { gap: 8 },
+  inlineTexts: { flex: 1 },
+  hpLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  country: { marginTop: 4, flexDirection: 'row', alignItems: 'center', gap: 7 },
+  countryName: { flex: 1 },
   badges: { marginTop: 6, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-}));
+});

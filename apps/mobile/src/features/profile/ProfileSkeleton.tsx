@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { TileGridSkeleton } from '../../components/tiles/TileGridSkeleton';
 import { SkeletonBlock } from '../../ui/Skeleton';
 import { radii, sizes } from '../../ui/theme';
-import { PROFILE_AVATAR_SIZE } from './ProfileIdentity';
+import { LEVEL_RING_SIZE } from './LevelRing';
 
 export function ProfileSkeleton() {
   const header = (
     <View style={styles.header}>
       <View style={styles.identity}>
-        <SkeletonBlock width={PROFILE_AVATAR_SIZE} height={PROFILE_AVATAR_SIZE} radius={radii.pill} />
+        <SkeletonBlock width={LEVEL_RING_SIZE} height={LEVEL_RING_SIZE} radius={radii.pill} />
         <View style={styles.texts}>
           <SkeletonBlock width="40%" height={24} />
           <SkeletonBlock width="70%" height={14} />

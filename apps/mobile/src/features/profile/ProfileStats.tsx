@@ -5,6 +5,7 @@ import { formatCompactNumber, formatNumber } from '../../ui/formatting';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 
 interface ProfileStatsProps {
   user: UserReference;
@@ -14,6 +15,7 @@ interface ProfileStatsProps {
 
 export function ProfileStats({ user, details, onOpenGarage }: ProfileStatsProps) {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
 
   function openFollowList(listName: 'followers' | 'following'): void {
     navigation.navigate('FollowList', { userId: user.id, handle: user.handle, listName });
@@ -28,9 +30,14 @@ export function ProfileStats({ user, details, onOpenGarage }: ProfileStatsProps)
   return (
     <Panel style={styles.panel}>
       {stats.map(({ label, count, onPress }) => (
-        <Touchable key={label} aria-label={`${label}, ${formatNumber(count)}`} onPress={onPress} style={styles.stat}>
+        <Touchable
+          key={label}
+          aria-label={`${label}, ${formatNumber(count)}`}
+          onPress={onPress}
+          style={[styles.stat, hasLargeText && styles.halfWidthStat]}
+        >
           <Text variant="heading">{formatCompactNumber(count)}</Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={hasLargeText ? 2 : 1.2}>
             {label}
           </Text>
         </Touchable>
@@ -40,6 +47,7 @@ export function ProfileStats({ user, details, onOpenGarage }: ProfileStatsProps)
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 2, flexDirection: 'row' },
-  stat: { flex: 1, paddingVertical: 10, alignItems: 'center' },
+  panel: { paddingVertical: 2, paddingHorizontal: 8, flexDirection: 'row', flexWrap: 'wrap' },
+  stat: { flexGrow: 1, minWidth: 52, paddingVertical: 10, alignItems: 'center' },
+  halfWidthStat: { width: '50%' },
 });

@@ -92,6 +92,15 @@ describe('following', () => {
   });
 });
 
+test('shows the HP that remain to the next level', async () => {
+  const users = await createUsers();
+
+  await renderLink(users, `/users/${users.other.id}`);
+
+  expect(await screen.findByText('30 HP')).toBeOnTheScreen();
+  expect(screen.getByText('20 to level 2')).toBeOnTheScreen();
+});
+
 describe('own profile', () => {
   test('shares the profile link as an invitation', async () => {
     const users = await createUsers();
