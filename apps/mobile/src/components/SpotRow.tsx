@@ -3,7 +3,6 @@ import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../api/types';
-import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { RemoteImage } from './RemoteImage';
@@ -35,28 +34,15 @@ export function SpotRow({ spot, caption, onPress, children }: SpotRowProps) {
           <Text variant="label" color="textSecondary" numberOfLines={1}>
             {spot.brandName}
           </Text>
-          <Text variant="tileTitle" color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={1}>
+          <Text variant="tileTitle" color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {caption}
           </Text>
         </View>
       </Touchable>
       {children}
-    </View>
-  );
-}
-
-/** The blocks of one loading row, for a `Skeleton`. */
-export function SpotRowBlocks() {
-  return (
-    <View style={styles.row}>
-      <SkeletonBlock width={THUMBNAIL_WIDTH} aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={THUMBNAIL_RADIUS} />
-      <View style={styles.textBlocks}>
-        <SkeletonBlock width="30%" height={10} />
-        <SkeletonBlock width="55%" height={16} />
-      </View>
     </View>
   );
 }
@@ -74,5 +60,4 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, flexBasis: 2 * THUMBNAIL_WIDTH, flexDirection: 'row', alignItems: 'center', gap: 12 },
   thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: THUMBNAIL_RADIUS },
   texts: { flex: 1 },
-  textBlocks: { flex: 1, gap: 8 },
 });

@@ -1,43 +1,36 @@
-import { parseISO } from 'date-fns/parseISO';
+import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getData } from '../../api/apiClient';
 import type { SpotSummary } from '../../api/types';
 import { BackHeader } from '../../components/BackHeader';
 import { formatCarName } from '../../components/formatCarName';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SpotRow, SpotRowBlocks } from '../../components/SpotRow';
+import { SpotGrid } from '../../components/tiles/SpotGrid';
+import { SpotTile } from '../../components/tiles/SpotTile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useApi } from '../../services/ServicesContext';
 import { HIDDEN_SPOTS_QUERY_KEY, useSpotHiding } from '../../services/spots/useSpotHiding';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatDate, joinDetails } from '../../ui/formatting';
-import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 
-const SKELETON_ROW_COUNT = 4;
-
-function HiddenSpotRow({ spot }: { spot: SpotSummary }) {
-  const navigation = useAppNavigation();
+function HiddenSpotTile({ spot }: { spot: SpotSummary }) {
   const { isPending, setHidden } = useSpotHiding(spot.id);
   return (
-    <SpotRow
-      spot={spot}
-      caption={joinDetails([formatDate(parseISO(spot.spottedAt)), spot.localityName])}
-      onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
-    >
+    <View style={styles.tile}>
+      <SpotTile spot={spot} />
       <Button
         isCompact
+        icon={Eye}
         label="Unhide"
         accessibilityLabel={`Unhide ${formatCarName(spot)}`}
         variant="secondary"
         isBusy={isPending}
         onPress={() => setHidden(false)}
       />
-    </SpotRow>
+    </View>
   );
 }
 
@@ -51,7 +44,7 @@ export function HiddenPostsScreen() {
   return (
     <Screen>
       <BackHeader title="Hidden posts" />
-      <PagedList
+      <SpotGrid
         query={spots}
         header={
           !!spots.items?.length && (
@@ -60,14 +53,7 @@ export function HiddenPostsScreen() {
             </Text>
           )
         }
-        renderItem={(spot) => <HiddenSpotRow spot={spot} />}
-        skeleton={
-          <Skeleton>
-            {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-              <SpotRowBlocks key={rowIndex} />
-            ))}
-          </Skeleton>
-        }
+        renderTile={(spot) => <HiddenSpotTile spot={spot} />}
         emptyState={
           <EmptyState
             icon={EyeOff}
@@ -81,4 +67,7 @@ export function HiddenPostsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ explanation: { paddingTop: 4, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  explanation: { paddingTop: 4, paddingBottom: 12 },
+  tile: { paddingBottom: 6, gap: 8 },
+});
