@@ -34,6 +34,7 @@ export function CorrectionCard({ correction, isSpotHidden, children }: Correctio
   const statusBadge = getStatusBadge(correction);
   const fieldLabel = CORRECTION_FIELD_LABELS[field];
   const carName = [spot.brandName, spot.modelName].filter(Boolean).join(' ');
+  const time = formatRelativeTime(parseISO(correction.createdAt));
   const fieldOnlyLabel = joinDetails([fieldLabel, correction.isAwaitingModerator && statusBadge.label]);
 
   return (
@@ -63,7 +64,7 @@ export function CorrectionCard({ correction, isSpotHidden, children }: Correctio
           >
             <Text variant="caption" color="textSecondary">
               <Text variant="captionStrong">@{proposerHandle}</Text>
-              {` · ${formatRelativeTime(parseISO(correction.createdAt))}`}
+              {` · ${time.replace(/ /g, '\u00A0')}`}
             </Text>
           </Touchable>
         </View>
@@ -98,5 +99,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   body: { padding: 14, gap: 12 },
   texts: { gap: 2 },
-  proposer: { marginTop: 2, alignSelf: 'flex-start' },
+  proposer: { maxWidth: '100%', marginTop: 2, alignSelf: 'flex-start' },
 }));

@@ -1,25 +1,32 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Correction } from '../../services/corrections/correctionQueries';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { textStyles } from '../../ui/typography';
 
 export const EMPTY_VALUE_LABEL = 'Unknown';
+const MAX_FONT_SCALE = 1.5;
 
 /** The old value, struck through, and the proposed one. */
 export function ValueChange({ correction: { oldValueLabel, newValueLabel } }: { correction: Correction }) {
   const oldText = oldValueLabel ?? EMPTY_VALUE_LABEL;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View accessible aria-label={`From ${oldText} to ${newValueLabel}`} style={styles.change}>
-      <Text variant="heading" color="textSecondary" style={[styles.value, oldValueLabel !== null && styles.oldValue]}>
+      <Text
+        variant="heading"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.value, oldValueLabel !== null && styles.oldValue]}
+      >
         {oldText}
       </Text>
       <View style={styles.newValue}>
-        <View style={styles.arrow}>
-          <Icon icon={ArrowRight} size={16} />
+        <View style={[styles.arrow, { height: textStyles.heading.lineHeight * fontScale }]}>
+          <Icon icon={ArrowRight} size={16 * fontScale} />
         </View>
-        <Text variant="heading" style={styles.value}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
           {newValueLabel}
         </Text>
       </View>
@@ -32,5 +39,5 @@ const styles = StyleSheet.create({
   value: { flexShrink: 1 },
   oldValue: { textDecorationLine: 'line-through' },
   newValue: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
-  arrow: { height: textStyles.heading.lineHeight, justifyContent: 'center' },
+  arrow: { justifyContent: 'center' },
 });

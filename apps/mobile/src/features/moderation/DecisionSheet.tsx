@@ -10,6 +10,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useToast } from '../../ui/Toast';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 import { getDecisionWording, type PendingDecision } from './decisionWording';
 import { useModerationWrite } from './useModerationWrite';
 
@@ -45,6 +46,9 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
   const [reason, setReason] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const reasonError = (isDismissal ? dismissalNoteSchema : decisionReasonSchema).safeParse(reason).error;
+  const reasonMessage = hasSubmitted ? reasonError?.issues[0]?.message : null;
+  // With large text the field is below the fold, so its error moves next to the submit button.
+  const hasLargeText = useHasLargeText();
 
   function closeWithMessage(message: string): void {
     // Once this sheet is closed, another decision's can be open.
@@ -75,6 +79,7 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
 
   const footer = (
     <>
+      {hasLargeText && <ErrorText message={reasonMessage} />}
       <ErrorText message={write.error && getErrorMessage(write.error)} />
       <Button
         label={wording.submitLabel}
@@ -109,7 +114,7 @@ function DecisionForm(props: { decision: PendingDecision; isVisible: boolean; on
           placeholder={isDismissal ? 'For the log' : `@${decision.handle} will read this`}
           hint={isDismissal ? 'They can read this note if they export their data.' : undefined}
           value={reason}
-          error={hasSubmitted ? reasonError?.issues[0]?.message : null}
+          error={hasLargeText ? null : reasonMessage}
           onChangeText={setReason}
         />
       </View>

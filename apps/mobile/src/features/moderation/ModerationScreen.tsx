@@ -5,7 +5,6 @@ import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { refetchOpenCounts, useOpenCount } from '../../services/moderation/moderationQueries';
-import { formatCompactNumber } from '../../ui/formatting';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TextButton } from '../../ui/TextButton';
 import { spacing } from '../../ui/theme';
@@ -15,17 +14,13 @@ import type { PendingDecision } from './decisionWording';
 import { DecisionLog } from './log/DecisionLog';
 import { ReportQueue } from './reports/ReportQueue';
 
-function formatQueueLabel(name: string, openCount: number | undefined): string {
-  return openCount ? `${name} ${formatCompactNumber(openCount)}` : name;
-}
-
 export function ModerationScreen({ navigation, route }: RootScreenProps<'Moderation'>) {
   const { listName } = route.params;
   const queryClient = useQueryClient();
   const [decision, setDecision] = useState<PendingDecision | null>(null);
   const segments = [
-    { value: 'corrections', label: formatQueueLabel('Corrections', useOpenCount('corrections')) },
-    { value: 'reports', label: formatQueueLabel('Reports', useOpenCount('reports')) },
+    { value: 'corrections', label: 'Corrections', count: useOpenCount('corrections') },
+    { value: 'reports', label: 'Reports', count: useOpenCount('reports') },
     { value: 'log', label: 'Log' },
   ] as const;
 
@@ -40,7 +35,7 @@ export function ModerationScreen({ navigation, route }: RootScreenProps<'Moderat
         <TextButton label="New poll" onPress={() => navigation.navigate('NewPoll')} />
       </BackHeader>
       <View style={styles.segments}>
-        <SegmentedControl segments={segments} value={listName} onChange={openList} />
+        <SegmentedControl isProportional segments={segments} value={listName} onChange={openList} />
       </View>
       {listName === 'corrections' && <CorrectionQueue onOpenLog={() => openList('log')} />}
       {listName === 'reports' && <ReportQueue onDecide={setDecision} onOpenLog={() => openList('log')} />}

@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createTestApi } from '../../../test/createTestApi';
 import { enqueueDraft, listPublishedSpotIds, waitUntilQueuesAreEmpty } from '../../../test/queueHelpers';
 import { renderRoute } from '../../../test/renderRoute';
@@ -8,6 +9,10 @@ import { startSignedInServices } from '../../../test/startServices';
 import { getNotificationRoute } from '../../navigation/notificationRoutes';
 import { buildMeQuery } from '../../services/cache/sharedQueries';
 import { isAccountSuspended } from '../../services/session/suspension';
+
+const windowSize = Dimensions.get('window');
+
+afterEach(() => act(async () => Dimensions.set({ window: windowSize })));
 
 async function createReportedSpot() {
   const { api, viewer, owner, spot } = await createSpotScenario();
@@ -42,6 +47,13 @@ test('a notification of new work opens its queue', () => {
   });
 });
 
+test('a queue tab shows its open count, unless it is 0', async () => {
+  await openModeration(await createReportedSpot());
+
+  expect(await screen.findByRole('tab', { name: 'Reports 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Corrections' })).toBeOnTheScreen();
+});
+
 describe('a decision', () => {
   test('keeps its reason after a failure, and can be sent again', async () => {
     const scenario = await createReportedSpot();
@@ -66,6 +78,16 @@ describe('a decision', () => {
 
     expect(screen.getByText('Give a reason')).toBeOnTheScreen();
     expect(network.listRequests('POST /v1/moderation')).toEqual([]);
+  });
+
+  test('shows the missing-reason error once with large text', async () => {
+    await openModeration(await createReportedSpot());
+    await act(async () => Dimensions.set({ window: { ...windowSize, width: 320, fontScale: 2 } }));
+    await pressButton('Remove');
+
+    await pressButton('Remove spot');
+
+    expect(screen.getByText('Give a reason')).toBeOnTheScreen();
   });
 
   test('says so when another moderator was first', async () => {

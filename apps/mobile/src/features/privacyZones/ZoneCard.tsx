@@ -19,13 +19,13 @@ export function ZoneCard({ zone, onPress }: { zone: PrivacyZone; onPress: () => 
         <ZoneMap circle={zone} />
       </View>
       <View style={styles.footer}>
-        <Text variant="heading" numberOfLines={1} style={styles.name}>
-          {zone.name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {radius}
-        </Text>
-        <Icon icon={Pencil} size={16} color="textSecondary" />
+        <View style={styles.texts}>
+          <Text variant="heading">{zone.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {radius}
+          </Text>
+        </View>
+        <Icon icon={Pencil} size={18} color="textSecondary" />
       </View>
     </Touchable>
   );
@@ -35,5 +35,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: { overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
   map: { height: ZONE_CARD_MAP_HEIGHT, pointerEvents: 'none' },
   footer: { paddingHorizontal: 14, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
+  texts: { flex: 1 },
 }));

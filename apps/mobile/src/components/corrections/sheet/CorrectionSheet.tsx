@@ -6,14 +6,19 @@ import { useSpotCorrections } from '../../../services/corrections/correctionQuer
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { ErrorText } from '../../../ui/ErrorText';
+import { ScrollingRow } from '../../../ui/ScrollingRow';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { useToast } from '../../../ui/Toast';
+import { useTextScaledWidth } from '../../../ui/useTextScaledWidth';
 import { CurrentValue } from './CurrentValue';
 import { OpenCorrectionNotice } from './OpenCorrectionNotice';
 import { ProposedValueInput } from './ProposedValueInput';
 import { useCorrectionForm, type CorrectedSpot } from './useCorrectionForm';
+
+/** Below this text-scaled width, wrapped chips take three lines or more and push the input out of view. */
+const MIN_WRAPPING_WIDTH = 360;
 
 interface CorrectionSheetProps {
   spot: CorrectedSpot;
@@ -31,6 +36,7 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   const { spot, isVisible, title = 'Suggest a correction', fields = CORRECTION_FIELDS, photo, onRequestClose } = props;
   // Only the inputs stay while the keyboard is open, so that they fit above it on a small screen.
   const isKeyboardVisible = useKeyboardState(({ isVisible: isOpen }) => isOpen);
+  const canWrapChips = useTextScaledWidth() >= MIN_WRAPPING_WIDTH;
   const showToast = useToast();
   const form = useCorrectionForm(spot, () => {
     onRequestClose();
@@ -41,19 +47,18 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   const openCorrection = openCorrections?.find(({ field, status }) => field === draft.field && status === 'open');
   const blockingCorrection = isSent ? undefined : openCorrection;
 
+  const fieldChips = fields.map((field) => (
+    <Chip
+      key={field}
+      label={CORRECTION_FIELD_LABELS[field]}
+      isSelected={field === draft.field}
+      onPress={() => form.updateDraft({ field })}
+    />
+  ));
   const fieldSelector = (
     <>
       {photo}
-      <View style={styles.fields}>
-        {fields.map((field) => (
-          <Chip
-            key={field}
-            label={CORRECTION_FIELD_LABELS[field]}
-            isSelected={field === draft.field}
-            onPress={() => form.updateDraft({ field })}
-          />
-        ))}
-      </View>
+      {canWrapChips ? <View style={styles.fields}>{fieldChips}</View> : <ScrollingRow>{fieldChips}</ScrollingRow>}
       {!photo && <CurrentValue spot={spot} field={draft.field} />}
     </>
   );

@@ -8,6 +8,7 @@ import { formatRelativeTime } from '../../../ui/formatting';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import type { PendingDecision } from '../decisionWording';
 import { findUndoDecision, formatAccount, formatDecisionTitle, ICONS_BY_ACTION } from './decisionDisplay';
 
@@ -19,14 +20,17 @@ interface DecisionRowProps {
 export function DecisionRow({ decision, onDecide }: DecisionRowProps) {
   const { action, summary, reason, thumbnailUrl, moderatorHandle, createdAt } = decision;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const title = formatDecisionTitle(decision);
   const undoDecision = findUndoDecision(decision);
 
   return (
     <View style={styles.row}>
-      <View style={styles.disc}>
-        <Icon {...ICONS_BY_ACTION[action]} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.disc}>
+          <Icon {...ICONS_BY_ACTION[action]} />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         {summary && (
@@ -78,5 +82,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   thumbnail: { width: 72, aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: 8 },
   summary: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  byline: { flexGrow: 1 },
+  byline: { flexGrow: 1, flexShrink: 1 },
 }));

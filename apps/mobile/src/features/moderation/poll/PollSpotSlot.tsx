@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../../api/types';
 import { formatCarName } from '../../../components/formatCarName';
 import { RemoteImage } from '../../../components/RemoteImage';
+import { TILE_MAX_FONT_SCALE } from '../../../components/tiles/PhotoTile';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
@@ -32,10 +33,10 @@ export function PollSpotSlot({ label, spot, onPress }: PollSpotSlotProps) {
           <Icon icon={Plus} size={28} color="accentText" />
         </View>
       )}
-      <Text variant="label" color="textSecondary" numberOfLines={1}>
+      <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
         {spot?.brandName ?? label}
       </Text>
-      <Text variant="tileTitle" numberOfLines={2}>
+      <Text variant="tileTitle" numberOfLines={2} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
         {spot ? formatModelName(spot) : 'Choose a car'}
       </Text>
     </Touchable>

@@ -33,7 +33,7 @@ export function ReportCard({ group, onDecide }: ReportCardProps) {
         <Badge variant="danger" icon={Flag} label={formatCount(totalCount, 'report')} />
         {stateLabel && <Badge variant="neutral" label={stateLabel} />}
         {author.isSuspended && <Badge variant="neutral" label="Suspended" />}
-        <Text variant="caption" color="textSecondary" align="right" style={styles.time}>
+        <Text variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.3} style={styles.time}>
           {TARGET_NAMES[targetType]} · {formatRelativeTime(parseISO(group.firstReportedAt))}
         </Text>
       </View>

@@ -18,7 +18,7 @@ export function ReportedContent({ content, authorHandle }: ReportedContentProps)
   if (content.type === 'user') {
     return (
       <View style={styles.account}>
-        <Avatar user={content} size={72} />
+        <Avatar user={content} size={56} />
         <Text variant="heading" style={styles.handle}>
           @{content.handle}
         </Text>
@@ -61,8 +61,8 @@ export function ReportedContent({ content, authorHandle }: ReportedContentProps)
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  account: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  handle: { flex: 1 },
+  account: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, rowGap: 4 },
+  handle: { maxWidth: '100%' },
   comment: { padding: 12, gap: 2, borderRadius: radii.tile, backgroundColor: colors.surfaceRaised },
   spotTexts: { marginTop: 4 },
 }));
