@@ -9,7 +9,7 @@ export function RarityLabel({ rarity }: { rarity: Rarity }) {
   return (
     <View style={styles.row}>
       <RarityDiamonds rarity={rarity} />
-      <Text variant="label" style={{ color: rarityColors[rarity] }}>
+      <Text variant="label" maxFontSizeMultiplier={1.5} style={{ color: rarityColors[rarity] }}>
         {rarity}
       </Text>
     </View>

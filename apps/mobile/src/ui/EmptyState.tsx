@@ -1,9 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { ParkingBayIllustration } from './ParkingBayIllustration';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+
+/** Below this window height, divided by the text scale, the full-size drawing pushes the action off the screen. */
+const MIN_FULL_SIZE_HEIGHT = 740;
+const COMPACT_ILLUSTRATION_SCALE = 0.68;
+const MAX_MESSAGE_WIDTH = 290;
 
 interface EmptyStateAction {
   label: string;
@@ -22,13 +27,15 @@ interface EmptyStateProps {
 
 /** Fills the content area when it is empty, has failed to load or is not available. */
 export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={styles.container}>
-      <ParkingBayIllustration icon={icon} />
-      <Text role="heading" variant="figure" align="center" style={styles.title}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <ParkingBayIllustration icon={icon} scale={isCompact ? COMPACT_ILLUSTRATION_SCALE : 1} />
+      <Text role="heading" variant="figure" align="center" style={{ marginTop: isCompact ? 10 : 20 }}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.message}>
+      <Text color="textSecondary" align="center" style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -46,7 +53,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  title: { marginTop: 20 },
-  message: { maxWidth: 290 },
+  compactContainer: { paddingVertical: 16 },
   action: { marginTop: 14, width: '100%', maxWidth: 326 },
 });

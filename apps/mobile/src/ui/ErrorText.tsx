@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
+import { FirstLineAdornment } from './FirstLineAdornment';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,7 +9,9 @@ export function ErrorText({ message }: { message?: string | null }) {
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
-      <Icon icon={CircleAlert} size={16} color="dangerText" />
+      <FirstLineAdornment variant="caption">
+        <Icon icon={CircleAlert} size={16} color="dangerText" />
+      </FirstLineAdornment>
       <Text variant="caption" color="dangerText" style={styles.message}>
         {message}
       </Text>
@@ -17,6 +20,6 @@ export function ErrorText({ message }: { message?: string | null }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
   message: { flex: 1 },
 });

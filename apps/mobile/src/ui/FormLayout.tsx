@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { createStylesHook, spacing } from './theme';
 
 const FIELD_CLEARANCE = 32;
@@ -33,6 +34,7 @@ export function FormLayout({ children, footer }: FormLayoutProps) {
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}
         >
+          <FooterFade />
           {footer}
         </View>
       </KeyboardStickyView>
@@ -42,6 +44,6 @@ export function FormLayout({ children, footer }: FormLayoutProps) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   scrollView: { flex: 1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingBottom: 12, gap: 12 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingBottom: FOOTER_FADE_HEIGHT, gap: 12 },
   footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 8, gap: 8, backgroundColor: colors.background },
 }));

@@ -6,13 +6,15 @@ import { useTheme } from './theme';
 
 const WIDTH = 280;
 const HEIGHT = 108;
+const ICON_SIZE = 42;
 
 /** Three parking bays in perspective, with `icon` in the lit middle one. */
-export function ParkingBayIllustration({ icon }: { icon: LucideIcon }) {
+export function ParkingBayIllustration({ icon, scale }: { icon: LucideIcon; scale: number }) {
   const { colors } = useTheme();
+  const size = { width: WIDTH * scale, height: HEIGHT * scale };
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.frame, size]}>
+      <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="bayLight" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.accent} stopOpacity={0.3} />
@@ -29,12 +31,12 @@ export function ParkingBayIllustration({ icon }: { icon: LucideIcon }) {
         />
       </Svg>
       <View>
-        <Icon icon={icon} size={42} color="accentText" />
+        <Icon icon={icon} size={ICON_SIZE * scale} color="accentText" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: WIDTH, height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -12,7 +12,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   navigationTitle: 1.4,
   badge: 1.3,
 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+export const DEFAULT_MAX_FONT_SCALE = 2;
 
 const IsNestedContext = createContext(false);
 /** Android applies a nested text's line height to the whole line, which clips the larger text around it. */

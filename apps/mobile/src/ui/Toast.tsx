@@ -57,7 +57,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE }]}
         >
           <Animated.View entering={FadeInDown} style={styles.toast}>
-            <Text variant="captionStrong" color="background" style={styles.message}>
+            <Text variant="captionStrong" color="background" maxFontSizeMultiplier={1.4} style={styles.message}>
               {toast.message}
             </Text>
             {toast.action && (

@@ -13,7 +13,7 @@ export const fixedColors = {
   black: '#000000',
   plateBand: '#17409E',
   plateBorder: '#C99A00',
-  platePlaceholder: '#80630D',
+  platePlaceholder: '#6B520A',
   /** The grey that the API paints over a plate. */
   plateMask: '#202020',
 };
