@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test as base } from '../support/screenshotFixtures';
 
 const SPOT_ROUTE = 'GET /v1/spots/:spotId';
+const SEARCH_ROUTE = 'GET /v1/search';
 const HYBRID_FIELDS = {
   brandId: 'ferrari',
   modelName: 'SF90',
@@ -39,7 +40,7 @@ const test = base.extend({
   },
 });
 
-test('spot with every detail', async ({ page, openGarageWithSpot, tapSpot, captureScreenshot }) => {
+test('spot with every detail', async ({ app, page, openGarageWithSpot, tapSpot, captureScreenshot }) => {
   await tapSpot(await openGarageWithSpot({ ...HYBRID_FIELDS, photoCount: 4 }));
   await expect(page.getByText('1 / 4')).toBeVisible();
   await captureScreenshot('spotDetail.default');
@@ -55,6 +56,11 @@ test('spot with every detail', async ({ page, openGarageWithSpot, tapSpot, captu
   await page.getByRole('button', { name: 'Delete spot' }).click();
   await expect(page.getByText('Delete this spot?')).toBeVisible();
   await captureScreenshot('spotDetail.delete');
+
+  app.holdRoute('DELETE /v1/spots/:spotId');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('Deleting spot…')).toBeVisible();
+  await captureScreenshot('spotDetail.deleting');
 });
 
 test('panorama of an unknown model', async ({ openGarageWithSpot, tapSpot, captureScreenshot }) => {
@@ -76,6 +82,8 @@ test('removed spot', async ({ api, page, openGarageWithSpot, tapSpot, captureScr
   await tapSpot(spot);
   await expect(page.getByText('Removed by a moderator')).toBeVisible();
   await captureScreenshot('spotDetail.removed');
+  await page.getByRole('group', { name: /^Electric/ }).scrollIntoViewIfNeeded();
+  await captureScreenshot('spotDetail.singleFigure');
 });
 
 test('spot with long texts and ten photos', async ({ page, openGarageWithSpot, tapSpot, captureScreenshot }) => {
@@ -130,4 +138,51 @@ test('spot not available', async ({ app, page, openGarageWithSpot, tapSpot, capt
   await tapSpot(await openGarageWithSpot(HYBRID_FIELDS));
   await expect(page.getByText('Not available')).toBeVisible();
   await captureScreenshot('spotDetail.notAvailable');
+});
+
+test('spot opened from a link, with nothing cached', async ({ app, page, demo, captureScreenshot }) => {
+  const spot = demo.spots.find(({ isPublic }) => isPublic);
+  const restoreRoute = app.failRoute(SPOT_ROUTE, { message: 'Something went wrong. Please try again.' });
+  await app.open({ user: demo.mainUser, path: `/spots/${spot.id}` });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshot('spotDetail.linkError');
+
+  restoreRoute();
+  app.holdRoute(SPOT_ROUTE);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureScreenshot('spotDetail.linkLoading');
+});
+
+test('Car of the Day', async ({ api, app, page, demo, captureScreenshot }) => {
+  const { spotId } = await api.db
+    .selectFrom('carOfDay')
+    .select('spotId')
+    .where('spotId', 'is not', null)
+    .executeTakeFirstOrThrow();
+  await app.open({ user: demo.mainUser, path: `/spots/${spotId}` });
+  await expect(page.getByText(/^Car of the Day · /)).toBeVisible();
+  await captureScreenshot('spotDetail.carOfDay');
+});
+
+test('pager whose next results fail to load', async ({ app, page, demo, captureScreenshot }) => {
+  test.slow();
+  await app.open({ user: demo.mainUser });
+  const searchResponse = page.waitForResponse(/\/v1\/search(\?|$)/);
+  await page.getByRole('tab', { name: 'Search' }).click();
+  const { items } = await (await searchResponse).json();
+  const restoreRoute = app.failRoute(SEARCH_ROUTE);
+  await page
+    .getByRole('button', { name: `${items[0].brandName} ${items[0].modelName ?? 'Unknown model'}` })
+    .first()
+    .click();
+  for (let pageNumber = 1; pageNumber < items.length; pageNumber++) {
+    await page.getByRole('button', { name: 'Next spot' }).click();
+  }
+  await expect(page.getByText('Couldn’t load more spots')).toBeVisible();
+  await captureScreenshot('spotPager.error');
+
+  restoreRoute();
+  app.holdRoute(SEARCH_ROUTE);
+  await page.getByRole('button', { name: 'Couldn’t load more. Retry' }).click();
+  await captureScreenshot('spotPager.loading');
 });

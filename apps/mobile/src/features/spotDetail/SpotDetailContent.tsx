@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { formatCarName } from '../../components/formatCarName';
@@ -13,8 +13,9 @@ import { useRefresh } from '../../services/useRefresh';
 import { Badge } from '../../ui/Badge';
 import { formatDate } from '../../ui/formatting';
 import { RefreshControl } from '../../ui/RefreshControl';
-import { createStylesHook, fixedColors, spacing } from '../../ui/theme';
+import { createStylesHook, spacing } from '../../ui/theme';
 import { CardButton } from './CardButton';
+import { DeletionOverlay } from './DeletionOverlay';
 import { hasReactionState, type DisplayedSpot } from './displayedSpot';
 import { SpotHero } from './hero/SpotHero';
 import { SpotTopBar, TOP_BAR_HEIGHT } from './hero/SpotTopBar';
@@ -39,6 +40,14 @@ import { SpotActionBar } from './SpotActionBar';
 import { SpotMenu } from './SpotMenu';
 import type { SpotDetail } from './useSpotDetail';
 
+const MAX_TOP_BAR_TITLE_LENGTH = 18;
+
+/** Leaves out the brand when it would push the model out of the top bar. */
+function formatTopBarTitle(spot: DisplayedSpot): string {
+  const carName = formatCarName(spot);
+  return carName.length > MAX_TOP_BAR_TITLE_LENGTH ? (spot.modelName ?? spot.brandName) : carName;
+}
+
 interface SpotDetailContentProps extends SpotDetail {
   spot: DisplayedSpot;
   isDeleting: boolean;
@@ -50,7 +59,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
   const { spot, queuedSpot, publishedSpot, error, refetch, isDeleting, onDelete } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const heroSize = useHeroSize(spot.photos[0]?.aspectRatio);
+  const heroSize = useHeroSize(spot.photos);
   const { refresh, isRefreshing } = useRefresh(async () => (queuedSpot ? undefined : refetch()));
   const [isOverPhoto, setIsOverPhoto] = useState(true);
   const isOwner = useViewerId() === spot.ownerId;
@@ -108,7 +117,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {isOwner && publishedSpot && <CardButton spot={publishedSpot} />}
         </SpotActionBar>
       )}
-      <SpotTopBar title={formatCarName(spot)} isOverPhoto={isOverPhoto}>
+      <SpotTopBar title={formatTopBarTitle(spot)} isOverPhoto={isOverPhoto}>
         {publishedSpot && <ShareSpotButton spot={publishedSpot} isOverPhoto={isOverPhoto} />}
         <SpotMenu
           spot={spot}
@@ -119,9 +128,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           onDelete={onDelete}
         />
       </SpotTopBar>
-      {isDeleting && (
-        <ActivityIndicator aria-label="Deleting" size="large" color={fixedColors.onPhoto} style={styles.progress} />
-      )}
+      {isDeleting && <DeletionOverlay />}
     </View>
   );
 }
@@ -130,5 +137,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   banner: { paddingVertical: 7 },
   sections: { paddingHorizontal: spacing.screenMargin, gap: 14 },
-  progress: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
 }));

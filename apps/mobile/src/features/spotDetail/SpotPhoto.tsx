@@ -12,11 +12,10 @@ interface SpotPhotoProps {
   size: Size;
   /** Decodes the file at its full resolution instead of at `size`. */
   isZoomable?: boolean;
-  blurRadius?: number;
 }
 
 /** The whole crop of a photo. It fades in over what the phone already has: the local file, or the thumbnail. */
-export function SpotPhoto({ photo, size, isZoomable = false, blurRadius }: SpotPhotoProps) {
+export function SpotPhoto({ photo, size, isZoomable = false }: SpotPhotoProps) {
   const { photoFiles } = useAdapters();
   const { url, thumbnailUrl, thumbHash } = photo;
   // After publication the local image stays mounted, so that no placeholder shows while `url` loads.
@@ -30,18 +29,16 @@ export function SpotPhoto({ photo, size, isZoomable = false, blurRadius }: SpotP
           uri={photoFiles.getFileUri(lastDraftPhoto.fileName)}
           box={lastDraftPhoto.crop ?? FULL_BOX}
           plateMasks={lastDraftPhoto.plateMasks}
-          blurRadius={blurRadius}
         />
       )}
       {!lastDraftPhoto && thumbnailUrl && (
-        <RemoteImage url={thumbnailUrl} blurRadius={blurRadius} thumbHash={thumbHash} style={StyleSheet.absoluteFill} />
+        <RemoteImage url={thumbnailUrl} thumbHash={thumbHash} style={StyleSheet.absoluteFill} />
       )}
       {url && (
         <RemoteImage
           url={url}
           thumbHash={lastDraftPhoto || thumbnailUrl ? undefined : thumbHash}
           allowDownscaling={!isZoomable}
-          blurRadius={blurRadius}
           style={StyleSheet.absoluteFill}
         />
       )}

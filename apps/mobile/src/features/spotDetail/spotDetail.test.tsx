@@ -126,6 +126,15 @@ describe('deletion', () => {
     expect(await api.queryRows('select id from spot')).toEqual([]);
   });
 
+  test('shows progress until the API answers', async () => {
+    const { network } = await renderSpotDetail();
+    network.holdRequest('DELETE /v1/spots/');
+
+    await chooseDelete();
+
+    expect(await screen.findByText('Deleting spot…')).toBeOnTheScreen();
+  });
+
   test('keeps the spot when the confirmation is cancelled', async () => {
     const { adapters, network } = await renderSpotDetail();
     adapters.dialogs.requestConfirmation.mockResolvedValue(false);

@@ -1,13 +1,19 @@
 import type { Size } from '@carspotting/domain/photoEdits';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DisplayedPhoto } from '../displayedSpot';
 import { SpotPhoto } from '../SpotPhoto';
 import { calculateContainedSize } from '../viewer/zoomGeometry';
 import { PhotoBackdrop } from './PhotoBackdrop';
+import { PHOTO_TOP_MARGIN } from './useHeroSize';
 
-const REFLECTION_BLUR_RADIUS = 12;
 const LAYOUT_TOLERANCE = 1;
+/** Hides the reflection soon after the photo's edge, before it repeats the car. */
+const REFLECTION_SCRIM = {
+  colors: ['rgb(12, 13, 16)', 'rgba(12, 13, 16, 0.92)', 'rgba(12, 13, 16, 0.55)', 'rgba(12, 13, 16, 0)'],
+  locations: [0, 0.45, 0.78, 1],
+} as const;
 
 interface HeroPageProps {
   photo: DisplayedPhoto;
@@ -18,21 +24,25 @@ interface HeroPageProps {
 }
 
 /**
- * One whole photo. A photo that ends just below the status bar continues behind it as a blurred reflection: it reaches
- * the screen's edge, and the camera cut-out covers no part of the car.
+ * One whole photo. A photo that ends behind the top bar continues as a reflection that fades out: it has no visible top
+ * edge, and the camera cut-out covers no part of the car.
  */
 export function HeroPage({ photo, heroSize, isLoadDeferred }: HeroPageProps) {
   const topInset = useSafeAreaInsets().top;
   const pageSize = { width: heroSize.width, height: heroSize.height + topInset };
   const photoSize = calculateContainedSize(photo.aspectRatio, pageSize);
   const remainingHeight = pageSize.height - photoSize.height;
-  const hasReflection = remainingHeight > LAYOUT_TOLERANCE && remainingHeight < topInset + LAYOUT_TOLERANCE;
+  const maxPaddingTop = topInset + PHOTO_TOP_MARGIN;
+  const hasReflection = remainingHeight > LAYOUT_TOLERANCE && remainingHeight < maxPaddingTop + LAYOUT_TOLERANCE;
   return (
-    <View style={[styles.page, pageSize, { paddingTop: Math.min(remainingHeight, topInset) }]}>
+    <View style={[styles.page, pageSize, { paddingTop: Math.min(remainingHeight, maxPaddingTop) }]}>
       <PhotoBackdrop photo={photo} />
       {!isLoadDeferred && hasReflection && (
-        <View style={[styles.reflection, { top: remainingHeight - photoSize.height }]}>
-          <SpotPhoto photo={photo} size={photoSize} blurRadius={REFLECTION_BLUR_RADIUS} />
+        <View style={[styles.reflectionFrame, { height: remainingHeight + LAYOUT_TOLERANCE }]}>
+          <View style={styles.reflection}>
+            <SpotPhoto photo={photo} size={photoSize} />
+          </View>
+          <LinearGradient {...REFLECTION_SCRIM} style={StyleSheet.absoluteFill} />
         </View>
       )}
       {!isLoadDeferred && <SpotPhoto photo={photo} size={photoSize} />}
@@ -42,5 +52,6 @@ export function HeroPage({ photo, heroSize, isLoadDeferred }: HeroPageProps) {
 
 const styles = StyleSheet.create({
   page: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  reflection: { position: 'absolute', left: 0, transform: [{ scaleY: -1 }] },
+  reflectionFrame: { position: 'absolute', top: 0, left: 0, right: 0 },
+  reflection: { position: 'absolute', bottom: 0, transform: [{ scaleY: -1 }] },
 });

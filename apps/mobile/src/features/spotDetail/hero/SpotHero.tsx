@@ -19,7 +19,7 @@ interface SpotHeroProps {
 
 /** The spot's photos, each shown whole. Several make a carousel; a tap opens the full-screen viewer. */
 export function SpotHero({ photos, reactionSpot, children }: SpotHeroProps) {
-  const size = useHeroSize(photos[0]?.aspectRatio);
+  const size = useHeroSize(photos);
   const carouselRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState(0);

@@ -30,7 +30,7 @@ export function CommentsPreview({ spot, children }: { spot: Spot; children?: Rea
   return (
     <View style={styles.section}>
       <View style={styles.headingRow}>
-        <Text role="heading" variant="bodyStrong">
+        <Text role="heading" variant="bodyStrong" style={styles.heading}>
           {commentCount > 0 ? formatCount(commentCount, 'comment') : 'No comments yet'}
         </Text>
         {children}
@@ -56,7 +56,9 @@ export function CommentsPreview({ spot, children }: { spot: Spot; children?: Rea
         style={styles.prompt}
       >
         {me && <Avatar user={me} size={32} />}
-        <Text color="textSecondary">Add a comment…</Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={1.6}>
+          Add a comment…
+        </Text>
       </Touchable>
       {menuSheets}
     </View>
@@ -74,6 +76,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: 12,
   },
+  heading: { paddingVertical: 8 },
   list: { marginTop: -4, marginBottom: 10 },
   showAll: { marginTop: -10, alignItems: 'flex-start' },
   prompt: {

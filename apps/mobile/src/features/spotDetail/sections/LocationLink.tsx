@@ -7,6 +7,7 @@ import type { AppRoute } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useViewerId } from '../../../services/session/sessionHooks';
 import { useQueuedSpot } from '../../../services/uploadQueue/useQueuedSpots';
+import { FirstLineAdornment } from '../../../ui/FirstLineAdornment';
 import { joinDetails } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
@@ -27,7 +28,11 @@ export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: 
   const mapRoute = useQueuedSpot(spot.id) ? null : findMapRoute(spot, viewerId);
   const { countryCode } = spot;
   const locationName = spot.localityName ?? (countryCode && getCountryName(countryCode));
-  const flag = countryCode && <CountryFlag countryCode={countryCode} />;
+  const flag = countryCode && (
+    <FirstLineAdornment variant="body">
+      <CountryFlag countryCode={countryCode} />
+    </FirstLineAdornment>
+  );
 
   if (!mapRoute) {
     return (
@@ -55,7 +60,7 @@ export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  row: { flexDirection: 'row', gap: 7 },
   // Extends the touch target to 44 points without moving the text.
   target: { paddingVertical: 11, marginVertical: -11 },
   text: { flex: 1 },

@@ -95,9 +95,9 @@ export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }
 
 const styles = StyleSheet.create({
   specs: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  panel: { flexGrow: 1, minWidth: '31%', padding: 12, paddingRight: 4 },
-  inlinePanel: { paddingRight: 12, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  inlineLabelRow: { flex: 1 },
+  panel: { flexGrow: 1, minWidth: '26%', padding: 12 },
+  inlinePanel: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  inlineLabelRow: { flexGrow: 1 },
   label: { letterSpacing: 0.6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });
