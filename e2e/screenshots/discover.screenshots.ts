@@ -42,7 +42,7 @@ const test = base.extend({
   },
 });
 
-test('sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot }) => {
+test('upper sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot }) => {
   await openDiscover();
   await expect(page.getByRole('heading', { name: 'New spots' })).toBeVisible();
   await captureScreenshot('discover.top');
@@ -52,6 +52,10 @@ test('sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot
   await captureScreenshot('discover.carOfDay');
   await scrollToHeading('On the map');
   await captureScreenshot('discover.map');
+});
+
+test('lower sections', async ({ page, openDiscover, scrollToHeading, captureScreenshot }) => {
+  await openDiscover();
   await scrollToHeading('Then & Now');
   await captureScreenshot('discover.poll');
   await page.getByRole('radio').first().click();
@@ -179,9 +183,9 @@ test('story whose photo fails', async ({ app, page, openDiscover, pressButton, c
   await captureScreenshot('upClose.photoFailed');
 });
 
-test('story of a hidden spot', async ({ page, openDiscover, openWithoutSpots, captureScreenshot }) => {
+test('story of a hidden spot', async ({ api, page, openDiscover, openWithoutSpots, captureScreenshot }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await openDiscover();
+  await openDiscover(await api.createUser());
   await openWithoutSpots(/^Story: /, 'GET /v1/spots/:spotId');
   await expect(page.getByText('Not available')).toBeVisible();
   await captureScreenshot('upClose.notAvailable');

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: 12,
   },
-  titleGroup: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  titleGroup: { paddingVertical: 4, flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexShrink: 1 },
   // Keeps a note that has wrapped clear of the content below.
   note: { paddingVertical: 5 },

@@ -8,7 +8,7 @@ import { spacing } from '../../ui/theme';
 import { ListPlaceholder } from '../ListPlaceholder';
 import { usePagingProps } from '../usePagingProps';
 import { SpotTile } from './SpotTile';
-import { TileGridSkeleton } from './TileGridSkeleton';
+import { TileGridSkeleton, TileSkeleton } from './TileGridSkeleton';
 import { TILE_COLUMN_COUNT, TILE_ROW_GAP } from './TileRow';
 
 const CELL_PADDING = spacing.gridGap / 2;
@@ -33,14 +33,23 @@ export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
     </View>
   );
   const pagingProps = usePagingProps(query, listRef, nextPageSkeleton);
+  const itemCount = query.items?.length ?? 0;
+  const isLastRowLoading = query.isFetchingNextPage && itemCount % TILE_COLUMN_COUNT !== 0;
 
   return (
     <FlashList
       {...listProps}
       {...pagingProps}
       numColumns={TILE_COLUMN_COUNT}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>{renderTile ? renderTile(item) : <SpotTile spot={item} />}</View>
+      renderItem={({ item, index }) => (
+        <>
+          <View style={styles.cell}>{renderTile ? renderTile(item) : <SpotTile spot={item} />}</View>
+          {isLastRowLoading && index === itemCount - 1 && (
+            <View style={[styles.cell, styles.adjacentCell]}>
+              <TileSkeleton />
+            </View>
+          )}
+        </>
       )}
       ListHeaderComponent={<View style={styles.fullWidth}>{header}</View>}
       ListEmptyComponent={
@@ -59,6 +68,7 @@ export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: TILE_ROW_GAP },
+  adjacentCell: { position: 'absolute', top: 0, left: '100%', width: '100%' },
   placeholder: { flexGrow: 1 },
   fullWidth: { paddingHorizontal: CELL_PADDING },
 });

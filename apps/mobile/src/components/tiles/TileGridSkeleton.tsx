@@ -5,7 +5,7 @@ import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { radii } from '../../ui/theme';
 import { TileRow } from './TileRow';
 
-function TileSkeleton() {
+export function TileSkeleton() {
   return (
     <View style={styles.tile}>
       <SkeletonBlock aspectRatio={THUMBNAIL_ASPECT_RATIO} radius={radii.tile} />

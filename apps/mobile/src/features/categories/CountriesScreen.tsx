@@ -60,7 +60,7 @@ export function CountriesScreen({ navigation }: RootScreenProps<'Countries'>) {
         keyExtractor={(country) => country.countryCode}
         renderItem={({ item: country }) => (
           <View style={styles.cell}>
-            <CountryCard country={country} onPress={() => openCountry(country)} />
+            <CountryCard country={country} isWide={columnCount === 1} onPress={() => openCountry(country)} />
           </View>
         )}
         ListHeaderComponent={header}

@@ -16,11 +16,16 @@ export interface CountryCardProps {
   onPress: () => void;
 }
 
-export function CountryCard({ country, onPress }: CountryCardProps) {
+/** `isWide` puts the name beside the flag, for a card that has a row to itself. */
+export function CountryCard({ country, isWide, onPress }: CountryCardProps & { isWide: boolean }) {
   const styles = useStyles();
   const countText = formatSpotCount(country);
   return (
-    <Touchable aria-label={`${country.name}, ${countText}`} onPress={() => onPress()} style={styles.card}>
+    <Touchable
+      aria-label={`${country.name}, ${countText}`}
+      onPress={() => onPress()}
+      style={[styles.card, isWide && styles.wideCard]}
+    >
       <CountryFlag countryCode={country.countryCode} height={FLAG_HEIGHT} />
       <View style={styles.texts}>
         <Text variant="tileTitle">{country.name}</Text>
@@ -62,5 +67,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },
-  texts: { alignSelf: 'stretch' },
+  wideCard: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1, alignSelf: 'stretch' },
 }));

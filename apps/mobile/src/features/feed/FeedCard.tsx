@@ -21,6 +21,7 @@ import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const CARD_PADDING = 14;
+const BYLINE_MAX_FONT_SCALE = 1.4;
 const MIN_PHOTO_ASPECT_RATIO = 4 / 5;
 
 export const FeedCard = memo(function FeedCard({ spot }: { spot: Spot }) {
@@ -39,10 +40,10 @@ export const FeedCard = memo(function FeedCard({ spot }: { spot: Spot }) {
       <Touchable onPress={() => navigation.navigate('UserProfile', { userId: owner.id })} style={styles.owner}>
         <Avatar user={owner} size={34} />
         <View style={styles.flexible}>
-          <Text variant="captionStrong" numberOfLines={1}>
+          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
             @{owner.handle}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
             {joinDetails([formatRelativeTime(parseISO(spot.createdAt)), spot.localityName])}
           </Text>
         </View>
@@ -73,7 +74,7 @@ export const FeedCard = memo(function FeedCard({ spot }: { spot: Spot }) {
           </Text>
           {isSpecialRarity(spot.rarity) && <RarityLabel rarity={spot.rarity} />}
         </View>
-        <Text variant="heading" color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={2}>
+        <Text variant="heading" color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={3}>
           {[modelName, spot.trim].filter(Boolean).join(' ')}
         </Text>
         {!!spot.caption && (

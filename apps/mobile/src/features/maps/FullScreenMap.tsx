@@ -71,6 +71,7 @@ export function FullScreenMap(props: FullScreenMapProps) {
     },
   });
   const position = locating.data;
+  const hasLocationNotice = position !== undefined && position.status !== 'located';
   const allMarkers = useMemo(
     () => (position?.status === 'located' ? [buildPositionMarker(position.coordinates), ...markers] : markers),
     [position, markers],
@@ -92,7 +93,7 @@ export function FullScreenMap(props: FullScreenMapProps) {
           />
         )}
       </View>
-      <View style={[styles.overlay, { top: insets.top }]}>
+      <View style={[styles.overlay, hasLocationNotice && styles.abovePanel, { top: insets.top }]}>
         <View style={styles.topBar}>
           <IconButton icon={ChevronLeft} label="Back" variant="onPhoto" onPress={() => navigation.goBack()} />
           <View style={styles.caption}>
@@ -107,7 +108,7 @@ export function FullScreenMap(props: FullScreenMapProps) {
           )}
         </View>
         <ConnectionBanner />
-        {position && position.status !== 'located' && (
+        {hasLocationNotice && (
           <LocationNotice status={position.status} onRetry={locating.mutate} onDismiss={locating.reset} />
         )}
       </View>
@@ -120,6 +121,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   map: { flex: 1 },
   overlay: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },
+  // With large text, the notice's buttons reach the panel.
+  abovePanel: { zIndex: 1 },
   topBar: {
     height: TOP_BAR_HEIGHT,
     paddingHorizontal: spacing.screenMargin - 2,

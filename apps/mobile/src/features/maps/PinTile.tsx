@@ -11,9 +11,10 @@ export function formatSpottedDate({ spottedAt }: Pick<MapSpot, 'spottedAt'>): st
   return formatDate(parseISO(spottedAt));
 }
 
-/** Lists each town of `spots` once: `Amsterdam, Zandvoort`. */
-export function formatLocalities(spots: Pick<MapSpot, 'localityName'>[]): string {
-  return [...new Set(spots.map((spot) => spot.localityName))].filter(Boolean).join(', ');
+/** Formats the towns of `spots` as `Amsterdam` or `Amsterdam + 3 more`. Returns undefined when none has a town. */
+export function formatLocalities(spots: Pick<MapSpot, 'localityName'>[]): string | undefined {
+  const [firstName, ...otherNames] = new Set(spots.flatMap((spot) => spot.localityName ?? []));
+  return otherNames.length > 0 ? `${firstName} + ${otherNames.length} more` : firstName;
 }
 
 interface PinTileProps {

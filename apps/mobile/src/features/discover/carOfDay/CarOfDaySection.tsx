@@ -9,6 +9,9 @@ import { useCountdown } from '../useCountdown';
 import { CandidateTile } from './CandidateTile';
 import { WinnerCard, type Winner } from './WinnerCard';
 
+/** The limit of the button on the same line. */
+const MAX_FONT_SCALE = 1.4;
+
 interface CarOfDaySectionProps {
   winner: Winner | null;
   ballot: Schemas['CarOfDaySection']['ballot'];
@@ -28,9 +31,13 @@ export function CarOfDaySection({ winner, ballot: { items, votedSpot, closesAt }
       {candidates.length > 0 && (
         <View>
           <View style={[styles.ballotHeading, winner && styles.belowWinner]}>
-            <Text variant="captionStrong" style={styles.ballotTitle}>
+            <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.ballotTitle}>
               Today’s ballot
-              <Text variant="caption" color="textSecondary">{` · ${countdown.label}`}</Text>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >{` · ${countdown.label}`}</Text>
             </Text>
             <TextButton
               label="See all"

@@ -8,7 +8,7 @@ import { formatCount } from '../../../ui/formatting';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { radii } from '../../../ui/theme';
-import { CarTitle } from '../CarTitle';
+import { BrandLabel, ModelTitle } from '../CarTitle';
 import { SpotLink } from '../SpotLink';
 import { PhotoFooter, Thumbnail } from '../Thumbnail';
 
@@ -26,14 +26,21 @@ export function WinnerCard({ winner: { spot, voteCount }, title }: { winner: Win
       <Thumbnail source={spot} style={styles.photo}>
         <Badge label={title} icon={Trophy} variant="accent" style={styles.badge} />
         <PhotoFooter>
-          <CarTitle spot={spot} variant="figure" isOnPhoto />
-          <View style={styles.details}>
-            <Text variant="badge" color="accent">
-              {voteText}
-            </Text>
-            <Text variant="badge" color="onPhoto" numberOfLines={1}>
-              @{spot.ownerHandle}
-            </Text>
+          <View style={styles.flexible}>
+            <View style={styles.line}>
+              <BrandLabel spot={spot} isOnPhoto />
+              <Text variant="badge" color="onPhoto" align="right" numberOfLines={1} style={styles.flexible}>
+                @{spot.ownerHandle}
+              </Text>
+            </View>
+            <View style={styles.line}>
+              <View style={styles.flexible}>
+                <ModelTitle spot={spot} variant="figure" isOnPhoto />
+              </View>
+              <Text variant="badge" color="accent">
+                {voteText}
+              </Text>
+            </View>
           </View>
         </PhotoFooter>
       </Thumbnail>
@@ -44,5 +51,6 @@ export function WinnerCard({ winner: { spot, voteCount }, title }: { winner: Win
 const styles = StyleSheet.create({
   photo: { borderRadius: radii.panel },
   badge: { position: 'absolute', top: 12, left: 12 },
-  details: { maxWidth: '45%', marginBottom: 4, alignItems: 'flex-end', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  flexible: { flex: 1 },
 });

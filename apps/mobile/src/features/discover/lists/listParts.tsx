@@ -14,7 +14,7 @@ const CARD_GAP = 14;
 /** One sentence above a list, on how a spot gets into it. */
 export function ListIntroduction({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="textSecondary" align="center" style={styles.cell}>
+    <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4} style={styles.cell}>
       {text}
     </Text>
   );

@@ -4,12 +4,14 @@ import { RarityDiamonds } from '../../../components/RarityDiamonds';
 import { SpotRow } from '../../../components/SpotRow';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { RowPanel } from '../../../ui/Panel';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { Section } from '../Section';
 
 const ROW_COUNT = 3;
 
 export function FirstAppearancesSection({ spots }: { spots: SpotSummary[] }) {
   const navigation = useAppNavigation();
+  const hasRoomForRarity = !useHasLargeText();
   return (
     <Section title="First appearances" onSeeAll={() => navigation.navigate('FirstAppearances')}>
       <RowPanel>
@@ -20,7 +22,7 @@ export function FirstAppearancesSection({ spots }: { spots: SpotSummary[] }) {
             caption={`@${spot.ownerHandle}`}
             onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
           >
-            {isSpecialRarity(spot.rarity) && <RarityDiamonds rarity={spot.rarity} />}
+            {hasRoomForRarity && isSpecialRarity(spot.rarity) && <RarityDiamonds rarity={spot.rarity} />}
           </SpotRow>
         ))}
       </RowPanel>

@@ -44,7 +44,7 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
         key={`${photo.url}#${retryCount}`}
         testID="storyPhoto"
         url={photo.url}
-        thumbHash={hasFailed ? undefined : photo.thumbHash}
+        thumbHash={photo.thumbHash}
         placeholderContentFit="contain"
         contentFit="contain"
         onLoad={() => {
@@ -52,7 +52,7 @@ export function StoryPhoto({ photo, nextPhoto, onLoad, onStep, onHoldChange }: S
           onLoad();
         }}
         onError={() => setFailedUrl(photo.url)}
-        style={StyleSheet.absoluteFill}
+        style={hasFailed ? styles.hiddenPhoto : StyleSheet.absoluteFill}
       />
       <Pressable
         role="button"
