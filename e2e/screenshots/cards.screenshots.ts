@@ -35,6 +35,10 @@ test('collection', async ({ app, page, demo, captureScreenshot }) => {
   release();
   await expect(getButton(page, /legendary card/).first()).toBeVisible();
   await captureScreenshot('cardCollection.full');
+  await page.mouse.move(100, 400);
+  await page.mouse.wheel(0, 20_000);
+  await captureScreenshot('cardCollection.end');
+  await page.mouse.wheel(0, -20_000);
 
   await app.goOffline();
   await getButton(page, /legendary card/)
@@ -126,6 +130,17 @@ test("another user's card", async ({ app, page, api, demo, captureScreenshot }) 
   release();
   await expect(page.getByText(/^This card may have been deleted/)).toBeVisible();
   await captureScreenshot('card.notAvailable');
+});
+
+test('card that cannot be loaded', async ({ app, page, api, captureScreenshot }) => {
+  const user = await api.createUser();
+  const spot = await api.createSpot(user);
+  await api.fetchJson(user, `/v1/spots/${spot.id}/card`, { method: 'POST' });
+  app.failRoute(CARD_ROUTE, SERVER_ERROR);
+  await app.open({ user, path: `/spots/${spot.id}` });
+  await getButton(page, 'View card').click();
+  await expect(page.getByText('Couldn’t load this card')).toBeVisible();
+  await captureScreenshot('card.error');
 });
 
 test.describe('public web pages', () => {

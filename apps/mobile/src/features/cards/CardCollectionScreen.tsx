@@ -3,9 +3,6 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getData } from '../../api/apiClient';
 import { BackHeader } from '../../components/BackHeader';
-import { CARD_ASPECT_RATIO } from '../../components/cards/cardStyles';
-import { CardTile } from '../../components/cards/CardTile';
-import { splitIntoTileRows } from '../../components/garage/garageRows';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -15,7 +12,10 @@ import { useViewerId } from '../../services/session/sessionHooks';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
-import { radii, spacing } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/theme';
+import { CardBlocks } from './CardBlocks';
+import { CardCollectionRow } from './CardCollectionRow';
+import { buildCollectionRows } from './collectionRows';
 
 const SKELETON_CARD_COUNT = 6;
 
@@ -28,15 +28,20 @@ export function CardCollectionScreen({ route, navigation }: RootScreenProps<'Car
     getData(api.GET('/v1/users/{userId}/cards', { params: { path: { userId }, query: { cursor } } })),
   );
   const rows = useMemo(
-    () => query.items && splitIntoTileRows(query.items).map((cards, index) => ({ id: String(index), cards })),
-    [query.items],
+    () => query.items && buildCollectionRows(query.items, query.hasNextPage),
+    [query.items, query.hasNextPage],
   );
 
   const skeleton = (
-    <Skeleton style={[styles.row, styles.skeleton]}>
-      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} width={cardWidth} aspectRatio={CARD_ASPECT_RATIO} radius={radii.tile} />
-      ))}
+    <Skeleton>
+      <View style={styles.headingBlock}>
+        <SkeletonBlock width={140} height={22} />
+      </View>
+      <View style={styles.cardBlocks}>
+        {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+          <CardBlocks key={index} width={cardWidth} />
+        ))}
+      </View>
     </Skeleton>
   );
   const emptyState = (
@@ -59,19 +64,13 @@ export function CardCollectionScreen({ route, navigation }: RootScreenProps<'Car
         query={{ ...query, items: rows }}
         skeleton={skeleton}
         emptyState={emptyState}
-        renderItem={({ cards }) => (
-          <View style={styles.row}>
-            {cards.map((card, index) => (
-              <CardTile key={index} card={card} width={cardWidth} />
-            ))}
-          </View>
-        )}
+        renderItem={(row) => <CardCollectionRow row={row} cardWidth={cardWidth} />}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.gridGap, flexDirection: 'row', gap: spacing.gridGap },
-  skeleton: { flexWrap: 'wrap' },
+  headingBlock: { height: sizes.touchTarget, justifyContent: 'center' },
+  cardBlocks: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gridGap },
 });

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import CarFront from 'lucide-react-native/icons/car-front';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
@@ -16,10 +17,13 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { buildCardQuery } from '../../services/cards/cardQueries';
 import { useApi } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
+import { FOOTER_FADE_HEIGHT, FooterFade } from '../../ui/FooterFade';
 import { HeaderBar } from '../../ui/HeaderBar';
 import { IconButton } from '../../ui/IconButton';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
-import { radii, spacing } from '../../ui/theme';
+import { Skeleton } from '../../ui/Skeleton';
+import { sizes, spacing } from '../../ui/theme';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
+import { CardBlocks } from './CardBlocks';
 import { CardGlow } from './CardGlow';
 import { CardReasons } from './CardReasons';
 import { CardReasonsPlaceholder } from './CardReasonsPlaceholder';
@@ -29,8 +33,11 @@ import { useCardSharing } from './useCardSharing';
 import { useCardTilt } from './useCardTilt';
 
 const CARD_SIDE_MARGIN = 36;
-/** Leaves room for the reasons and the buttons. */
 const MAX_CARD_HEIGHT_FRACTION = 0.53;
+/** The header, the reasons, the buttons and the space between them. */
+const RESERVED_HEIGHT = 284;
+/** Below this text-scaled width, two labelled buttons do not fit one row. */
+const MIN_TWO_LABEL_WIDTH = 310;
 
 export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
   const { spotId, summary, shouldReveal = false } = route.params;
@@ -43,9 +50,10 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
   const revealProgress = useCardReveal(shouldReveal, cardTilt.playSweep);
   const revealStyle = useAnimatedStyle(() => ({ opacity: Math.min(revealProgress.get(), 1) }));
   const { isSharing, shareCard } = useCardSharing();
-  const cardWidth = Math.round(
-    Math.min(windowSize.width - 2 * CARD_SIDE_MARGIN, windowSize.height * MAX_CARD_HEIGHT_FRACTION * CARD_ASPECT_RATIO),
-  );
+  const hasRoomForTwoLabels = useTextScaledWidth() >= MIN_TWO_LABEL_WIDTH;
+  const availableHeight = windowSize.height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const maxCardHeight = Math.min(availableHeight, windowSize.height * MAX_CARD_HEIGHT_FRACTION);
+  const cardWidth = Math.round(Math.min(windowSize.width - 2 * CARD_SIDE_MARGIN, maxCardHeight * CARD_ASPECT_RATIO));
 
   function openSpot(): void {
     if (isSpotBelow(navigation.getState(), spotId)) navigation.goBack();
@@ -62,7 +70,7 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
             <TiltingCard card={displayedCard} width={cardWidth} cardTilt={cardTilt} revealProgress={revealProgress} />
           ) : (
             <Skeleton>
-              <SkeletonBlock width={cardWidth} aspectRatio={CARD_ASPECT_RATIO} radius={radii.panel} />
+              <CardBlocks width={cardWidth} />
             </Skeleton>
           )}
         </View>
@@ -77,18 +85,25 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
   const tiltButton = displayedCard && !isMotionReduced && (
     <IconButton icon={Rotate3d} label="Tilt card" variant="plain" onPress={cardTilt.playSweep} />
   );
+  const backdrop = (
+    <Animated.View style={[styles.backdrop, revealStyle]}>
+      {displayedCard && <CardGlow rarity={displayedCard.rarity} />}
+    </Animated.View>
+  );
   return (
-    <Screen>
-      <Animated.View style={[styles.backdrop, revealStyle]}>
-        {displayedCard && <CardGlow rarity={displayedCard.rarity} />}
-      </Animated.View>
+    <Screen backdrop={backdrop}>
       <HeaderBar title={shouldReveal ? 'New card' : 'Card'} leading={closeButton} trailing={tiltButton} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {renderContent()}
       </ScrollView>
       {(displayedCard || !error) && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
-          <Button label="View spot" variant="secondary" onPress={openSpot} style={styles.spotButton} />
+          <FooterFade />
+          {hasRoomForTwoLabels ? (
+            <Button label="View spot" variant="secondary" onPress={openSpot} style={styles.spotButton} />
+          ) : (
+            <IconButton icon={CarFront} label="View spot" variant="raised" diameter={sizes.button} onPress={openSpot} />
+          )}
           <Button
             label="Share card"
             icon={Share}
@@ -105,9 +120,9 @@ export function CardScreen({ route, navigation }: RootScreenProps<'Card'>) {
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
-  stage: { flexGrow: 1, paddingTop: 16, paddingBottom: 24, alignItems: 'center', justifyContent: 'center' },
-  footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 12, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingBottom: FOOTER_FADE_HEIGHT },
+  stage: { flexGrow: 1, paddingTop: 8, paddingBottom: 16, alignItems: 'center', justifyContent: 'center' },
+  footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 2, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   spotButton: { flexGrow: 1 },
   shareButton: { flexGrow: 8 },
 });

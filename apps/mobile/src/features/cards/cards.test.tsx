@@ -45,6 +45,14 @@ describe('making a card', () => {
     expect(await screen.findByRole('button', { name: F40_CARD })).toBeOnTheScreen();
   });
 
+  test('lists the card under its tier', async () => {
+    await renderGarage({ hasCard: true });
+
+    await pressButton('Your cards');
+
+    expect(await screen.findByText('Legendary')).toBeOnTheScreen();
+  });
+
   test('says why it fails offline', async () => {
     const { network } = await renderGarage();
     await pressButton('Ferrari F40');
