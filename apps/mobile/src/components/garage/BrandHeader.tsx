@@ -26,7 +26,7 @@ export function BrandHeader({ userId, brandGroup }: { userId: string; brandGroup
         <Text variant="heading" numberOfLines={1} style={styles.text}>
           {brandName}
         </Text>
-        <Text variant="caption" color="textSecondary" style={styles.text}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.text}>
           {joinDetails([spotCountText, goalText])}
         </Text>
       </View>

@@ -3,10 +3,14 @@ import { SkeletonBlock } from '../../ui/Skeleton';
 import { radii } from '../../ui/theme';
 import { TileGridSkeleton } from '../tiles/TileGridSkeleton';
 
+export function LevelPanelBlock() {
+  return <SkeletonBlock height={102} radius={radii.panel} />;
+}
+
 export function GarageSkeleton({ hasLevelPanel }: { hasLevelPanel: boolean }) {
   const header = (
     <View style={styles.header}>
-      {hasLevelPanel && <SkeletonBlock height={102} radius={radii.panel} />}
+      {hasLevelPanel && <LevelPanelBlock />}
       <SkeletonBlock width={140} height={22} />
     </View>
   );

@@ -5,7 +5,11 @@ import { formatNumber } from '../../ui/formatting';
 import { Panel } from '../../ui/Panel';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { LevelGauge } from './LevelGauge';
+
+/** Below this text-scaled width, the counts do not fit one line beside the gauge and move under it. */
+const MIN_INLINE_COUNTS_WIDTH = 375;
 
 interface LevelPanelProps {
   hp: number;
@@ -18,41 +22,52 @@ interface LevelPanelProps {
 export function LevelPanel({ hp, counts, accessory }: LevelPanelProps) {
   const { level, hpToNextLevel, fraction } = calculateLevelProgress(hp);
   const nonZeroCounts = counts.filter(({ count }) => count > 0);
+  const areCountsBelow = useTextScaledWidth() < MIN_INLINE_COUNTS_WIDTH && nonZeroCounts.length > 0;
+  const countsRow = (
+    <View style={styles.countsRow}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.counts}>
+        {nonZeroCounts.length === 0 && 'Every spot earns HP'}
+        {nonZeroCounts.map(({ count, noun }, index) => (
+          <Fragment key={noun}>
+            {index > 0 && ' · '}
+            <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+              {formatNumber(count)}
+            </Text>{' '}
+            {count === 1 ? noun : `${noun}s`}
+          </Fragment>
+        ))}
+      </Text>
+      {accessory}
+    </View>
+  );
   return (
     <Panel style={styles.panel}>
-      <LevelGauge hp={hp} />
-      <View style={styles.details}>
-        <View style={styles.hpRow}>
-          <Text variant="figure">
-            {formatNumber(hp)}{' '}
-            <Text variant="tileTitle" color="accentText" maxFontSizeMultiplier={1.4}>
-              HP
+      <View style={styles.gaugeRow}>
+        <LevelGauge hp={hp} />
+        <View style={styles.details}>
+          <View style={styles.hpRow}>
+            <Text variant="figure">
+              {formatNumber(hp)}{' '}
+              <Text variant="tileTitle" color="accentText" maxFontSizeMultiplier={1.4}>
+                HP
+              </Text>
             </Text>
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {formatNumber(hpToNextLevel)} to level {level + 1}
-          </Text>
-        </View>
-        <ProgressBar fraction={fraction} />
-        <View style={styles.countsRow}>
-          <Text variant="caption" color="textSecondary" style={styles.counts}>
-            {nonZeroCounts.length === 0 && 'Every spot earns HP'}
-            {nonZeroCounts.map(({ count, noun }, index) => (
-              <Fragment key={noun}>
-                {index > 0 && ' · '}
-                <Text variant="captionStrong">{formatNumber(count)}</Text> {count === 1 ? noun : `${noun}s`}
-              </Fragment>
-            ))}
-          </Text>
-          {accessory}
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {formatNumber(hpToNextLevel)} to level {level + 1}
+            </Text>
+          </View>
+          <ProgressBar fraction={fraction} />
+          {!areCountsBelow && countsRow}
         </View>
       </View>
+      {areCountsBelow && countsRow}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  panel: { paddingVertical: 12, gap: 2 },
+  gaugeRow: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   details: { flex: 1, gap: 4 },
   hpRow: {
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { AlphabetIndex } from '../../components/AlphabetIndex';
 import { GarageList } from '../../components/garage/GarageList';
 import { GarageListRow } from '../../components/garage/GarageListRow';
 import { buildBrandSections, type GarageRow } from '../../components/garage/garageRows';
-import { GarageSkeleton } from '../../components/garage/GarageSkeleton';
+import { GarageSkeleton, LevelPanelBlock } from '../../components/garage/GarageSkeleton';
 import { useGarageRows } from '../../components/garage/useGarageRows';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
@@ -61,6 +61,7 @@ export function GarageScreen() {
   const ownRows = useGarageRows(sections, deferredSearchText, listRef);
   const hasIndex = !isOwnView && saved.letters.length > 0;
   const isSearching = searchText !== null;
+  const hasLoadFailed = !garage.data && garage.error !== null;
   const isEmpty = garage.data !== undefined && sections.length === 0;
 
   function scrollToLetter(letter: string): void {
@@ -94,13 +95,14 @@ export function GarageScreen() {
     if (garage.data) return null;
     if (garage.error)
       return <RetryState title="Couldn’t load your garage" error={garage.error} onRetry={garage.refetch} />;
-    return <GarageSkeleton hasLevelPanel={sections.length === 0} />;
+    return <GarageSkeleton hasLevelPanel={false} />;
   }
 
   const header = (
     <View style={[styles.header, hasIndex && styles.besideIndex]}>
       {garage.data && <LeaderboardLevelPanel garage={garage.data} />}
-      {spotPins && bounds && <GarageMapPreview spotPins={spotPins} bounds={bounds} />}
+      {!garage.data && !garage.error && <LevelPanelBlock />}
+      {!hasLoadFailed && spotPins && bounds && <GarageMapPreview spotPins={spotPins} bounds={bounds} />}
       <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />
       {isOwnView && <DraftList />}
     </View>

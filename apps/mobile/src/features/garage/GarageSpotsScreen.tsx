@@ -1,7 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
 import CarFront from 'lucide-react-native/icons/car-front';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import type { ReactElement } from 'react';
 import { getData } from '../../api/apiClient';
+import { getErrorMessage, isNotFoundError } from '../../api/apiError';
 import type { SpotSummary } from '../../api/types';
 import { BackHeader } from '../../components/BackHeader';
 import { splitIntoTileRows } from '../../components/garage/garageRows';
@@ -17,6 +20,8 @@ import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatDate, joinDetails } from '../../ui/formatting';
+import { Notice } from '../../ui/Notice';
+import { TextButton } from '../../ui/TextButton';
 import { BrandGoal } from './goal/BrandGoal';
 
 function renderSpotTile(spot: SpotSummary): ReactElement {
@@ -57,14 +62,21 @@ export function GarageSpotsScreen({ route, navigation }: RootScreenProps<'Garage
       action={{ label: 'Back to the garage', onPress: () => navigation.goBack() }}
     />
   );
+  // Under the goal, the grid's own error state would put Retry below the screen's edge.
+  const hasRetryNotice = modelKey === undefined && !spots.items && spots.error && !isNotFoundError(spots.error);
+  const retryNotice = hasRetryNotice && (
+    <Notice icon={TrafficCone} title="Couldn’t load these spots" message={getErrorMessage(spots.error)}>
+      <TextButton label="Retry" icon={RotateCw} isBusy={spots.isRefreshing} onPress={spots.refresh} />
+    </Notice>
+  );
 
   return (
     <Screen>
       <BackHeader title={title} />
       <SpotGrid
-        query={spots}
+        query={retryNotice ? { ...spots, items: [] } : spots}
         header={header}
-        emptyState={queuedSpots.length === 0 && emptyState}
+        emptyState={retryNotice || (queuedSpots.length === 0 && emptyState)}
         renderTile={renderSpotTile}
       />
     </Screen>

@@ -127,6 +127,18 @@ describe('without a connection', () => {
     expect(await screen.findByText('Add your first spot')).toBeOnTheScreen();
   });
 
+  test('loads the spots of a brand on Retry', async () => {
+    const { network } = await renderGarage([{ modelName: '911' }]);
+    const endFailure = network.respondWith('/spots', 500);
+    await pressButton('Porsche, 1 spot');
+    await screen.findByText('Couldn’t load these spots');
+
+    endFailure();
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Porsche 911' })).toBeOnTheScreen();
+  });
+
   test('discards a draft', async () => {
     await renderOfflineGarage([], { draftFields: { brandId: 'ferrari' } });
 

@@ -55,7 +55,7 @@ export function BrandGoal({ userId, brandId, queuedSpots }: BrandGoalProps) {
 }
 
 const styles = StyleSheet.create({
-  goal: { paddingTop: 4, gap: 10 },
+  goal: { paddingVertical: 4, gap: 10 },
   slots: { marginHorizontal: -SLOT_PADDING, flexDirection: 'row', flexWrap: 'wrap' },
   // Rounded down, so that three cells always fit on a line.
   cell: { width: '33.3%', padding: SLOT_PADDING },

@@ -20,7 +20,7 @@ export function GoalPanel({ brandId, goal }: { brandId: string; goal: Collection
               of {formatCount(totalCount, 'model')}
             </Text>
           </Text>
-          <Text variant="captionStrong" color="accentText">
+          <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.4}>
             {isComplete ? 'Complete' : `${Math.floor((100 * collectedCount) / totalCount)}%`}
           </Text>
         </View>
