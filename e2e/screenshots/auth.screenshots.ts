@@ -28,7 +28,10 @@ test('sign-in', async ({ app, page, captureScreenshot }) => {
 
   await page.getByLabel('Sign-in code').fill('48');
   await captureScreenshot('signInCode.default');
+  const releaseVerification = app.holdRoute('POST /v1/auth/email/verify');
   await page.getByLabel('Sign-in code').fill('480000');
+  await captureScreenshot('signInCode.submitting');
+  releaseVerification();
   await expect(page.getByText(/wrong or has expired/)).toBeVisible();
   await captureScreenshot('signInCode.invalid');
 });
@@ -42,10 +45,24 @@ test('onboarding', async ({ app, page, api, captureScreenshot }) => {
   await expect(page.getByText('That handle is taken.')).toBeVisible();
   await captureScreenshot('onboarding.handleTaken');
 
+  await page.getByLabel('Handle').fill('new_spotter');
+  await app.goOffline();
+  await page.getByRole('button', { name: 'Open my garage' }).click();
+  await expect(page.getByText(/^No connection/)).toBeVisible();
+  await captureScreenshot('onboarding.offline');
+  await app.goOnline();
+
   await page.getByRole('button', { name: /^Country/ }).click();
   await captureScreenshot('countryPicker.default');
   await page.getByLabel('Search countries').fill('atlantis');
   await captureScreenshot('countryPicker.noMatch');
+});
+
+test('account loading', async ({ app, page, demo, captureScreenshot }) => {
+  app.holdRoute('GET /v1/me');
+  await app.open({ user: demo.mainUser });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreenshot('accountLoading.loading');
 });
 
 test('account that cannot be loaded', async ({ app, page, demo, captureScreenshot }) => {

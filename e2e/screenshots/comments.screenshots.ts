@@ -50,6 +50,11 @@ test('likes and comments', async ({ app, page, demo, postComment, openSpot, capt
   await page.getByRole('button', { name: 'Post comment' }).click();
   await expect(page.getByText(/^Couldn’t post your comment/)).toBeVisible();
   await captureScreenshot('comments.offline');
+
+  await app.goOnline();
+  app.holdRoute('POST /v1/spots/:spotId/comments');
+  await page.getByRole('button', { name: 'Post comment' }).click();
+  await captureScreenshot('comments.posting');
 });
 
 test('comments loading, failed and empty', async ({ app, page, openSpot, captureScreenshot }) => {

@@ -15,10 +15,7 @@ test('plate lookup', async ({ app, page, demo, captureScreenshot }) => {
   await getButton(page, 'Photo 2').waitFor();
   await captureScreenshot('plateLookup.empty');
 
-  const releaseRequest = app.holdRoute('GET /v1/plates/:plate');
   await lookUpPlate(page, '12abc3');
-  await captureScreenshot('plateLookup.lookingUp');
-  releaseRequest();
   await getButton(page, 'Clear lookup').waitFor();
   await captureScreenshot('plateLookup.found');
 
@@ -40,6 +37,12 @@ test('plate lookup', async ({ app, page, demo, captureScreenshot }) => {
   await getButton(page, 'Plate Lookup').click();
   await getButton(page, 'Replace mine').waitFor();
   await captureScreenshot('plateLookup.conflict');
+
+  // Last, because the held request can reach the app's timeout during the capture.
+  await getButton(page, 'Clear lookup').click();
+  app.holdRoute('GET /v1/plates/:plate');
+  await lookUpPlate(page, '12abc3');
+  await captureScreenshot('plateLookup.lookingUp');
 });
 
 test('reading a plate, and Seen before', async ({ app, page, demo, captureScreenshot }) => {

@@ -1,12 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { GarageSkeleton } from '../../components/garage/GarageSkeleton';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../services/ServicesContext';
 import { useMe } from '../../services/session/sessionHooks';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { SkeletonBlock } from '../../ui/Skeleton';
 import { TextButton } from '../../ui/TextButton';
-import { radii, spacing } from '../../ui/theme';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { spacing } from '../../ui/theme';
 
 /** Shown to a signed-in user whose profile is neither cached nor loaded yet. */
 export function AccountLoadingScreen() {
@@ -15,11 +16,10 @@ export function AccountLoadingScreen() {
   if (!me.error) {
     return (
       <Screen>
-        <Skeleton style={styles.skeleton}>
+        <View style={styles.skeleton}>
           <SkeletonBlock width={120} height={36} />
-          <SkeletonBlock height={100} radius={radii.panel} />
-          <SkeletonBlock height={220} radius={radii.panel} />
-        </Skeleton>
+          <GarageSkeleton hasLevelPanel />
+        </View>
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LENGTH, signInCodeSchema } from '@carspotting/domain/accou
 import { useMutation } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getData } from '../../api/apiClient';
 import { getErrorMessage } from '../../api/apiError';
@@ -67,14 +67,37 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
         <Text role="heading" variant="title">
           Check your inbox
         </Text>
-        <Text color="textSecondary" aria-live="polite">
-          We sent {resendCode.isSuccess ? 'a new' : 'a'} {SIGN_IN_CODE_LENGTH}-digit code to{' '}
-          <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
-        </Text>
+        <View accessible aria-live="polite" style={styles.recipient}>
+          <Text color="textSecondary">
+            We sent {resendCode.isSuccess ? 'a new' : 'a'} {SIGN_IN_CODE_LENGTH}-digit code to
+          </Text>
+          <Text variant="navigationTitle">{email}</Text>
+        </View>
         <CodeField code={code} isInvalid={errorMessage !== undefined} onChangeCode={changeCode} />
         <ErrorText message={errorMessage} />
-        <TextButton label="Send a new code" isBusy={resendCode.isPending} onPress={requestNewCode} />
+        <View style={styles.resendRow}>
+          <Text variant="caption" color="textSecondary">
+            It works for 10 minutes.
+          </Text>
+          <TextButton
+            label="Send a new code"
+            variant="captionStrong"
+            isBusy={resendCode.isPending}
+            onPress={requestNewCode}
+          />
+        </View>
       </FormLayout>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  recipient: { marginBottom: 8, gap: 2 },
+  resendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

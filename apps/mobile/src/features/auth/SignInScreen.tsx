@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/apiError';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { FormLayout } from '../../ui/FormLayout';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -22,28 +23,26 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const insets = useSafeAreaInsets();
   const sendCode = useSendSignInCode();
   const [emailText, setEmailText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [emailError, setEmailError] = useState<string>();
 
   function submitEmail(): void {
     if (sendCode.isPending) return;
     const { data: email, error } = emailSchema.safeParse(emailText);
-    setErrorMessage(error?.issues[0]?.message);
+    setEmailError(error?.issues[0]?.message);
     if (!email) return;
-    sendCode.mutate(email, {
-      onSuccess: () => navigation.navigate('SignInCode', { email }),
-      onError: (requestError) => setErrorMessage(getErrorMessage(requestError)),
-    });
+    sendCode.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) });
   }
 
   const footer = (
     <>
+      <ErrorText message={sendCode.error && getErrorMessage(sendCode.error)} />
       <Button label="Send me a code" isBusy={sendCode.isPending} onPress={submitEmail} />
       <AppleSignInButton />
       <Touchable role="link" onPress={() => navigation.navigate('CommunityRules')} style={styles.rulesLink}>
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
           By continuing you accept the{' '}
           <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
-            community rules
+            community{'\u00A0'}rules
           </Text>
           .
         </Text>
@@ -69,7 +68,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           placeholder="Email address"
           icon={Mail}
           value={emailText}
-          error={errorMessage}
+          error={emailError}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -77,7 +76,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           returnKeyType="send"
           onChangeText={(text) => {
             setEmailText(text);
-            setErrorMessage(undefined);
+            setEmailError(undefined);
+            if (sendCode.isError) sendCode.reset();
           }}
           onSubmitEditing={submitEmail}
         />

@@ -18,7 +18,7 @@ import type { Comment } from '../../services/comments/comments';
 import { useComments } from '../../services/comments/useComments';
 import { useSpot } from '../../services/spots/useSpot';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatCount, joinDetails } from '../../ui/formatting';
+import { formatCount } from '../../ui/formatting';
 import { createStylesHook } from '../../ui/theme';
 import { CommentComposer } from './CommentComposer';
 
@@ -38,20 +38,13 @@ export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'
 
   const header = spot && (
     <View style={styles.header}>
-      <SpotRow
-        spot={spot}
-        caption={joinDetails([
-          `@${spot.ownerHandle}`,
-          spot.commentCount > 0 && formatCount(spot.commentCount, 'comment'),
-        ])}
-        onPress={openSpot}
-      />
+      <SpotRow spot={spot} caption={`@${spot.ownerHandle}`} onPress={openSpot} />
     </View>
   );
 
   return (
     <Screen>
-      <BackHeader title="Comments" />
+      <BackHeader title={spot?.commentCount ? formatCount(spot.commentCount, 'comment') : 'Comments'} />
       {isNotFoundError(comments.error) ? (
         <NotAvailableState />
       ) : (

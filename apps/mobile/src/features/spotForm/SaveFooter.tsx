@@ -6,6 +6,7 @@ import { validateDraft, type DraftErrors } from '../../services/drafts/draftConv
 import { useMe } from '../../services/session/sessionHooks';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { useSpotField, useSpotForm, useSpotFormValue } from './spotFormStore';
 import type { SpotSave } from './useSpotSave';
 
@@ -24,6 +25,8 @@ const FIELD_LABELS: Record<keyof DraftErrors, string> = {
 };
 
 const AUTOSAVE_FAILURE_MESSAGE = 'Your draft couldn’t be saved on this phone. Is its storage full?';
+/** Below this text-scaled width, `Pick brand and save` wraps beside the HP. */
+const MIN_LONG_LABEL_WITH_DETAIL_WIDTH = 310;
 
 /** Names the invalid fields, which can be scrolled out of view. */
 function describeErrors(errors: DraftErrors): string | null {
@@ -46,10 +49,12 @@ export function SaveFooter({ save, hasAutosaveFailed }: { save: SpotSave; hasAut
   const isSavePending = useRef(false);
   const progressText = save.uploadProgress === null ? undefined : `${Math.round(save.uploadProgress * 100)}%`;
   const detail = isNewSpot ? `+${HP_PER_SPOT + calculateExtraPhotoHp(photoCount)} HP` : progressText;
+  const needsBrand = photoCount > 0 && brandId === null;
+  const hasRoomForDetail = useTextScaledWidth() >= MIN_LONG_LABEL_WITH_DETAIL_WIDTH || !needsBrand;
 
   function getLabel(): string {
     if (isImporting) return isPlateCoverEnabled ? 'Covering plates…' : 'Adding photos…';
-    if (photoCount > 0 && brandId === null) return 'Pick brand and save';
+    if (needsBrand) return 'Pick brand and save';
     return isNewSpot ? 'Save spot' : 'Save changes';
   }
 
@@ -75,7 +80,7 @@ export function SaveFooter({ save, hasAutosaveFailed }: { save: SpotSave; hasAut
       <ErrorText message={errorSummary ?? save.errorMessage ?? (hasAutosaveFailed ? AUTOSAVE_FAILURE_MESSAGE : null)} />
       <Button
         label={getLabel()}
-        detail={isImporting ? undefined : detail}
+        detail={hasRoomForDetail && !isImporting ? detail : undefined}
         isBusy={save.isSaving || isImporting}
         onPress={requestSave}
       />

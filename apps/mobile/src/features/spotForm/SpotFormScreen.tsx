@@ -50,7 +50,7 @@ function PublishedSpotForm({ spotId }: { spotId: string }) {
     return <SpotForm mode="published" initialDraft={convertSpotToDraft(spot)} remotePhotos={spot.photos} />;
   }
   if (spot || isNotFoundError(error)) return <NotAvailableState />;
-  if (error) return <RetryState error={error} onRetry={refetch} />;
+  if (error) return <RetryState title="Couldn’t load this spot" error={error} onRetry={refetch} />;
   return (
     <Skeleton style={styles.skeleton}>
       {[116, 211, 52, 52].map((height, index) => (

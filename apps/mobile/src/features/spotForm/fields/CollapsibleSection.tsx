@@ -7,6 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii, sizes } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 
 interface CollapsibleSectionProps {
   title: string;
@@ -20,6 +21,7 @@ interface CollapsibleSectionProps {
 
 export function CollapsibleSection({ title, icon, summary, hasError, children }: CollapsibleSectionProps) {
   const styles = useStyles();
+  const isStacked = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   if (hasError && !isExpanded) setIsExpanded(true);
   return (
@@ -31,10 +33,14 @@ export function CollapsibleSection({ title, icon, summary, hasError, children }:
         style={styles.header}
       >
         <Icon icon={icon} />
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary" align="right" numberOfLines={1} style={styles.summary}>
-          {isExpanded ? '' : summary}
-        </Text>
+        <View style={isStacked ? styles.stackedTexts : styles.inlineTexts}>
+          <Text variant="bodyStrong">{title}</Text>
+          {!isExpanded && (
+            <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 2 : 1} style={styles.summary}>
+              {summary}
+            </Text>
+          )}
+        </View>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="textSecondary" />
       </Touchable>
       {isExpanded && <View style={styles.content}>{children}</View>}
@@ -45,6 +51,8 @@ export function CollapsibleSection({ title, icon, summary, hasError, children }:
 const useStyles = createStylesHook(({ colors }) => ({
   panel: { paddingHorizontal: 14, borderRadius: radii.panel, backgroundColor: colors.surface },
   header: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  summary: { flex: 1 },
+  inlineTexts: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 10 },
+  stackedTexts: { flex: 1, paddingVertical: 8 },
+  summary: { flexShrink: 1 },
   content: { paddingTop: 4, paddingBottom: 14, gap: 14 },
 }));

@@ -1,11 +1,13 @@
 import { convertKwToHorsepower, parsePower } from '@carspotting/domain/power';
 import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PowerInput, PowerUnitSelector } from '../../../components/carFields/PowerInput';
 import { TrimInput } from '../../../components/carFields/TrimInput';
 import type { SpotDraftFields } from '../../../storage/spotDraft';
 import { joinDetails } from '../../../ui/formatting';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { useSpotField, useSpotForm, useSpotFormValue } from '../spotFormStore';
 import { CollapsibleSection } from './CollapsibleSection';
 import { SpotTextField } from './SpotTextField';
@@ -24,10 +26,10 @@ export function DetailsSection() {
   const hasError = useSpotFormValue(({ errors }) => FIELD_NAMES.some((name) => errors[name]));
   return (
     <CollapsibleSection title="Details" icon={SlidersHorizontal} summary={summary} hasError={hasError}>
-      <View style={styles.row}>
-        <SpotTextField name="year" label="Year" inputMode="numeric" style={styles.column} />
-        <SpotTextField name="colour" label="Colour" style={styles.column} />
-      </View>
+      <FieldPair>
+        <SpotTextField name="year" label="Year" inputMode="numeric" />
+        <SpotTextField name="colour" label="Colour" />
+      </FieldPair>
       <TrimField />
       <PowerFields />
       <SpotTextField
@@ -40,6 +42,18 @@ export function DetailsSection() {
         autoCorrect={false}
       />
     </CollapsibleSection>
+  );
+}
+
+/** Two fields side by side, or one above the other with large text. */
+function FieldPair({ children: [firstField, secondField] }: { children: [ReactElement, ReactElement] }) {
+  const isStacked = useHasLargeText();
+  const fieldStyle = !isStacked && styles.column;
+  return (
+    <View style={isStacked ? styles.stack : styles.row}>
+      <View style={fieldStyle}>{firstField}</View>
+      <View style={fieldStyle}>{secondField}</View>
+    </View>
   );
 }
 
@@ -65,7 +79,6 @@ function PowerField({ name, label }: { name: 'powerCombustionKw' | 'powerElectri
       kwText={useSpotField(name)}
       error={useSpotFormValue(({ errors }) => errors[name])}
       onChangeKwText={(kwText) => form.updateFields({ [name]: kwText })}
-      style={styles.column}
     />
   );
 }
@@ -73,10 +86,10 @@ function PowerField({ name, label }: { name: 'powerCombustionKw' | 'powerElectri
 function PowerFields() {
   return (
     <View style={styles.group}>
-      <View style={styles.row}>
+      <FieldPair>
         <PowerField name="powerCombustionKw" label="Engine power" />
         <PowerField name="powerElectricKw" label="Electric power" />
-      </View>
+      </FieldPair>
       <PowerUnitSelector />
     </View>
   );
@@ -84,6 +97,7 @@ function PowerFields() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
+  stack: { gap: 14 },
   column: { flex: 1 },
   group: { gap: 4 },
 });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FirstLineAdornment } from '../../../ui/FirstLineAdornment';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme';
@@ -22,7 +23,9 @@ export function StatusLine({ icon, iconColor = 'textSecondary', textColor, text,
   return (
     <View style={styles.line}>
       <View aria-live="polite" style={[styles.message, { minWidth }]}>
-        <Icon icon={icon} size={16} color={iconColor} />
+        <FirstLineAdornment variant="caption">
+          <Icon icon={icon} size={16} color={iconColor} />
+        </FirstLineAdornment>
         <View style={styles.texts}>
           <Text variant="caption" color={textColor}>
             {text}
@@ -41,6 +44,6 @@ export function StatusLine({ icon, iconColor = 'textSecondary', textColor, text,
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  message: { flex: 1, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  message: { flex: 1, paddingVertical: 6, flexDirection: 'row', gap: 8 },
   texts: { flex: 1 },
 });
