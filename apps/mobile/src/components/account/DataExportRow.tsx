@@ -4,7 +4,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../services/ServicesContext';
 import { useAuthHeaders } from '../../services/session/sessionHooks';
 import { Button } from '../../ui/Button';
@@ -50,23 +49,29 @@ export function DataExportRow() {
     setIsSheetVisible(true);
   }
 
+  const footer = (
+    <>
+      <ErrorText message={download.isError ? FAILURE_MESSAGE : null} />
+      <Button
+        icon={Download}
+        label={download.isPending ? 'Downloading…' : 'Download ZIP file'}
+        isBusy={download.isPending}
+        onPress={() => download.mutate()}
+      />
+    </>
+  );
+
   return (
     <>
       <ListRow icon={Download} title="Export your data" onPress={openSheet} />
-      <Sheet isVisible={isSheetVisible} title="Export your data" onRequestClose={() => setIsSheetVisible(false)}>
-        <View style={styles.content}>
-          <ExplanationList explanations={EXPLANATIONS} />
-          <ErrorText message={download.isError ? FAILURE_MESSAGE : null} />
-          <Button
-            icon={Download}
-            label={download.isPending ? 'Downloading…' : 'Download ZIP file'}
-            isBusy={download.isPending}
-            onPress={() => download.mutate()}
-          />
-        </View>
+      <Sheet
+        isVisible={isSheetVisible}
+        title="Export your data"
+        footer={footer}
+        onRequestClose={() => setIsSheetVisible(false)}
+      >
+        <ExplanationList explanations={EXPLANATIONS} />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: 8 } });

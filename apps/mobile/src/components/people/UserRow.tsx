@@ -35,6 +35,11 @@ interface UserRowProps {
   children?: ReactNode;
 }
 
+/** Returns true when a `UserRow` with two controls gives them a line of their own. */
+export function useShouldStackControlPair(): boolean {
+  return useTextScaledWidth() < MIN_INLINE_WIDTH_WITH_TWO_CONTROLS;
+}
+
 function describeUser({ level, isPrivate }: RowUser): string | null {
   if (typeof level === 'number') return `Level ${level}`;
   return isPrivate ? 'Private account' : null;
@@ -83,7 +88,14 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
   stackedRow: { flexWrap: 'wrap', rowGap: 4 },
   stackedIdentity: { flexBasis: '100%' },
-  controlLine: { paddingLeft: sizes.touchTarget + AVATAR_GAP, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  controlLine: {
+    flexBasis: '100%',
+    flexWrap: 'wrap',
+    paddingLeft: sizes.touchTarget + AVATAR_GAP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },
   texts: { flex: 1 },
   description: { flexDirection: 'row', alignItems: 'center', gap: 4 },

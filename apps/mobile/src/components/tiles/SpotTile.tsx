@@ -29,12 +29,14 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
   const navigation = useAppNavigation();
   const likeDescription = useLikeDescription(spot);
   const hasInlineLikes = useTextScaledWidth() >= MIN_INLINE_LIKES_WIDTH;
+  // The Hidden badge takes the photo's bottom edge.
+  const hasLikesOnPhoto = !hasInlineLikes && !spot.hidden;
   return (
     <PhotoTile
       photo={
         <>
           <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={StyleSheet.absoluteFill} />
-          {!hasInlineLikes && <LikeCount spot={spot} isOnPhoto style={styles.likesOnPhoto} />}
+          {hasLikesOnPhoto && <LikeCount spot={spot} isOnPhoto style={styles.likesOnPhoto} />}
         </>
       }
       brandName={spot.brandName}

@@ -5,7 +5,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { PagedList } from '../../components/PagedList';
 import { FollowButton } from '../../components/people/FollowButton';
 import { UserListSkeleton } from '../../components/people/UserListSkeleton';
-import { UserRow } from '../../components/people/UserRow';
+import { UserRow, useShouldStackControlPair } from '../../components/people/UserRow';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { peopleQueryKeys, type ListedUser } from '../../services/people/peopleQueries';
@@ -27,6 +27,7 @@ export function FollowListScreen({ route, navigation }: RootScreenProps<'FollowL
   const api = useApi();
   const isOwn = useViewerId() === userId;
   const canRemove = isOwn && listName === 'followers';
+  const isPairStacked = useShouldStackControlPair() && canRemove;
   const users = usePagedQuery(
     peopleQueryKeys.followList(userId, listName),
     (cursor) => getData(api.GET(`/v1/users/{userId}/${listName}`, { params: { path: { userId }, query: { cursor } } })),
@@ -36,8 +37,8 @@ export function FollowListScreen({ route, navigation }: RootScreenProps<'FollowL
   function renderUser(user: ListedUser): ReactElement {
     return (
       <UserRow user={user} hasTwoControls={canRemove}>
-        <FollowButton user={user} followStatus={user.followStatus} />
-        {canRemove && <RemoveFollowerButton key={user.id} follower={user} />}
+        <FollowButton user={user} followStatus={user.followStatus} style={isPairStacked && styles.stackedButton} />
+        {canRemove && <RemoveFollowerButton key={user.id} isFullWidth={isPairStacked} follower={user} />}
       </UserRow>
     );
   }
@@ -63,4 +64,7 @@ export function FollowListScreen({ route, navigation }: RootScreenProps<'FollowL
   );
 }
 
-const styles = StyleSheet.create({ segments: { paddingHorizontal: spacing.screenMargin, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  stackedButton: { flexGrow: 1 },
+  segments: { paddingHorizontal: spacing.screenMargin, paddingBottom: 8 },
+});

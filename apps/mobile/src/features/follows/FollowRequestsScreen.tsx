@@ -1,21 +1,21 @@
 import Share from 'lucide-react-native/icons/share';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
-import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { PagedList } from '../../components/PagedList';
 import { FollowRequestButtons } from '../../components/people/FollowRequestButtons';
 import { UserListSkeleton } from '../../components/people/UserListSkeleton';
-import { UserRow } from '../../components/people/UserRow';
+import { UserRow, useShouldStackControlPair } from '../../components/people/UserRow';
 import { useShareProfile } from '../../components/people/useShareProfile';
 import { Screen } from '../../components/Screen';
 import type { ListedUser } from '../../services/people/peopleQueries';
 import { useFollowRequests } from '../../services/people/useFollowRequests';
 import { EmptyState } from '../../ui/EmptyState';
 
-function renderRequest(user: ListedUser): ReactElement {
+function RequestRow({ user }: { user: ListedUser }) {
+  const isStacked = useShouldStackControlPair();
   return (
     <UserRow hasTwoControls user={user}>
-      <FollowRequestButtons key={user.id} user={user} />
+      <FollowRequestButtons key={user.id} isFullWidth={isStacked} user={user} />
     </UserRow>
   );
 }
@@ -34,7 +34,12 @@ export function FollowRequestsScreen() {
   return (
     <Screen>
       <BackHeader title="Follow requests" />
-      <PagedList query={requests} renderItem={renderRequest} skeleton={<UserListSkeleton />} emptyState={emptyState} />
+      <PagedList
+        query={requests}
+        renderItem={(user) => <RequestRow user={user} />}
+        skeleton={<UserListSkeleton />}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

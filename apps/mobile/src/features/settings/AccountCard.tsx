@@ -16,7 +16,7 @@ export function AccountCard({ me, onPress }: { me: Me; onPress: () => void }) {
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
             @{me.handle}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {me.email ?? 'Signed in with Apple'}
           </Text>
           <Text variant="captionStrong" color="accentText">
