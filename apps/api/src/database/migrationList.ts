@@ -12,6 +12,7 @@ import { ownerStateMigration } from './migrations/0011-owner-state';
 import { collectionIndexesMigration } from './migrations/0012-collection-indexes';
 import { weeklySearchIndexMigration } from './migrations/0013-weekly-search-index';
 import { modelCountryIndexMigration } from './migrations/0014-model-country-index';
+import { deletedAccountsMigration } from './migrations/0015-deleted-accounts';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -29,4 +30,5 @@ export const migrationScripts: Record<string, string> = {
   '0012-collection-indexes': collectionIndexesMigration,
   '0013-weekly-search-index': weeklySearchIndexMigration,
   '0014-model-country-index': modelCountryIndexMigration,
+  '0015-deleted-accounts': deletedAccountsMigration,
 };

@@ -2,6 +2,7 @@ import type { UserRole } from '@carspotting/domain/account';
 import { prepareQuery, type QueryParameters } from '../database/preparedQuery';
 import type { ApiDependencies } from '../dependencies';
 import { signToken, verifyToken } from './signedTokens';
+import { isAccountDeleted } from './users/deletedAccounts';
 
 const SESSION_AUDIENCE = 'session';
 
@@ -45,12 +46,5 @@ export async function findSession(dependencies: ApiDependencies, token: string):
 /** Whether `token` was issued to an account that has since been deleted. */
 export async function isTokenOfDeletedAccount(dependencies: ApiDependencies, token: string): Promise<boolean> {
   const payload = verifyToken<{ sub: string }>(dependencies, SESSION_AUDIENCE, token);
-  if (!payload) return false;
-  const user = await dependencies.db
-    .selectFrom('user')
-    .select('id')
-    .where('id', '=', payload.sub)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  return !user;
+  return payload !== undefined && isAccountDeleted(dependencies.db, payload.sub);
 }

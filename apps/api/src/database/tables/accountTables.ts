@@ -83,6 +83,8 @@ export interface PrivacyZoneTable {
 
 export interface AccountTables {
   user: UserTable;
+  /** The SHA-256 of the id of each deleted account. */
+  deletedAccount: { idHash: Buffer };
   session: SessionTable;
   signInCode: SignInCodeTable;
   appleAccount: AppleAccountTable;

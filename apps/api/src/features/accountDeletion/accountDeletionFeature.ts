@@ -3,6 +3,7 @@ import { runTransaction, type DatabaseTransaction } from '../../database/databas
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { enqueueJob } from '../../services/jobs';
+import { recordAccountDeletion } from '../../services/users/deletedAccounts';
 import { eraseDeletedAccounts } from './accountErasure';
 import { listAppleAuthorizations, revokeAppleAuthorization } from './appleRevocation';
 
@@ -24,6 +25,7 @@ async function markAccountDeleted(transaction: DatabaseTransaction, userId: stri
     .where('id', '=', userId)
     .returning('email')
     .executeTakeFirst();
+  await recordAccountDeletion(transaction, userId);
   await transaction.deleteFrom('session').where('userId', '=', userId).execute();
   if (user?.email) await transaction.deleteFrom('signInCode').where('email', '=', user.email).execute();
   await enqueueJob(transaction, ERASURE_TASK_NAME, {});
