@@ -1,5 +1,6 @@
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { ApiDependencies } from './dependencies';
 import { apiFeatures } from './featureList';
 import type { ApiServer } from './http/apiServer';
@@ -17,6 +18,11 @@ function registerRequestLogging(server: ApiServer): void {
   });
 }
 
+/** Parsing drops undeclared fields. The type provider's serializer encodes instead, which takes twice as long. */
+function compileSerializer({ schema }: { schema: ZodType }): (body: unknown) => string {
+  return (body) => JSON.stringify(schema.parse(body));
+}
+
 /** Creates the HTTP server. The hooks and plugins that `configureServer` adds run before authentication. */
 export function createServer(dependencies: ApiDependencies, configureServer?: (server: ApiServer) => void): ApiServer {
   const server = Fastify({
@@ -27,7 +33,7 @@ export function createServer(dependencies: ApiDependencies, configureServer?: (s
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
     throw new NotFoundError(`No ${request.method} route matches this path`);
