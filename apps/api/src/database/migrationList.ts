@@ -13,6 +13,7 @@ import { collectionIndexesMigration } from './migrations/0012-collection-indexes
 import { weeklySearchIndexMigration } from './migrations/0013-weekly-search-index';
 import { modelCountryIndexMigration } from './migrations/0014-model-country-index';
 import { deletedAccountsMigration } from './migrations/0015-deleted-accounts';
+import { relistedSearchWordsMigration } from './migrations/0016-relisted-search-words';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrationScripts: Record<string, string> = {
   '0013-weekly-search-index': weeklySearchIndexMigration,
   '0014-model-country-index': modelCountryIndexMigration,
   '0015-deleted-accounts': deletedAccountsMigration,
+  '0016-relisted-search-words': relistedSearchWordsMigration,
 };

@@ -4,7 +4,9 @@ import { runTransaction, type Database, type DatabaseTransaction } from '../../d
 import type { ApiDependencies } from '../../dependencies';
 import { eraseDecisionReasons } from '../../services/moderation/decisionLog';
 import { buildAvatarKeyPrefix } from '../../services/photos/mediaKeys';
+import { buildWeekTable, WEEKLY_SEARCH_VECTOR } from '../../services/search/weeklySearchIndex';
 import { deleteSpot } from '../../services/spots/spotWrites';
+import { LISTED_CANDIDATE_FILTER } from '../../services/visibility';
 import { listAppleAuthorizations, revokeAppleAuthorization } from './appleRevocation';
 
 const LIKES_PER_TRANSACTION = 100;
@@ -22,12 +24,19 @@ async function listSpotIds(db: Database, userId: string): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Deletes the search suggestions, such as tags, that no other spot has. */
+/** Deletes the search suggestions, such as tags, that no other listed spot has. */
 async function deleteSearchWords(transaction: DatabaseTransaction, spotId: string): Promise<void> {
   await sql`
     delete from "searchWord"
-    where word in (select unnest(tsvector_to_array("searchVector")) from spot where id = ${spotId})
-      and not exists (select from spot where "searchVector" @@ quote_literal(word)::tsquery and id <> ${spotId})
+    where word = any((select tsvector_to_array("searchVector") from spot where id = ${spotId})::text[])
+      and not exists (
+        select from ${buildWeekTable()}, lateral (
+          select from spot
+          where ${WEEKLY_SEARCH_VECTOR} @@ quote_literal(week.number || '_' || word)::tsquery
+            and ${LISTED_CANDIDATE_FILTER} and id <> ${spotId}
+          offset 0
+        ) as other_spot
+      )
   `.execute(transaction);
 }
 

@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import type { QueryParameters } from '../../database/preparedQuery';
 import { buildOpaqueText } from '../../database/preparedStatements';
-import { LISTED_CANDIDATE_FILTER } from '../../services/visibility';
+import { buildWeekTable, WEEKLY_SEARCH_VECTOR } from '../../services/search/weeklySearchIndex';
 import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 import type { ColumnFilters, SearchBounds } from './searchFilters';
 import { formatTextQuery, type SearchTerm } from './searchTerms';
@@ -50,32 +50,21 @@ function selectNewestMatches(db: Database, { viewerId, textQuery }: QueryParamet
   )`;
 }
 
-/** The table `week` counts down from the week of the first spot after the cursor to that of the oldest spot. */
-function buildWeekTable(bounds: SearchBounds) {
-  const isAfterCursor = bounds.buildCursorFilter('spot.createdAt', 'spot.id');
-  return sql`generate_series(
-    (select get_week_number(max("createdAt")) from spot where ${LISTED_CANDIDATE_FILTER} and ${isAfterCursor}),
-    (select get_week_number(min("createdAt")) from spot where ${LISTED_CANDIDATE_FILTER}),
-    -1
-  ) with ordinality as week (number, ordinal)`;
-}
-
 /** Selects a page of matches. The index `spot_listed_search` returns them unordered, so this sorts a week at a time. */
 function selectWeeklyMatches(
   db: Database,
   { viewerId, weeklyQuery }: QueryParameters<TextValues>,
   bounds: SearchBounds,
 ) {
-  const isMatchInWeek = sql<SqlBool>`build_weekly_search_vector(
-    spot."createdAt", spot."searchVector", spot."brandId", spot."modelKey", spot."publicCountryCode"
-  ) @@ replace(${buildOpaqueText(weeklyQuery)}, ${sql.lit(WEEK_PLACEHOLDER)}, week.number::text)::tsquery`;
+  const weekTable = buildWeekTable(bounds.buildCursorFilter('spot.createdAt', 'spot.id'));
+  const queryText = sql`replace(${buildOpaqueText(weeklyQuery)}, ${sql.lit(WEEK_PLACEHOLDER)}, week.number::text)`;
   // The offset keeps the outer conditions out of this scan, so that the planner can choose no other index.
   const matchesInWeek = selectVisibleSpotKeys(db, viewerId, 'listed')
     .select(['spot.id', 'spot.createdAt', 'spot.brandId', 'spot.modelKey', 'spot.publicCountryCode'])
-    .where(isMatchInWeek)
+    .where(sql<SqlBool>`${WEEKLY_SEARCH_VECTOR} @@ ${queryText}::tsquery`)
     .offset(sql.lit(0));
   return sql`(
-    select spot.id from ${buildWeekTable(bounds)}, lateral ${matchesInWeek} as spot
+    select spot.id from ${weekTable}, lateral ${matchesInWeek} as spot
     where ${bounds.isInRange}
     order by week.ordinal, spot."createdAt" desc, spot.id desc limit ${bounds.rowLimit}
   )`;
