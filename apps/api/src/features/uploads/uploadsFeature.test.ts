@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { createSolidImage } from '../../../test/imageHelpers';
 import { createTestJpeg } from '../../../test/spotFactories';
+import { createLogger } from '../../logger';
 import { DAY_MS, HOUR_MS } from '../../services/rateLimit';
 import { deleteAbandonedUploads } from './uploadCleanup';
 
@@ -237,7 +238,7 @@ test('keeps a photo that is sent again before its pending deletion runs', async 
 });
 
 test('deletes the file of an upload whose transaction failed', async () => {
-  const { api, putFile } = await setUpUpload();
+  const { api, putFile } = await setUpUpload({ dependencies: { logger: createLogger('silent') } });
   await api.pool.query('alter table upload add check (false)');
   await putFile(await createTestJpeg());
   expect(api.mediaStore.files.size).toBe(1);
