@@ -14,6 +14,7 @@ import { weeklySearchIndexMigration } from './migrations/0013-weekly-search-inde
 import { modelCountryIndexMigration } from './migrations/0014-model-country-index';
 import { deletedAccountsMigration } from './migrations/0015-deleted-accounts';
 import { relistedSearchWordsMigration } from './migrations/0016-relisted-search-words';
+import { feedIndexMigration } from './migrations/0017-feed-index';
 
 /** SQL scripts by name; they run in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrationScripts: Record<string, string> = {
   '0014-model-country-index': modelCountryIndexMigration,
   '0015-deleted-accounts': deletedAccountsMigration,
   '0016-relisted-search-words': relistedSearchWordsMigration,
+  '0017-feed-index': feedIndexMigration,
 };
