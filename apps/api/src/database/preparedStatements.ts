@@ -5,7 +5,7 @@ const MARKER_TEXT = '/* prepared */';
 
 /**
  * At the end of a statement, makes each connection parse and plan it once instead of on every call. Use it only where
- * the text is constant and one plan suits all parameter values, so never for a text search or a viewport.
+ * the text is constant and one plan suits all parameter values, so never where the best index depends on them.
  */
 export const PREPARED_STATEMENT = sql.raw(MARKER_TEXT);
 
