@@ -19,7 +19,6 @@ function renderSpecifications(spot: Spot): Markup {
     ['Engine', spot.powerCombustionKw && formatPower(spot.powerCombustionKw)],
     ['Electric', spot.powerElectricKw && formatPower(spot.powerElectricKw)],
     ['Year', spot.year],
-    ['Colour', spot.colour],
   ].filter(([, value]) => value);
   const items = specifications.map(
     ([label, value]) =>
@@ -62,7 +61,8 @@ export function buildSpotPage(publicUrl: string, spot: Spot, card: Card | undefi
             >
           </p>
           <h1>${title}</h1>
-          <p class="secondary">Spotted by <a href="/users/${spot.ownerId}">@${spot.ownerHandle}</a> · ${sighting}</p>
+          <p class="secondary">Spotted by <a href="/users/${spot.ownerId}">@${spot.ownerHandle}</a></p>
+          <p class="secondary">${[sighting, spot.colour].filter(Boolean).join(' · ')}</p>
         </div>
         ${renderOpenInAppButton(`spots/${spot.id}`)} ${renderSpecifications(spot)}
         ${spot.caption && html`<p class="caption">${spot.caption}</p>`} ${card && renderReasons(card)}

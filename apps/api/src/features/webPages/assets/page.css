@@ -144,6 +144,9 @@ a {
   text-decoration: none;
   cursor: pointer;
 }
+.button:hover {
+  filter: brightness(1.06);
+}
 .button:active {
   opacity: 0.65;
 }
@@ -157,6 +160,9 @@ a {
 .details {
   display: grid;
   gap: 14px;
+}
+.details h1 {
+  margin-bottom: 6px;
 }
 .overline {
   display: flex;
@@ -186,7 +192,7 @@ a {
   display: grid;
   gap: 6px;
   margin-top: 8px;
-  padding-left: 20px;
+  padding-left: 24px;
   list-style-type: '◆  ';
 }
 
@@ -216,15 +222,23 @@ a {
 
 .cover img,
 .gallery img {
+  max-height: 85vh;
   border-radius: 14px;
   background: var(--surface);
+  object-fit: contain;
 }
 .gallery {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 300px), 1fr));
-  align-items: start;
-  gap: 10px;
+  columns: 340px 2;
+  column-gap: 10px;
   margin-top: 10px;
+}
+.gallery a {
+  display: block;
+  padding-bottom: 10px;
+  break-inside: avoid;
+}
+.gallery a:only-child {
+  column-span: all;
 }
 
 .message {
@@ -237,6 +251,9 @@ a {
 }
 .message .button {
   margin-top: 16px;
+}
+.avatar ~ h1 {
+  font-size: clamp(30px, 9vw, 38px);
 }
 .blank-card {
   margin-bottom: 12px;
