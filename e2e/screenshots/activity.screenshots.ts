@@ -33,6 +33,29 @@ test('activity with notifications', async ({ app, page, api, demo, captureScreen
   await captureScreenshot('activity.offline');
 });
 
+test('activity of every other type', async ({ app, page, api, captureScreenshot }) => {
+  const user = await api.createUser();
+  const actor = await api.createUser({ handle: 'wwwwwwwwmmmmmmmm_911' });
+  await api.followUser({ follower: actor, followee: user });
+  await api.followUser({ follower: user, followee: actor });
+  const correction = { fieldLabel: 'model', valueLabel: 'SLR McLaren Stirling Moss Edition' };
+  const notifications = [
+    { event: { type: 'accountReinstated' } },
+    { event: { type: 'contentRemoved', contentType: 'comment', reason: 'It advertised a shop.' } },
+    { event: { type: 'correctionClosed', outcome: 'expired', ...correction } },
+    { event: { type: 'followAccepted' }, actorId: actor.id },
+    { event: { type: 'follow' }, actorId: actor.id },
+  ] as const;
+  for (const notification of notifications) await notifyUser(api.db, user.id, notification, new Date());
+
+  await app.open({ user, scenario: { pushPermission: 'denied' } });
+  await page.getByRole('tab', { name: /^Activity/ }).click();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await captureScreenshot('activity.pushDenied');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await captureScreenshot('activity.extremes');
+});
+
 test('activity without notifications', async ({ app, page, api, captureScreenshot }) => {
   await app.open({ user: await api.createUser(), scenario: { pushPermission: 'granted' } });
   const restoreList = app.failRoute(LIST_ROUTE, SERVER_ERROR);

@@ -20,7 +20,10 @@ test('lists of corrections', async ({ app, page, demo, captureScreenshot }) => {
   await openCorrections(page);
   await expect(getButton(page, /^Yes · /)).toBeVisible();
   await captureScreenshot('corrections.vote');
+  const releaseVote = app.holdRoute('PUT /v1/corrections/:correctionId/vote');
   await getButton(page, /^Yes · /).click();
+  await captureScreenshot('corrections.voting');
+  releaseVote();
   await expect(page.getByText('You voted yes')).toBeVisible();
   await captureScreenshot('corrections.voted');
   await scrollToCentre(page.getByText(/· Engine power/));
@@ -59,7 +62,10 @@ test('lists without corrections', async ({ app, page, api, demo, captureScreensh
   releaseList();
   await expect(page.getByText('Nothing to vote on')).toBeVisible();
   await captureScreenshot('corrections.empty');
+  const releaseGrid = app.holdRoute('GET /v1/corrections/needs-model');
   await page.getByRole('tab', { name: 'Needs a model' }).click();
+  await captureScreenshot('corrections.needsModelLoading');
+  releaseGrid();
   await captureScreenshot('corrections.needsModelEmpty');
   await page.getByRole('tab', { name: 'Mine' }).click();
   await captureScreenshot('corrections.ownEmpty');
@@ -120,11 +126,20 @@ test('corrections in Activity and for the owner', async ({ app, page, api, demo,
   await app.open({ user: demo.mainUser, scenario: { pushPermission: 'granted' } });
   await page.getByRole('tab', { name: /^Activity/ }).click();
   await page.getByText(/suggests that the brand/).hover();
-  await page.mouse.wheel(0, 500);
-  await scrollToCentre(getButton(page, /, Open correction$/));
+  // The list renders the card only near the viewport, and its offset depends on the text size.
+  const correctionPhoto = getButton(page, /, Open correction$/);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(correctionPhoto).toBeAttached({ timeout: 1000 });
+  }).toPass();
+  await scrollToCentre(correctionPhoto);
   await captureScreenshot('activity.correction');
 
-  await page.getByText(/suggests that the brand/).click();
+  await page.getByRole('tab', { name: /^Activity/ }).click();
+  await page
+    .getByText(/suggests that the brand/)
+    .first()
+    .click();
   await expect(getButton(page, 'Edit spot')).toBeVisible();
   await captureScreenshot('spotCorrections.owner');
   await api.fetchJson(demo.mainUser, `/v1/spots/${spot.id}`, { method: 'PATCH', payload: { modelName: 'Other' } });

@@ -25,7 +25,15 @@ test('privacy zones', async ({ app, page, demo, captureScreenshot }) => {
   await page.getByRole('button', { name: 'Add a zone' }).click();
   await page.locator('canvas').filter({ visible: true }).last().click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Grandma and grandpa’s cottage');
+  await app.goOffline();
   await page.getByRole('button', { name: 'Save zone' }).click();
+  await expect(page.getByText(/^No connection\. Check/)).toBeVisible();
+  await captureScreenshot('privacyZone.offline');
+  await app.goOnline();
+  const releaseSave = app.holdRoute('PUT /v1/me/privacy-zones/:zoneId');
+  await page.getByRole('button', { name: 'Save zone' }).click();
+  await captureScreenshot('privacyZone.submitting');
+  releaseSave();
   await expect(page.getByText(/^3 of 3 zones/)).toBeVisible();
   await captureScreenshot('privacyZones.full');
 });

@@ -53,7 +53,10 @@ test('moderation reports', async ({ app, page, openSettings, openList, pressButt
   await expect(page.getByText(/^No connection. Check/)).toBeVisible();
   await captureScreenshot('moderation.removalOffline');
   await app.goOnline();
+  const releaseDecision = app.holdRoute('POST /v1/moderation/decisions');
   await pressButton('Remove spot');
+  await captureScreenshot('moderation.removalSubmitting');
+  releaseDecision();
   await expect(page.getByText('Spot removed.')).toBeVisible();
   await captureScreenshot('moderation.commentAndAccount');
 
@@ -114,12 +117,18 @@ test('moderation corrections and extremes', async ({
   await expect(page.getByText('Earlier reported version')).toBeVisible();
   await captureScreenshot('moderation.editedSpot');
 
+  const releaseLog = app.holdRoute('GET /v1/moderation/decisions');
   await openList('Log');
+  await captureScreenshot('moderation.logLoading');
+  releaseLog();
   await expect(page.getByText('No decisions yet')).toBeVisible();
   await captureScreenshot('moderation.logEmpty');
   await openList(/^Corrections/);
   await expect(page.getByText('3 yes · 0 no')).toBeVisible();
   await captureScreenshot('moderation.corrections');
+  await app.goOffline();
+  await captureScreenshot('moderation.offline');
+  await app.goOnline();
   await pressButton('Approve');
   await expect(page.getByText('No corrections to review')).toBeVisible();
   await captureScreenshot('moderation.correctionsEmpty');
@@ -143,6 +152,11 @@ test('moderation corrections and extremes', async ({
     .click();
   await page.getByLabel('Question (optional)').fill('One last drive. Which keys?');
   await captureScreenshot('newPoll.filled');
+  const restorePolls = app.failRoute('POST /v1/moderation/polls', FAILURE);
+  await pressButton('Open poll');
+  await expect(page.getByRole('alert').filter({ hasText: FAILURE.message })).toBeVisible();
+  await captureScreenshot('newPoll.failed');
+  restorePolls();
   await pressButton('Open poll');
   await expect(page.getByText('Your poll is open in Discover.')).toBeVisible();
 });

@@ -30,6 +30,11 @@ test('own profile', async ({ app, page, demo, captureScreenshot }) => {
   await page.getByRole('textbox').fill('a');
   await expect(getButton(page, '@autobahn_anna')).toBeVisible();
   await captureScreenshot('findPeople.results');
+  const restoreSearch = app.failRoute('GET /v1/users', SERVER_ERROR);
+  await page.getByRole('textbox').fill('yyyy');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreenshot('findPeople.error');
+  restoreSearch();
   await page.getByRole('textbox').fill('zzzz');
   await expect(getHeading(page, 'Nobody by that handle')).toBeVisible();
   await captureScreenshot('findPeople.noMatch');
@@ -37,6 +42,45 @@ test('own profile', async ({ app, page, demo, captureScreenshot }) => {
 
   await app.goOffline();
   await captureScreenshot('profile.offline');
+});
+
+test('profile editing', async ({ app, page, demo, captureScreenshot }) => {
+  await app.open({ user: demo.mainUser });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Edit profile').click();
+  await page.getByRole('textbox').fill('no');
+  await getButton(page, 'Save profile').click();
+  await captureScreenshot('editProfile.invalid');
+
+  await page.getByRole('textbox').fill('nordschleife_regular');
+  await app.goOffline();
+  await getButton(page, 'Save profile').click();
+  await expect(page.getByText(/^No connection\. Check/)).toBeVisible();
+  await captureScreenshot('editProfile.offline');
+  await app.goOnline();
+  const releaseSave = app.holdRoute('PATCH /v1/me');
+  await getButton(page, 'Save profile').click();
+  await captureScreenshot('editProfile.submitting');
+  releaseSave();
+});
+
+test('profile with five-digit counts', async ({ app, page, demo, captureScreenshot }) => {
+  const user = demo.getUser('rosso_giulia');
+  const counts = {
+    spotCount: 12_345,
+    brandCount: 148,
+    followerCount: 98_765,
+    followingCount: 10_200,
+    cardCount: 10_480,
+  };
+  await page.route(`**/v1/users/${user.id}`, async (route) => {
+    const response = await route.fetch();
+    const profile = await response.json();
+    await route.fulfill({ response, json: { ...profile, details: { ...profile.details, ...counts } } });
+  });
+  await app.open({ user: demo.mainUser, path: `/users/${user.id}` });
+  await expect(getButton(page, 'Followers, 98,765')).toBeVisible();
+  await captureScreenshot('profile.largeCounts');
 });
 
 test('profiles of other users', async ({ app, page, api, demo, captureScreenshot }) => {

@@ -31,6 +31,14 @@ test('settings', async ({ app, page, demo, captureScreenshot }) => {
   await captureScreenshot('settings.signOut');
 });
 
+test('settings offline with a long handle', async ({ app, page, api, captureScreenshot }) => {
+  await openSettings(app, page, await api.createUser({ handle: 'nordschleife_regular' }));
+  await app.goOffline();
+  await captureScreenshot('settings.offline');
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await captureScreenshot('settings.bottom');
+});
+
 test('blocked accounts', async ({ app, page, demo, captureScreenshot }) => {
   await openSettings(app, page, demo.mainUser);
   const restoreRoute = app.failRoute('GET /v1/me/blocked', {

@@ -30,7 +30,7 @@ interface TypeIcon {
 const DEFAULT_ICON: TypeIcon = { icon: Bell, color: 'textSecondary' };
 const ICONS_BY_TYPE: Partial<Record<NotificationType, TypeIcon>> = {
   like: { icon: Heart, color: 'like', isFilled: true },
-  comment: { icon: MessageCircle, color: 'text', isFilled: true },
+  comment: { icon: MessageCircle, color: 'text' },
   follow: { icon: UserRoundPlus, color: 'text' },
   followRequest: { icon: UserRoundPlus, color: 'accentText' },
   followAccepted: { icon: UserRoundCheck, color: 'successText' },
