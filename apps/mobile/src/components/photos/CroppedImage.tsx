@@ -8,15 +8,16 @@ interface CroppedImageProps {
   uri: string;
   box: Box;
   plateMasks?: Box[];
+  blurRadius?: number;
 }
 
 /** Fills its parent with the area `box` of a local file. The parent has the aspect ratio of that area. */
-export function CroppedImage({ uri, box, plateMasks = [] }: CroppedImageProps) {
+export function CroppedImage({ uri, box, plateMasks = [], blurRadius }: CroppedImageProps) {
   const imageBox = { x: -box.x / box.w, y: -box.y / box.h, w: 1 / box.w, h: 1 / box.h };
   return (
     <View aria-hidden style={styles.frame}>
       <View style={buildBoxStyle(imageBox)}>
-        <Image source={{ uri }} contentFit="fill" style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} contentFit="fill" blurRadius={blurRadius} style={StyleSheet.absoluteFill} />
         <PlateMasks masks={plateMasks} />
       </View>
     </View>
