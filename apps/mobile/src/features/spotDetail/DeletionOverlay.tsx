@@ -8,7 +8,7 @@ export function DeletionOverlay() {
   const { colors } = useTheme();
   return (
     <View style={styles.overlay}>
-      <Panel accessible aria-live="polite" style={styles.panel}>
+      <Panel accessible aria-live="polite" style={[styles.panel, { backgroundColor: colors.surfaceRaised }]}>
         <ActivityIndicator aria-hidden color={colors.accentText} />
         <Text variant="bodyStrong">Deleting spot…</Text>
       </Panel>
