@@ -1,7 +1,6 @@
 import { CORRECTION_QUORUM } from '@carspotting/domain/corrections';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { preparePageQuery } from '../../database/preparedPages';
 import type { QueryParameters } from '../../database/preparedQuery';
 import { PREPARED_STATEMENT } from '../../database/preparedStatements';
 import {
@@ -12,6 +11,7 @@ import {
   timeSortKeySchema,
   type Page,
 } from '../../http/pagination';
+import { preparePageQuery } from '../../http/preparedPages';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
 import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { preparePageQuery } from '../../database/preparedPages';
 import type { QueryParameters } from '../../database/preparedQuery';
 import { buildPage, type Page, type PageRequest } from '../../http/pagination';
+import { preparePageQuery } from '../../http/preparedPages';
 import { buildSpot, selectSpots } from '../../services/spots/spotDetails';
 import type { Spot, SpotSummary } from '../../services/spots/spotSchemas';
 import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';

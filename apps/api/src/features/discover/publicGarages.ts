@@ -1,8 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { preparePageQuery } from '../../database/preparedPages';
 import type { QueryParameters } from '../../database/preparedQuery';
 import { buildPage, type Page, type PageRequest } from '../../http/pagination';
+import { preparePageQuery } from '../../http/preparedPages';
 import { buildBoundedCount, buildCappedCount, LARGE_COUNT_LIMIT } from '../../services/spots/spotCounts';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import { buildUserSummary, USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { preparePageQuery, type PageBounds } from '../../database/preparedPages';
 import type { QueryParameters } from '../../database/preparedQuery';
+import { preparePageQuery, type PageBounds } from '../../http/preparedPages';
 import type { UserIdOperand } from '../../services/visibility';
 import { selectVisibleSpotKeys } from '../../services/visibleSpotKeys';
 

@@ -1,9 +1,9 @@
 import { OTHER_BRAND_ID, resolveModel } from '@carspotting/domain/catalog/catalog';
 import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { preparePageQuery, type PageBounds } from '../../database/preparedPages';
 import type { QueryParameters } from '../../database/preparedQuery';
 import { buildOpaqueText } from '../../database/preparedStatements';
+import { preparePageQuery, type PageBounds } from '../../http/preparedPages';
 
 export interface SearchFilters {
   brandId?: string;

@@ -1,9 +1,9 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { preparePageQuery } from '../../database/preparedPages';
 import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { ApiDependencies } from '../../dependencies';
 import { buildPage, type PageRequest } from '../../http/pagination';
+import { preparePageQuery } from '../../http/preparedPages';
 import { getCalendarDay } from '../calendarDays';
 import type { Spot } from '../spots/spotSchemas';
 import { buildSpotSummary, selectSpotSummaries } from '../spots/spotSummaries';

@@ -1,7 +1,7 @@
 import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
-import { PAGE_SIZE, parseCursor, timeSortKeySchema, type PageRequest } from '../http/pagination';
-import type { Database } from './database';
-import { prepareQuery, type PreparedQuery, type QueryParameters } from './preparedQuery';
+import type { Database } from '../database/database';
+import { prepareQuery, type PreparedQuery, type QueryParameters } from '../database/preparedQuery';
+import { PAGE_SIZE, parseCursor, timeSortKeySchema, type PageRequest } from './pagination';
 
 /** Sorts before every row of a list that is ordered newest first. */
 const FIRST_PAGE_SORT_KEY = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'] as const;
