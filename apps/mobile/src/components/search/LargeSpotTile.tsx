@@ -14,7 +14,7 @@ import { useLikeDescription } from '../likes/useLikeDescription';
 import { RarityDiamonds } from '../RarityDiamonds';
 import { RemoteImage } from '../RemoteImage';
 
-const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 0.8)'] as const;
+const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.62)', 'rgba(0, 0, 0, 0.85)'] as const;
 
 /** A full-width tile with the car's name on the photo. */
 export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (spot: SpotSummary) => void }) {
@@ -33,7 +33,7 @@ export function LargeSpotTile({ spot, onPress }: { spot: SpotSummary; onPress: (
           <RarityDiamonds rarity={spot.rarity} isOnPhoto />
         </View>
       )}
-      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45, 1]} style={styles.footer}>
+      <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.38, 1]} style={styles.footer}>
         <Text variant="label" color="onPhoto" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {spot.brandName}
         </Text>

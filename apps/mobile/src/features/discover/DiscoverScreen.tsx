@@ -1,8 +1,8 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
 import Compass from 'lucide-react-native/icons/compass';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -45,7 +45,7 @@ export function DiscoverScreen() {
         icon={Compass}
         title="The street is yours"
         message="New spots, daily polls and the Car of the Day appear here as people post. Yours could be the first."
-        action={{ label: 'Add a spot', icon: Plus, onPress: () => navigation.navigate('SpotForm') }}
+        action={{ label: 'Add a spot', icon: Camera, onPress: () => navigation.navigate('SpotForm') }}
         secondaryAction={{ label: 'Find people', onPress: () => navigation.navigate('FindPeople') }}
       />
     );

@@ -46,6 +46,6 @@ export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Sche
 const styles = StyleSheet.create({
   header: { paddingBottom: 16, gap: 12 },
   // As tall as the row that replaces it, so that a vote does not move the grid.
-  prompt: { minHeight: 80, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  prompt: { minHeight: 80, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 14 },
   promptTexts: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export function FirstAppearancesScreen() {
       <BackHeader title="First appearances" />
       <SpotGrid
         query={query}
-        header={<ListIntroduction text="The first spot of each model in the community" />}
+        header={query.items?.length !== 0 && <ListIntroduction text="The first spot of each model in the community" />}
         renderTile={(spot) => <SpotTile spot={spot} caption={`@${spot.ownerHandle}`} captionLineCount={1} />}
         emptyState={
           <AddSpotEmptyState icon={Sparkles} title="Every model is unclaimed" message="Be the first to spot one." />

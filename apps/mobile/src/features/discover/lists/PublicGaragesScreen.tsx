@@ -19,7 +19,7 @@ export function PublicGaragesScreen() {
       <BackHeader title="Public garages" />
       <PagedList
         query={query}
-        header={<ListIntroduction text="Recently active spotters first" />}
+        header={query.items?.length !== 0 && <ListIntroduction text="Recently active spotters first" />}
         renderItem={(garage) => (
           <CardCell>
             <GarageCard garage={garage} />

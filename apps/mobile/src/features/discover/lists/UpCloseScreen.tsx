@@ -18,7 +18,7 @@ export function UpCloseScreen() {
       <BackHeader title="Up close" />
       <SpotGrid
         query={query}
-        header={<ListIntroduction text="One car from every angle" />}
+        header={query.items?.length !== 0 && <ListIntroduction text="One car from every angle" />}
         renderTile={(spot) => <StoryCard spot={spot} playlist={query.items ?? []} />}
         emptyState={
           <AddSpotEmptyState

@@ -1,6 +1,6 @@
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import type { LucideIcon } from 'lucide-react-native';
-import Plus from 'lucide-react-native/icons/plus';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -36,7 +36,7 @@ export function CardListSkeleton() {
 
 export function AddSpotEmptyState(props: { icon: LucideIcon; title: string; message: string }) {
   const navigation = useAppNavigation();
-  const action = { label: 'Add a spot', icon: Plus, onPress: () => navigation.navigate('SpotForm') };
+  const action = { label: 'Add a spot', icon: Camera, onPress: () => navigation.navigate('SpotForm') };
   return <EmptyState {...props} action={action} />;
 }
 

@@ -48,13 +48,16 @@ export function StoryPlaceholder({ error, onRetry, onSkip }: StoryPlaceholderPro
       <BackHeader title="Up close">
         {onSkip && <IconButton icon={SkipForward} label="Next story" onPress={onSkip} />}
       </BackHeader>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>{renderContent()}</ScrollView>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+        {renderContent()}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
   skeleton: { flex: 1 },
-  photo: { flex: 1, justifyContent: 'center' },
-  texts: { padding: spacing.screenMargin, gap: 10 },
+  photo: { flex: 1, marginHorizontal: -spacing.screenMargin, justifyContent: 'center' },
+  texts: { paddingVertical: 16, gap: 10 },
 });
