@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { HpFigure } from './HpFigure';
-import { formatEntryLabel } from './leaderboardText';
+import { formatEntryLabel, formatWrappingHandle } from './leaderboardText';
 import type { LeaderboardEntry } from './useLeaderboard';
 
 /** From left to right. */
@@ -58,7 +58,7 @@ function PodiumStep({ entry, step }: { entry: LeaderboardEntry | undefined; step
         <View style={styles.flag}>{entry.country && <CountryFlag countryCode={entry.country} height={14} />}</View>
       </View>
       <Text variant="tileTitle" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.handle}>
-        @{entry.user.handle}
+        {formatWrappingHandle(entry.user.handle)}
       </Text>
       <HpFigure hp={entry.hp} />
       {block}

@@ -20,3 +20,8 @@ export function formatViewerGoal({ items, viewerRank, viewerHp }: Leaderboard): 
   const nextEntry = items.filter(({ hp }) => hp > viewerHp).at(-1);
   return nextEntry ? `${formatNumber(nextEntry.hp - viewerHp)} HP behind #${nextEntry.rank}` : 'You’re in the lead';
 }
+
+/** Formats as `@apex_hunter`, with a zero-width space before each underscore, at which a long handle wraps. */
+export function formatWrappingHandle(handle: string): string {
+  return `@${handle.replaceAll('_', '\u200b_')}`;
+}
