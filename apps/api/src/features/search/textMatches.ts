@@ -76,9 +76,11 @@ export function buildTextMatchFilter(
   parameters: QueryParameters<TextValues>,
   bounds: SearchBounds,
 ): Expression<SqlBool> {
-  const newestMatches = selectNewestMatches(db, parameters, bounds);
+  // Hidden as by `buildOpaqueText`. Otherwise a plan for the actual viewer looks cheaper, and planning takes 4 ms.
+  const opaqueParameters = { ...parameters, viewerId: sql<string>`(select ${parameters.viewerId}::uuid)` };
+  const newestMatches = selectNewestMatches(db, opaqueParameters, bounds);
   return sql<SqlBool>`spot.id = any(coalesce(
     (select array_agg(id) from ${newestMatches} as match having count(*) = ${bounds.rowLimit}),
-    array${selectWeeklyMatches(db, parameters, bounds)}
+    array${selectWeeklyMatches(db, opaqueParameters, bounds)}
   ))`;
 }
