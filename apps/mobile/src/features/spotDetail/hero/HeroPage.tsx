@@ -9,7 +9,8 @@ import { PhotoBackdrop } from './PhotoBackdrop';
 import { PHOTO_TOP_MARGIN } from './useHeroSize';
 
 const LAYOUT_TOLERANCE = 1;
-/** Hides the reflection soon after the photo's edge, before it repeats the car. */
+/** Stretched, the reflection repeats only the photo's topmost rows, and no recognisable part of the car. */
+const REFLECTION_STRETCH = 10;
 const REFLECTION_SCRIM = {
   colors: ['rgb(12, 13, 16)', 'rgba(12, 13, 16, 0.92)', 'rgba(12, 13, 16, 0.55)', 'rgba(12, 13, 16, 0)'],
   locations: [0, 0.45, 0.78, 1],
@@ -52,6 +53,11 @@ export function HeroPage({ photo, heroSize, isLoadDeferred }: HeroPageProps) {
 
 const styles = StyleSheet.create({
   page: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  reflectionFrame: { position: 'absolute', top: 0, left: 0, right: 0 },
-  reflection: { position: 'absolute', bottom: 0, transform: [{ scaleY: -1 }] },
+  reflectionFrame: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
+  reflection: {
+    position: 'absolute',
+    top: '100%',
+    transformOrigin: 'top',
+    transform: [{ scaleY: -REFLECTION_STRETCH }],
+  },
 });

@@ -96,7 +96,15 @@ export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }
 const styles = StyleSheet.create({
   specs: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   panel: { flexGrow: 1, minWidth: '26%', paddingVertical: 12, paddingLeft: 12, paddingRight: 10 },
-  inlinePanel: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  inlinePanel: {
+    flexShrink: 1,
+    paddingLeft: 14,
+    paddingRight: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
   inlineLabelRow: { flexGrow: 1 },
   label: { letterSpacing: 0.6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
