@@ -118,7 +118,8 @@ test('corrections in Activity and for the owner', async ({ app, page, api, demo,
   const proposer = await api.createUser({ handle: 'nordschleife_regular' });
   const payload = {
     field: 'brandId',
-    newValue: 'mercedes-benz',
+    // The API refuses the brand that the spot already has.
+    newValue: spot.brandId === 'mercedes-benz' ? 'mclaren' : 'mercedes-benz',
     newModelName: 'SLR McLaren Stirling Moss Edition',
     reason: 'The badge was swapped, but the side exhausts, the long bonnet and the missing windscreen leave no doubt.',
   };
