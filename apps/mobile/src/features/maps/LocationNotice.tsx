@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../services/ServicesContext';
 import { Notice } from '../../ui/Notice';
 import { TextButton } from '../../ui/TextButton';
-import { spacing } from '../../ui/theme';
+import { radii, spacing } from '../../ui/theme';
 
 const TEXTS_BY_STATUS = {
   denied: {
@@ -35,4 +35,11 @@ export function LocationNotice({ status, onRetry, onDismiss }: LocationNoticePro
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.screenMargin, marginTop: 4 } });
+const styles = StyleSheet.create({
+  notice: {
+    marginHorizontal: spacing.screenMargin,
+    marginTop: 4,
+    borderRadius: radii.panel,
+    boxShadow: '0 4px 18px rgba(0, 0, 0, 0.3)',
+  },
+});
