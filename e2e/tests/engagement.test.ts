@@ -9,13 +9,13 @@ const SAVE_SPOT_COPIES_SQL = `
     insert into spot
     select (jsonb_populate_record(spot, jsonb_build_object('id', gen_random_uuid(), 'brandId', "copyBrandId"))).*
     from spot, unnest($3::text[]) "copyBrandId", generate_series(1, $4) where spot.id = $1
-    returning id
+    returning id, "brandId"
   ), photo_copy as (
     insert into photo
     select (jsonb_populate_record(photo, jsonb_build_object('id', gen_random_uuid(), 'spotId', copy.id))).*
     from photo, copy where photo."spotId" = $1
   )
-  insert into "savedSpot" ("userId", "spotId", "createdAt") select $2, id, now() from copy`;
+  insert into "savedSpot" ("userId", "spotId", "brandId", "createdAt") select $2, id, "brandId", now() from copy`;
 
 test('acceptance check 8: the comments of a blocked user are hidden', async ({ api, app, page }) => {
   const owner = await api.createUser();
