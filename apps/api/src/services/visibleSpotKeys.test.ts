@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { createTestApi } from '../../test/createTestApi';
 import { copySpot } from '../../test/discoverRequests';
+import { waitForBlockedStatement } from '../../test/lockWaits';
 import { selectVisibleSpotKeys } from './visibleSpotKeys';
 
 const RESTRICTIONS = [
@@ -18,12 +18,7 @@ async function createScenario() {
     db.updateTable('user').set(columns).where('id', '=', owner.id).execute();
   const listVisibleSpots = () => selectVisibleSpotKeys(api.db, viewer.id).select('spot.id').execute();
 
-  function waitForBlockedStatement() {
-    const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    return vi.waitUntil(async () => (await query.execute(api.db)).rows.length > 0, { timeout: 10_000 });
-  }
-
-  return { api, spot, updateOwner, listVisibleSpots, waitForBlockedStatement };
+  return { api, spot, updateOwner, listVisibleSpots };
 }
 
 test.each(RESTRICTIONS)("omits a spot after its owner's $column is set", async ({ column, value }) => {
@@ -44,13 +39,13 @@ test.each(RESTRICTIONS)("lists a spot again after its owner's $column is reset",
 });
 
 test('omits a spot that is inserted while its owner turns private', async () => {
-  const { api, spot, updateOwner, listVisibleSpots, waitForBlockedStatement } = await createScenario();
+  const { api, spot, updateOwner, listVisibleSpots } = await createScenario();
   let insertion;
 
   await api.db.transaction().execute(async (transaction) => {
     await updateOwner({ isPrivate: true }, transaction);
     insertion = copySpot(api, spot, 1);
-    await waitForBlockedStatement();
+    await waitForBlockedStatement(api.db);
   });
   await insertion;
 
@@ -58,13 +53,13 @@ test('omits a spot that is inserted while its owner turns private', async () => 
 });
 
 test('omits a spot whose owner turns private before its insert commits', async () => {
-  const { api, spot, updateOwner, listVisibleSpots, waitForBlockedStatement } = await createScenario();
+  const { api, spot, updateOwner, listVisibleSpots } = await createScenario();
   let update;
 
   await api.db.transaction().execute(async (transaction) => {
     await copySpot({ ...api, db: transaction }, spot, 1);
     update = updateOwner({ isPrivate: true });
-    await waitForBlockedStatement();
+    await waitForBlockedStatement(api.db);
   });
   await update;
 

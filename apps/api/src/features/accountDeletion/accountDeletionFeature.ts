@@ -3,6 +3,7 @@ import { runTransaction, type DatabaseTransaction } from '../../database/databas
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { enqueueJob } from '../../services/jobs';
+import { lockSpotsAndOwner } from '../../services/spots/spotWrites';
 import { recordAccountDeletion } from '../../services/users/deletedAccounts';
 import { eraseDeletedAccounts } from './accountErasure';
 import { listAppleAuthorizations, revokeAppleAuthorization } from './appleRevocation';
@@ -19,6 +20,7 @@ const deleteAccountRouteSchema = {
 
 /** Hides the account, revokes its sessions and sign-in codes, and enqueues its erasure. */
 async function markAccountDeleted(transaction: DatabaseTransaction, userId: string, now: Date): Promise<void> {
+  await lockSpotsAndOwner(transaction, userId);
   const user = await transaction
     .updateTable('user')
     .set({ deletedAt: now })

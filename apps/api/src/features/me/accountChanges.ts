@@ -5,6 +5,7 @@ import { isUniqueViolation, runTransaction, type DatabaseTransaction } from '../
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import { settleFirstAppearancesOfUser } from '../../services/hp/firstAppearances';
+import { lockSpotsAndOwner } from '../../services/spots/spotWrites';
 import { acceptFollowRequests } from '../../services/users/followRequests';
 
 export const accountChangesSchema = z
@@ -23,6 +24,7 @@ async function applyAccountChanges(
   changes: AccountChanges,
   now: Date,
 ): Promise<void> {
+  if (changes.isPrivate !== undefined) await lockSpotsAndOwner(transaction, userId);
   const { suspendedAt, ...account } = await transaction
     .selectFrom('user')
     .select(['handle', 'country', 'isPrivate', 'suspendedAt'])

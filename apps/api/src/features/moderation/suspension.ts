@@ -1,6 +1,7 @@
 import type { DatabaseTransaction } from '../../database/database';
 import { settleFirstAppearancesOfUser } from '../../services/hp/firstAppearances';
 import { notifyUser } from '../../services/notifications/notifyUser';
+import { lockSpotsAndOwner } from '../../services/spots/spotWrites';
 import { createUserNotFoundError } from '../../services/visibility';
 import { createAlreadyDecidedError } from './decisionErrors';
 import { closeReports } from './reportClosing';
@@ -11,12 +12,12 @@ interface AccountDecision {
 }
 
 async function lockUser(transaction: DatabaseTransaction, userId: string): Promise<{ suspendedAt: Date | null }> {
+  await lockSpotsAndOwner(transaction, userId);
   const user = await transaction
     .selectFrom('user')
     .select('suspendedAt')
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!user) throw createUserNotFoundError(userId);
   return user;
