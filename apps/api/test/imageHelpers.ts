@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import type { TestApi } from './startTestApi';
@@ -7,9 +7,21 @@ import type { TestUser } from './userFactories';
 export const RED = [255, 0, 0];
 export const BLUE = [0, 0, 255];
 const PRIVATE_TEXT = 'private-metadata';
+export const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
+/** Eight 1 bits in a JPEG's entropy-coded data. No Huffman code has only 1 bits. */
+const STUFFED_BYTE = Buffer.from([0xff, 0x00]);
 
 export function createSolidImage(width: number, height: number, background: string | object = 'red') {
   return sharp({ create: { width, height, channels: 4, background } });
+}
+
+/** A complete baseline JPEG whose second half is replaced by invalid Huffman codes, each of which is a decoder warning. */
+export async function createCorruptJpeg({ width, height }: { width: number; height: number }): Promise<Buffer> {
+  const jpeg = await sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } })
+    .jpeg()
+    .toBuffer();
+  const intactLength = jpeg.indexOf(STUFFED_BYTE, Math.floor(jpeg.length / 2));
+  return Buffer.concat([jpeg.subarray(0, intactLength), Buffer.alloc(10_000, STUFFED_BYTE), END_OF_IMAGE]);
 }
 
 /** A blue PNG whose top left quarter is red. */

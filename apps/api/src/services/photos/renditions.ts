@@ -49,8 +49,9 @@ function paintMask({ pixels, width, height }: Bitmap, mask: Box): void {
 
 /** By default sharp converts a colour profile before scaling, which costs three times as much as after it. */
 async function openOriginal(original: Buffer): Promise<Sharp> {
-  // An original can be a copy of the upload, with irregularities that `failOn: 'warning'` would refuse.
-  const image = sharp(original, { failOn: 'error', ignoreIcc: true });
+  // An original can be a copy of the upload, with faults in its coded data. Without `unlimited`, libvips refuses a JPEG
+  // that causes many decoder warnings. The upload's limits on bytes and pixels bound the cost.
+  const image = sharp(original, { failOn: 'error', unlimited: true, ignoreIcc: true });
   const { hasProfile } = await image.metadata();
   return hasProfile ? image.withIccProfile('srgb') : image;
 }

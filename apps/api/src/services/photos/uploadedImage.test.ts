@@ -1,11 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { createGeotaggedJpeg, createSolidImage, expectColour, expectNoMetadata, RED } from '../../../test/imageHelpers';
+import {
+  createCorruptJpeg,
+  createGeotaggedJpeg,
+  createSolidImage,
+  END_OF_IMAGE,
+  expectColour,
+  expectNoMetadata,
+  RED,
+} from '../../../test/imageHelpers';
 import { renderRenditions } from './renditions';
 import { createOriginal } from './uploadedImage';
 
-const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
 const PRIVATE_TEXT = 'private-text';
 
 /** Noise changes with every encoding. */
@@ -78,6 +85,15 @@ test.each([0.2, 0.99])('renders a JPEG whose coded data ends early, at the fract
   const input = { photoSize, crop: null, focusBox: null, plateMasks: [] };
 
   const renditions = await renderRenditions(await convertToOriginal(content), input);
+
+  expect(renditions).toMatchObject(photoSize);
+});
+
+test('renders a JPEG with hundreds of invalid Huffman codes after its first rows', async () => {
+  const photoSize = { width: 512, height: 512 };
+  const input = { photoSize, crop: null, focusBox: null, plateMasks: [] };
+
+  const renditions = await renderRenditions(await convertToOriginal(await createCorruptJpeg(photoSize)), input);
 
   expect(renditions).toMatchObject(photoSize);
 });

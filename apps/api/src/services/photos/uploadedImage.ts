@@ -81,8 +81,8 @@ export function convertUploadedImage(readContent: ContentReader, encode: ImageEn
 }
 
 /**
- * Decodes the tables and the first rows of the complete baseline `jpeg`. The other rows cannot make a decoder fail,
- * because it conceals faults in entropy-coded data.
+ * Decodes the tables and the first rows of the complete baseline `jpeg`. The other rows cannot make a rendition fail,
+ * because its decoder conceals faults in entropy-coded data.
  */
 async function isDecodable(jpeg: Buffer): Promise<boolean> {
   try {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { listArtCars } from '../../../../dev/demo/artCars';
+import { createCorruptJpeg } from '../../../../test/imageHelpers';
 import { createTestJpeg } from '../../../../test/spotFactories';
 import { createLogger } from '../../../logger';
 import { createCarDetector } from './carDetector';
@@ -32,6 +33,14 @@ test('finds no car in a plain image', async () => {
   const { detector, logLines } = setUpDetector();
 
   expect(await detector.detectCar(await createTestJpeg())).toBeNull();
+  expect(logLines).toEqual([]);
+});
+
+test('decodes an original with hundreds of invalid Huffman codes', async () => {
+  const { detector, logLines } = setUpDetector();
+
+  await detector.detectCar(await createCorruptJpeg({ width: 512, height: 512 }));
+
   expect(logLines).toEqual([]);
 });
 

@@ -59,7 +59,8 @@ export function createCarDetector(
     try {
       return await runExclusively(async () => {
         queueTimeout.throwIfAborted();
-        const pixels = await sharp(image, { failOn: 'error' })
+        // As for renditions, these options conceal faults in the coded data of an original.
+        const pixels = await sharp(image, { failOn: 'error', unlimited: true })
           .resize(INPUT_EDGE, INPUT_EDGE, { fit: 'fill' })
           .removeAlpha()
           .raw()
