@@ -3,7 +3,7 @@ import type { Database } from '../database/database';
 import { prepareQuery, type PreparedQuery, type QueryParameters } from '../database/preparedQuery';
 import { PAGE_SIZE, parseCursor, timeSortKeySchema, type PageRequest } from './pagination';
 
-/** Sorts before every row of a list that is ordered newest first. */
+/** Greater than the sort key of every row, so the first page needs no query of its own. */
 const FIRST_PAGE_SORT_KEY = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'] as const;
 
 type CursorValues = { cursorTime: string; cursorId: string };

@@ -13,7 +13,7 @@ import {
 } from '../../http/pagination';
 import { preparePageQuery } from '../../http/preparedPages';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
-import { buildSpotSummary, selectSpotSummaries } from '../../services/spots/spotSummaries';
+import { buildSpotSummaryPage, selectSpotSummaries } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
 import {
   buildCorrection,
@@ -115,9 +115,5 @@ const querySpotsWithoutModel = preparePageQuery((db, { viewerId }: QueryParamete
 
 /** Lists other users' featured spots that have no model and no open correction that proposes one. */
 export async function listSpotsWithoutModel(db: Database, viewer: Viewer, cursor?: string): Promise<Page<SpotSummary>> {
-  return buildPage(
-    await querySpotsWithoutModel(db, { viewerId: viewer.viewerId }, { cursor }),
-    (row) => [row.createdAt, row.id],
-    (row) => buildSpotSummary(viewer, row),
-  );
+  return buildSpotSummaryPage(viewer, await querySpotsWithoutModel(db, { viewerId: viewer.viewerId }, { cursor }));
 }

@@ -10,7 +10,7 @@ import { buildNewestOfGroupFilter, selectVisibleNotifications } from './notifica
 const sortKeySchema = z.tuple([cursorTimeSchema, z.int()]);
 const sortKey = sql`(notification."createdAt", notification."sequenceNumber")`;
 
-/** Sorts after every notification. */
+/** Greater than the sort key of every notification, so the first page needs no query of its own. */
 const FIRST_PAGE_SORT_KEY = ['infinity', 0] as const;
 
 type PageParameters = QueryParameters<{ recipientId: string; time: string; sequenceNumber: number }>;

@@ -1,8 +1,8 @@
 import type { Database } from '../../database/database';
 import type { QueryParameters } from '../../database/preparedQuery';
-import { buildPage, type Page } from '../../http/pagination';
+import type { Page } from '../../http/pagination';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
-import { buildSpotSummary, selectSpotSummaries, type SpotSummaryRow } from '../../services/spots/spotSummaries';
+import { buildSpotSummaryPage, selectSpotSummaries, type SpotSummaryRow } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';
 import type { UserIdOperand } from '../../services/visibility';
 import { buildColumnFilters, prepareSearchQuery, type SearchBounds, type SearchFilters } from './searchFilters';
@@ -59,9 +59,5 @@ export async function searchSpots(
   viewer: Viewer,
   parameters: SearchParameters,
 ): Promise<Page<SpotSummary>> {
-  return buildPage(
-    await listResults(db, viewer.viewerId, parameters),
-    (row) => [row.createdAt, row.id],
-    (row) => buildSpotSummary(viewer, row),
-  );
+  return buildSpotSummaryPage(viewer, await listResults(db, viewer.viewerId, parameters));
 }

@@ -2,11 +2,11 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { ApiDependencies } from '../../dependencies';
-import { buildPage, type PageRequest } from '../../http/pagination';
+import type { PageRequest } from '../../http/pagination';
 import { preparePageQuery } from '../../http/preparedPages';
 import { getCalendarDay } from '../calendarDays';
 import type { Spot } from '../spots/spotSchemas';
-import { buildSpotSummary, selectSpotSummaries } from '../spots/spotSummaries';
+import { buildSpotSummary, buildSpotSummaryPage, selectSpotSummaries } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
 import { ANONYMOUS_VIEWER_ID, selectVisibleSpots } from '../visibility';
 import type { Ballot } from './carOfDaySchemas';
@@ -59,12 +59,7 @@ export async function getBallot(dependencies: ApiDependencies, viewer: Viewer, p
   const rows = await queryCandidates(dependencies.db, values, page);
   const [votedRow] = await queryVotedCandidate(dependencies.db, values);
   return {
-    ...buildPage(
-      rows,
-      (row) => [row.createdAt, row.id],
-      (row) => buildSpotSummary(viewer, row),
-      page.pageSize,
-    ),
+    ...buildSpotSummaryPage(viewer, rows, page.pageSize),
     date: values.date,
     closesAt: getCalendarDay(dependencies, 1).startTime.toISOString(),
     votedSpot: votedRow ? buildSpotSummary(viewer, votedRow) : null,

@@ -12,7 +12,7 @@ import { buildCardSummary, selectCardSummaries } from './cardSummaries';
 
 const sortKeySchema = z.tuple([raritySchema, cursorTimeSchema, z.uuid()]);
 
-/** Counts the cards of `ownerId` that `viewerId` may see. */
+/** Selects the number of the cards of `ownerId` that `viewerId` may see. */
 export function selectCardCount(db: Database, viewerId: UserIdOperand, ownerId: UserIdOperand) {
   return selectVisibleSpotKeys(db, viewerId)
     .innerJoin('card', 'card.spotId', 'spot.id')

@@ -1,6 +1,5 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import type { selectVisibleSpots } from '../visibility';
 
 /** For a response with a count for each of hundreds of items. */
 export const SMALL_COUNT_LIMIT = 99;
@@ -11,8 +10,6 @@ export const isCountCappedSchema = z.boolean().describe('Whether there are more 
 
 export const cappedCountSchema = z.object({ spotCount: z.int(), isCountCapped: isCountCappedSchema });
 export type CappedCount = z.infer<typeof cappedCountSchema>;
-
-export type VisibleSpotQuery = ReturnType<typeof selectVisibleSpots>;
 
 /** Counts at most `countLimit + 1` rows of `query`, which reads `spot`, so that the cost does not grow with the table. */
 export function buildBoundedCount<Tables, TableName extends keyof Tables>(

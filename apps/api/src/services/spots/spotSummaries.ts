@@ -86,6 +86,16 @@ export function buildSpotSummary({ viewerId, publicUrl }: Viewer, row: SpotSumma
   };
 }
 
+/** Builds a page from `rows` that are ordered newest spot first. */
+export function buildSpotSummaryPage(viewer: Viewer, rows: SpotSummaryRow[], pageSize?: number): Page<SpotSummary> {
+  return buildPage(
+    rows,
+    (row) => [row.createdAt, row.id],
+    (row) => buildSpotSummary(viewer, row),
+    pageSize,
+  );
+}
+
 /** Runs `query` for the page after `cursor`, newest spot first. */
 export async function fetchSpotPage(
   viewer: Viewer,
@@ -98,11 +108,7 @@ export async function fetchSpotPage(
     .orderBy('spot.id', 'desc')
     .limit(PAGE_QUERY_LIMIT)
     .execute();
-  return buildPage(
-    rows,
-    (row) => [row.createdAt, row.id],
-    (row) => buildSpotSummary(viewer, row),
-  );
+  return buildSpotSummaryPage(viewer, rows);
 }
 
 const summaryQueries = prepareScopedQueries(
