@@ -9,7 +9,7 @@ const OWNER_STATE = sql<{ isPrivate: boolean; suspendedAt: Date | null; deletedA
 
 /**
  * Matches the same spots as `selectVisibleSpots` without looking up each owner, so an index that includes the copied
- * columns answers it alone. Use it to rank or count hundreds of spots, and `selectVisibleSpots` to load those shown.
+ * columns answers it alone. Use it for hundreds of spots, where the query needs no other column of the owner.
  */
 export function selectVisibleSpotKeys(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
   return db

@@ -45,7 +45,7 @@ export async function getMapGroups(db: Database, viewer: Viewer, filter: MapGrou
       type: 'Feature',
       id: `${row.publicLatThousandths},${row.publicLngThousandths}`,
       geometry: { type: 'Point', coordinates: [row.publicLngThousandths / 1000, row.publicLatThousandths / 1000] },
-      properties: { ...buildCappedCount(row.spotCount, SMALL_COUNT_LIMIT), newestSpot: buildMapSpot(viewer, row) },
+      properties: { newestSpot: buildMapSpot(viewer, row), ...buildCappedCount(row.spotCount, SMALL_COUNT_LIMIT) },
     })),
   };
 }

@@ -1,16 +1,19 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../database/database';
 import { buildRenditionUrl } from '../photos/photoUrls';
-import { buildLocality, selectSpotSummaries } from '../spots/spotSummaries';
+import { buildLocality } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
 import type { SpotScope, UserIdOperand } from '../visibility';
+import { selectVisibleSpotKeys } from '../visibleSpotKeys';
 import type { MapSpot } from './mapSchemas';
 
 /** Selects only the columns of `buildMapSpot`, because a map has hundreds of rows. */
 export function selectMapSpots(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
-  return selectSpotSummaries(db, viewerId, scope)
-    .clearSelect()
+  return selectVisibleSpotKeys(db, viewerId, scope)
+    .innerJoin('photo as cover', (join) =>
+      join.onRef('cover.spotId', '=', 'spot.id').on('cover.sortIndex', '=', sql.lit(0)),
+    )
     .select([
       'spot.id',
       'spot.ownerId',

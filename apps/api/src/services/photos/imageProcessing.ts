@@ -5,7 +5,7 @@ import sharp, { type Region, type Sharp } from 'sharp';
 
 export const RGB_CHANNEL_COUNT = 3;
 
-/** Stays below the 4 threads of libuv's pool, which sharp shares with file reads and token verification. */
+/** Stays below the 4 threads of libuv's pool, which sharp shares with file reads. */
 const MAX_SIMULTANEOUS_DECODES = Math.min(3, availableParallelism());
 
 // Every image is processed once, and requests supply the parallelism.

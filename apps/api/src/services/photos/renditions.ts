@@ -60,10 +60,9 @@ async function openOriginal(original: Buffer): Promise<Sharp> {
 async function renderMaskedCrop(original: Buffer, { photoSize, crop, plateMasks }: RenditionInput): Promise<Bitmap> {
   const bounds = crop ?? FULL_BOX;
   const image = await openOriginal(original);
+  if (crop) image.extract(convertToRegion(crop, photoSize));
   const bitmap = await renderBitmap(
-    image
-      .extract(convertToRegion(bounds, photoSize))
-      .resize(FULL_LONG_EDGE, FULL_LONG_EDGE, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' }),
+    image.resize(FULL_LONG_EDGE, FULL_LONG_EDGE, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' }),
   );
   for (const mask of plateMasks) {
     const visibleMask = intersectBoxes(convertToRelativeBox(mask, bounds), FULL_BOX);
