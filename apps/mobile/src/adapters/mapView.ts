@@ -5,9 +5,14 @@ import type { ReactElement, Ref } from 'react';
 /** Degrees. Longitudes are not wrapped, so `west` can be below -180 and `east` above 180. */
 export type MapBounds = [west: number, south: number, east: number, north: number];
 
-/** `topInset` is the height, in points, that other views cover. It is added to the top padding. */
-export type MapCamera =
-  { center: Coordinates; zoom: number } | { bounds: MapBounds; padding: number; topInset?: number };
+/** Points. `topInset` and `bottomInset` are heights that other views cover; they are added to `padding`. */
+export interface MapPadding {
+  padding: number;
+  topInset?: number;
+  bottomInset?: number;
+}
+
+export type MapCamera = { center: Coordinates; zoom: number } | ({ bounds: MapBounds } & MapPadding);
 
 export interface MapViewport {
   center: Coordinates;

@@ -1,4 +1,4 @@
-import type { MapCamera, MapViewport, MapViewProps } from '@carspotting/mobile/src/adapters/mapView';
+import type { MapCamera, MapPadding, MapViewport, MapViewProps } from '@carspotting/mobile/src/adapters/mapView';
 import { Map as MapLibreMap, setWorkerUrl, type GeoJSONSource, type PaddingOptions } from 'maplibre-gl';
 
 const AREAS_SOURCE_ID = 'areas';
@@ -6,8 +6,8 @@ const CAMERA_ANIMATION_MS = 400;
 
 setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 
-function buildPadding({ padding, topInset = 0 }: { padding: number; topInset?: number }): PaddingOptions {
-  return { top: padding + topInset, right: padding, bottom: padding, left: padding };
+function buildPadding({ padding, topInset = 0, bottomInset = 0 }: MapPadding): PaddingOptions {
+  return { top: padding + topInset, right: padding, bottom: padding + bottomInset, left: padding };
 }
 
 /** Creates a north-up map without a style. */

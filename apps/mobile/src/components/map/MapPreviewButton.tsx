@@ -11,9 +11,11 @@ import { AppMap } from './AppMap';
 import { usePinMarkers } from './usePinMarkers';
 
 /** The camera's padding as a fraction of the height. */
-const PADDING_FRACTION = 0.24;
+const PADDING_FRACTION = 0.22;
 /** The height that the caption covers. */
 const CAPTION_INSET = 32;
+/** From the bottom edge to the lowest pin's edge. It clears the caption at the largest text size. */
+const PIN_BOTTOM_MARGIN = 40;
 
 interface MapPreviewButtonProps {
   label: string;
@@ -31,13 +33,15 @@ export function MapPreviewButton(props: MapPreviewButtonProps) {
   const { label, caption, height, bounds, pins, pinDiameter, onViewportChange, onPress } = props;
   const styles = useStyles();
   const markers = usePinMarkers(pins, { diameter: pinDiameter });
+  const padding = Math.round(height * PADDING_FRACTION);
+  const bottomPadding = Math.max(padding, PIN_BOTTOM_MARGIN + pinDiameter / 2);
   return (
     <Touchable aria-label={`${label}, ${caption}`} onPress={() => onPress()} style={[styles.button, { height }]}>
       <View aria-hidden style={styles.content}>
         <AppMap
           key={bounds.join()}
           isInteractive={false}
-          initialCamera={{ bounds, padding: Math.round(height * PADDING_FRACTION) }}
+          initialCamera={{ bounds, padding, bottomInset: bottomPadding - padding }}
           markers={markers}
           bottomInset={CAPTION_INSET}
           onViewportChange={onViewportChange}

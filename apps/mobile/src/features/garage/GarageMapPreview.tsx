@@ -14,7 +14,7 @@ export function GarageMapPreview({ spotPins, bounds }: { spotPins: MapPin[]; bou
     <MapPreviewButton
       label="Open your map"
       caption={`${formatNumber(spotPins.length)} on your map`}
-      height={124}
+      height={136}
       bounds={bounds}
       pins={clusters}
       pinDiameter={34}

@@ -75,6 +75,17 @@ test('converts bounds across the antimeridian and beyond the poles to bounds tha
   expect(screen.getByTestId('camera').props.initialViewState.bounds).toEqual([170, -85.05, 190, 85.05]);
 });
 
+test('adds topInset and bottomInset to the padding of the bounds', () => {
+  renderMap({ initialCamera: { bounds: [4, 52, 5, 53], padding: 20, topInset: 5, bottomInset: 30 } });
+
+  expect(screen.getByTestId('camera').props.initialViewState.padding).toEqual({
+    top: 25,
+    right: 20,
+    bottom: 50,
+    left: 20,
+  });
+});
+
 test('reports the first viewport only once the map has loaded', async () => {
   const onViewportChange = jest.fn();
   renderMap({ onViewportChange });

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@carspotting/domain/coordinates';
 import type { InitialViewState, LngLat, ViewState } from '@maplibre/maplibre-react-native';
-import type { MapCamera, MapViewport } from '../../mapView';
+import type { MapCamera, MapPadding, MapViewport } from '../../mapView';
 
 /** The latitude at which the Web Mercator projection ends. */
 const MAX_LATITUDE = 85.05;
@@ -25,18 +25,18 @@ export function convertToCoordinates([lng, lat]: LngLat): Coordinates {
 export function convertToCameraStop(camera: MapCamera): InitialViewState {
   if ('center' in camera) {
     // Without an explicit padding, the camera keeps the padding of the last fit to bounds.
-    return { center: convertToLngLat(camera.center), zoom: camera.zoom, padding: buildPadding(0) };
+    return { center: convertToLngLat(camera.center), zoom: camera.zoom, padding: buildPadding({ padding: 0 }) };
   }
   // Android's LatLngBounds throws on a latitude beyond ±90 and on `east < west`.
   const [west, south, east, north] = camera.bounds;
   return {
     bounds: [west, clampLatitude(south), unwrapEast(west, east), clampLatitude(north)],
-    padding: buildPadding(camera.padding, camera.topInset),
+    padding: buildPadding(camera),
   };
 }
 
-function buildPadding(points: number, topInset = 0): InitialViewState['padding'] {
-  return { top: points + topInset, right: points, bottom: points, left: points };
+function buildPadding({ padding, topInset = 0, bottomInset = 0 }: MapPadding): InitialViewState['padding'] {
+  return { top: padding + topInset, right: padding, bottom: padding + bottomInset, left: padding };
 }
 
 export function convertToViewport({ center, zoom, bounds: [west, south, east, north] }: ViewState): MapViewport {
