@@ -1,6 +1,7 @@
 import { getCountryName } from '@carspotting/domain/countries';
 import Globe from 'lucide-react-native/icons/globe';
 import Users from 'lucide-react-native/icons/users';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CountryFlag } from '../../components/CountryFlag';
 import { useMe } from '../../services/session/sessionHooks';
@@ -21,9 +22,18 @@ interface LeaderboardFiltersProps {
 
 export function LeaderboardFilters({ selection, onChange }: LeaderboardFiltersProps) {
   const country = useMe().data?.country;
+  const scopesRef = useRef<ScrollView>(null);
+
+  function selectScope(scope: LeaderboardSelection['scope']): void {
+    onChange({ ...selection, scope });
+    // The first or last chip can be partly off screen.
+    if (scope === 'country') scopesRef.current?.scrollToEnd();
+    else scopesRef.current?.scrollTo({ x: 0 });
+  }
+
   const buildScopeProps = (scope: LeaderboardSelection['scope']) => ({
     isSelected: selection.scope === scope,
-    onPress: () => onChange({ ...selection, scope }),
+    onPress: () => selectScope(scope),
   });
   return (
     <View>
@@ -34,7 +44,12 @@ export function LeaderboardFilters({ selection, onChange }: LeaderboardFiltersPr
           onChange={(period) => onChange({ ...selection, period })}
         />
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.scopes}>
+      <ScrollView
+        ref={scopesRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scopes}
+      >
         <Chip label="Worldwide" icon={Globe} {...buildScopeProps('world')} />
         <Chip label="Friends" icon={Users} {...buildScopeProps('friends')} />
         {country && (
