@@ -21,8 +21,10 @@ export function useSaveToggle(spot: ReactionSpot): SaveToggle {
   const change = useMutation({
     mutationFn: (variables: { spot: ReactionSpot; isSaved: boolean }) =>
       setSpotSaved(account, variables.spot, variables.isSaved),
-    onError: (error, { isSaved }) =>
-      showToast(`Couldn’t ${isSaved ? 'save' : 'remove'} this spot. ${getErrorMessage(error)}`),
+    onError(error, { isSaved }) {
+      const failure = isSaved ? 'Couldn’t save this spot.' : 'Couldn’t remove this spot from Saved.';
+      showToast(`${failure} ${getErrorMessage(error)}`);
+    },
   });
   // A list recycles the caller for other spots.
   const isChanging = change.isPending && change.variables.spot.id === spot.id;
