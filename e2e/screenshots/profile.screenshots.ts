@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
+import { PAGE_SIZE } from '../../apps/api/src/http/pagination';
 import { getButton } from '../support/locators';
 import { expect, test } from '../support/screenshotFixtures';
 
 const PROFILE_ROUTE = /GET .*\/v1\/users\/[0-9a-f-]+$/;
 const GARAGE_ROUTE = 'GET /v1/users/:userId/garage';
+const FOLLOW_REQUESTS_ROUTE = 'GET /v1/me/follow-requests';
 const SERVER_ERROR = { message: 'Something went wrong. Please try again.' };
 
 function getHeading(page: Page, name: string) {
@@ -164,4 +166,52 @@ test('private profile with long names and no spots', async ({ app, page, api, ca
   await getButton(page, 'Decline @nordschleife_regular').click();
   await expect(getHeading(page, 'No requests waiting')).toBeVisible();
   await captureScreenshot('followRequests.empty');
+});
+
+test('follow requests loading and failed', async ({ app, page, api, captureScreenshot }) => {
+  const restoreRequests = app.failRoute(FOLLOW_REQUESTS_ROUTE, SERVER_ERROR);
+  await app.open({ user: await api.createUser({ isPrivate: true }) });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Follow requests').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreenshot('followRequests.error');
+
+  restoreRequests();
+  app.holdRoute(FOLLOW_REQUESTS_ROUTE);
+  await getButton(page, 'Retry').click();
+  await expect(getButton(page, 'Retry')).toBeHidden();
+  await captureScreenshot('followRequests.loading');
+});
+
+test('follower list loading its next page', async ({ app, page, api, captureScreenshot }) => {
+  const followee = await api.createUser();
+  for (let index = 0; index <= PAGE_SIZE; index++) {
+    await api.followUser({ follower: await api.createUser(), followee });
+  }
+  app.holdRoute(/GET .*\/followers\?cursor=/);
+  await app.open({ user: await api.createUser(), path: `/users/${followee.id}` });
+  await getButton(page, /^Followers/).click();
+  await getButton(page, /^@spotter_/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText('Loading more…')).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await captureScreenshot('followList.loadingMore');
+});
+
+test('empty garage of another user', async ({ app, page, demo, captureScreenshot }) => {
+  const owner = demo.getUser('rosso_giulia');
+  // A profile without spots has no link to the garage, so only the garage's response is emptied.
+  await page.route(`**/v1/users/${owner.id}/garage`, async (route) => {
+    const response = await route.fetch();
+    const garage = await response.json();
+    await route.fulfill({ response, json: { ...garage, brandGroups: [], spotCount: 0, brandCount: 0, cardCount: 0 } });
+  });
+  await app.open({ user: demo.mainUser, path: `/users/${owner.id}` });
+  await getButton(page, 'Open garage').click();
+  await expect(getHeading(page, 'No spots yet')).toBeVisible();
+  await captureScreenshot('userGarage.empty');
 });
