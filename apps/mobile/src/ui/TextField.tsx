@@ -14,6 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isLabelHidden?: boolean;
   /** Set inside a panel or sheet, whose fill is the field's default fill. */
   isOnSurface?: boolean;
+  /** Starts a `multiline` field one line high. It grows with its text. */
+  isCompact?: boolean;
   icon?: LucideIcon;
   trailing?: ReactNode;
   hint?: string;
@@ -22,8 +24,20 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, isOnSurface, icon, trailing, hint, error, style, onFocus, onBlur, ...inputProps } =
-    props;
+  const {
+    label,
+    isLabelHidden,
+    isOnSurface,
+    isCompact,
+    icon,
+    trailing,
+    hint,
+    error,
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -49,7 +63,7 @@ export function TextField(props: TextFieldProps) {
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, inputProps.multiline && !isCompact && styles.multilineInput]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -91,9 +91,12 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
             <ProposedValueInput key={draft.field} spot={spot} form={form} />
             <TextField
               isOnSurface
+              isCompact
+              multiline
               label="Reason (optional)"
               placeholder="What gives it away?"
               returnKeyType="done"
+              submitBehavior="blurAndSubmit"
               value={draft.reason}
               error={errors.reason}
               onChangeText={(reason) => form.updateDraft({ reason })}
