@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { useModalRegistration } from './openModals';
 import { Text } from './Text';
 import { createStylesHook, radii, spacing } from './theme';
@@ -103,11 +104,16 @@ export function Sheet({
             <ScrollView
               bounces={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}
+              contentContainerStyle={[styles.content, { paddingBottom: footer ? FOOTER_FADE_HEIGHT : bottomPadding }]}
             >
               {children}
             </ScrollView>
-            {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
+            {footer && (
+              <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+                <FooterFade color="surface" />
+                {footer}
+              </View>
+            )}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -126,6 +132,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   header: { paddingHorizontal: spacing.screenMargin, paddingTop: 8, paddingBottom: 12, gap: 12 },
   handle: { width: 38, height: 5, alignSelf: 'center', borderRadius: radii.pill, backgroundColor: colors.border },
-  footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 12, gap: 8 },
+  footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 4, gap: 8 },
   content: { paddingHorizontal: spacing.screenMargin },
 }));
