@@ -41,6 +41,11 @@ export function formatRelativeTime(date: Date, now = new Date()): string {
   return differenceInCalendarDays(now, date) === 1 ? 'Yesterday' : formatDate(date, now);
 }
 
+/** Replaces the spaces of `text` with no-break spaces, so that it wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 /** Joins the parts that are present: `Amsterdam · 8 Jan · Red`. */
 export function joinDetails(parts: (string | number | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

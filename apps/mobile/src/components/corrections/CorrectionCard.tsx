@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Correction } from '../../services/corrections/correctionQueries';
 import { Badge } from '../../ui/Badge';
-import { formatRelativeTime, joinDetails } from '../../ui/formatting';
+import { formatRelativeTime, joinDetails, preventLineBreaks } from '../../ui/formatting';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii, sizes } from '../../ui/theme';
@@ -64,7 +64,7 @@ export function CorrectionCard({ correction, isSpotHidden, children }: Correctio
           >
             <Text variant="caption" color="textSecondary">
               <Text variant="captionStrong">@{proposerHandle}</Text>
-              {` · ${time.replace(/ /g, '\u00A0')}`}
+              {` · ${preventLineBreaks(time)}`}
             </Text>
           </Touchable>
         </View>

@@ -19,13 +19,16 @@ import { useViewerId } from '../../services/session/sessionHooks';
 import { useQueuedSpots } from '../../services/uploadQueue/useQueuedSpots';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatDate, joinDetails } from '../../ui/formatting';
+import { formatDate, joinDetails, preventLineBreaks } from '../../ui/formatting';
 import { Notice } from '../../ui/Notice';
 import { TextButton } from '../../ui/TextButton';
 import { BrandGoal } from './goal/BrandGoal';
 
 function renderSpotTile(spot: SpotSummary): ReactElement {
-  const caption = joinDetails([spot.trim ?? spot.localityName, formatDate(parseISO(spot.spottedAt))]);
+  const caption = joinDetails([
+    spot.trim ?? spot.localityName,
+    preventLineBreaks(formatDate(parseISO(spot.spottedAt))),
+  ]);
   return <SpotTile isBrandHidden spot={spot} caption={caption} />;
 }
 
