@@ -1,13 +1,14 @@
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import { use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isNotFoundError } from '../../api/apiError';
 import { BackHeader } from '../../components/BackHeader';
 import { NotAvailableState } from '../../components/NotAvailableState';
+import { PlaceholderScrollView } from '../../components/PlaceholderScrollView';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
-import { radii, spacing } from '../../ui/theme';
+import { radii } from '../../ui/theme';
 import { PageRoleContext } from './pager/pageRole';
 import { DetailBlocks } from './sections/PendingDetails';
 
@@ -31,12 +32,9 @@ export function SpotDetailPlaceholder({ error, onRetry }: { error: unknown; onRe
   return (
     <Screen>
       <BackHeader title={isStandalone ? 'Spot' : ''} />
-      <ScrollView contentContainerStyle={styles.content}>{renderState()}</ScrollView>
+      <PlaceholderScrollView>{renderState()}</PlaceholderScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
-  skeleton: { gap: 14 },
-});
+const styles = StyleSheet.create({ skeleton: { gap: 14 } });

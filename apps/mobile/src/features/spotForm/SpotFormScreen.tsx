@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isNotFoundError } from '../../api/apiError';
 import { NotAvailableState } from '../../components/NotAvailableState';
+import { PlaceholderScrollView } from '../../components/PlaceholderScrollView';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -12,7 +13,7 @@ import { createEmptyDraft } from '../../storage/spotDraft';
 import { HeaderBar } from '../../ui/HeaderBar';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { TextButton } from '../../ui/TextButton';
-import { radii, spacing } from '../../ui/theme';
+import { radii } from '../../ui/theme';
 import { SpotForm } from './SpotForm';
 
 export function SpotFormScreen({ navigation, route: { params } }: RootScreenProps<'SpotForm'>) {
@@ -33,7 +34,12 @@ function DraftForm({ draftId }: { draftId?: string }) {
   const { device } = useAdapters();
   const { drafts } = useAccount();
   const [draft] = useState(() => (draftId ? drafts.getDraft(draftId) : createEmptyDraft(device.createUuid())));
-  return draft ? <SpotForm mode="draft" initialDraft={draft} /> : <NotAvailableState subject="draft" />;
+  if (draft) return <SpotForm mode="draft" initialDraft={draft} />;
+  return (
+    <PlaceholderScrollView>
+      <NotAvailableState subject="draft" />
+    </PlaceholderScrollView>
+  );
 }
 
 /** A spot that was queued when the form opened is saved through the queue, even if it is published meanwhile. */
@@ -49,15 +55,20 @@ function PublishedSpotForm({ spotId }: { spotId: string }) {
   if (spot?.ownerId === userId) {
     return <SpotForm mode="published" initialDraft={convertSpotToDraft(spot)} remotePhotos={spot.photos} />;
   }
-  if (spot || isNotFoundError(error)) return <NotAvailableState />;
-  if (error) return <RetryState title="Couldn’t load this spot" error={error} onRetry={refetch} />;
-  return (
-    <Skeleton style={styles.skeleton}>
-      {[116, 211, 52, 52].map((height, index) => (
-        <SkeletonBlock key={index} height={height} radius={radii.panel} />
-      ))}
-    </Skeleton>
-  );
+
+  function renderPlaceholder(): ReactNode {
+    if (spot || isNotFoundError(error)) return <NotAvailableState />;
+    if (error) return <RetryState title="Couldn’t load this spot" error={error} onRetry={refetch} />;
+    return (
+      <Skeleton style={styles.skeleton}>
+        {[116, 211, 52, 52].map((height, index) => (
+          <SkeletonBlock key={index} height={height} radius={radii.panel} />
+        ))}
+      </Skeleton>
+    );
+  }
+
+  return <PlaceholderScrollView>{renderPlaceholder()}</PlaceholderScrollView>;
 }
 
-const styles = StyleSheet.create({ skeleton: { paddingHorizontal: spacing.screenMargin, gap: 10 } });
+const styles = StyleSheet.create({ skeleton: { gap: 10 } });

@@ -1,11 +1,11 @@
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { isNotFoundError } from '../../../api/apiError';
 import { BackHeader } from '../../../components/BackHeader';
 import { NotAvailableState } from '../../../components/NotAvailableState';
+import { PlaceholderScrollView } from '../../../components/PlaceholderScrollView';
 import { RetryState } from '../../../components/RetryState';
 import { Screen } from '../../../components/Screen';
 import { IconButton } from '../../../ui/IconButton';
@@ -36,8 +36,6 @@ function StorySkeleton() {
 
 /** A story that is loading, has failed to load or is no longer available. */
 export function StoryPlaceholder({ error, onRetry, onSkip }: StoryPlaceholderProps) {
-  const insets = useSafeAreaInsets();
-
   function renderContent(): ReactNode {
     if (isNotFoundError(error)) return <NotAvailableState subject="story" />;
     return error ? <RetryState title="Couldn’t load this story" error={error} onRetry={onRetry} /> : <StorySkeleton />;
@@ -48,15 +46,12 @@ export function StoryPlaceholder({ error, onRetry, onSkip }: StoryPlaceholderPro
       <BackHeader title="Up close">
         {onSkip && <IconButton icon={SkipForward} label="Next story" onPress={onSkip} />}
       </BackHeader>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
-        {renderContent()}
-      </ScrollView>
+      <PlaceholderScrollView>{renderContent()}</PlaceholderScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
   skeleton: { flex: 1 },
   photo: { flex: 1, marginHorizontal: -spacing.screenMargin, justifyContent: 'center' },
   texts: { paddingVertical: 16, gap: 10 },
