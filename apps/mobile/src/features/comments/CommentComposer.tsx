@@ -7,7 +7,7 @@ import { ErrorText } from '../../ui/ErrorText';
 import { formatCount } from '../../ui/formatting';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { createStylesHook, sizes, spacing, useTheme } from '../../ui/theme';
+import { createStylesHook, radii, sizes, spacing, useTheme } from '../../ui/theme';
 import { fontFamilies } from '../../ui/typography';
 import { useCommentComposer } from './useCommentComposer';
 
@@ -55,7 +55,9 @@ export function CommentComposer({ spotId, shouldFocus, onPosted }: CommentCompos
             </Text>
           )}
           {isPosting ? (
-            <ActivityIndicator aria-label="Posting" color={colors.accentText} style={styles.progress} />
+            <View style={styles.progress}>
+              <ActivityIndicator aria-label="Posting" color={colors.onAccent} />
+            </View>
           ) : (
             <IconButton
               icon={ArrowUp}
@@ -96,5 +98,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontSize: 16,
   },
   controls: { alignItems: 'center', gap: 6 },
-  progress: { width: sizes.touchTarget, height: sizes.touchTarget },
+  progress: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));
