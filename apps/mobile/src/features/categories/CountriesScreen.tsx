@@ -40,7 +40,7 @@ export function CountriesScreen({ navigation }: RootScreenProps<'Countries'>) {
     if (homeCountry) return null;
     if (data) return <NoSpotsState message="Add a spot with a location, and put your country on the list." />;
     if (error) return <RetryState title="Couldn’t load the countries" error={error} onRetry={refetch} />;
-    return <CountryCardsSkeleton />;
+    return <CountryCardsSkeleton isWide={columnCount === 1} />;
   }
 
   const header = homeCountry && (

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { CountryFlag } from '../../components/CountryFlag';
+import { MOSAIC_ASPECT_RATIO } from '../../components/tiles/PhotoMosaic';
 import { TileRow } from '../../components/tiles/TileRow';
 import { formatSpotCount } from '../../ui/formatting';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
@@ -9,7 +10,7 @@ import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const FLAG_HEIGHT = 30;
-const SKELETON_ROW_COUNT = 4;
+const SKELETON_ROW_COUNT = 3;
 
 export interface CountryCardProps {
   country: Schemas['CountryCategory'];
@@ -37,19 +38,30 @@ export function CountryCard({ country, isWide, onPress }: CountryCardProps & { i
   );
 }
 
-export function CountryCardsSkeleton() {
+/** The home country's card, a heading and the other cards. */
+export function CountryCardsSkeleton({ isWide }: { isWide: boolean }) {
   const styles = useStyles();
-  const card = (
-    <View style={styles.card}>
+  const content = (
+    <>
       <SkeletonBlock width={FLAG_HEIGHT * 1.5} height={FLAG_HEIGHT} />
-      <SkeletonBlock width="70%" height={16} />
-      <SkeletonBlock width="40%" height={10} />
-    </View>
+      <View style={styles.skeletonTexts}>
+        <SkeletonBlock width={96} height={18} />
+        <SkeletonBlock width={56} height={12} />
+      </View>
+    </>
   );
+  const card = <View style={[styles.card, isWide && styles.wideCard]}>{content}</View>;
   return (
     <Skeleton>
+      <View style={styles.skeletonHeader}>
+        <View style={styles.skeletonHomeCard}>
+          <SkeletonBlock aspectRatio={MOSAIC_ASPECT_RATIO} radius={0} />
+          <View style={[styles.card, styles.wideCard]}>{content}</View>
+        </View>
+        <SkeletonBlock width="45%" height={22} />
+      </View>
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <TileRow key={index}>
+        <TileRow key={index} isWide={isWide}>
           {card}
           {card}
         </TileRow>
@@ -69,4 +81,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   wideCard: { flexDirection: 'row', alignItems: 'center' },
   texts: { flexShrink: 1, alignSelf: 'stretch' },
+  skeletonHeader: { paddingBottom: 14, gap: 24 },
+  skeletonHomeCard: { overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
+  skeletonTexts: { gap: 10 },
 }));
