@@ -2,6 +2,7 @@ import type { Rarity } from '@carspotting/domain/rarityTiers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 import { CardBack } from './CardBack';
 
 const CARD_WIDTH = 40;
@@ -14,25 +15,33 @@ interface CardPromptProps {
   children?: ReactNode;
 }
 
-/** A row that introduces a spot's card. */
+/** A row that introduces a spot's card. With large text, the message takes the full width below it. */
 export function CardPrompt({ rarity, title, message, children }: CardPromptProps) {
+  const hasLargeText = useHasLargeText();
+  const messageText = (
+    <Text variant="caption" color="textSecondary">
+      {message}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
-      <View style={styles.card}>
-        <CardBack rarity={rarity} width={CARD_WIDTH} />
+    <View style={styles.prompt}>
+      <View style={styles.row}>
+        <View style={styles.card}>
+          <CardBack rarity={rarity} width={CARD_WIDTH} />
+        </View>
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{title}</Text>
+          {!hasLargeText && messageText}
+        </View>
+        {children}
       </View>
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {message}
-        </Text>
-      </View>
-      {children}
+      {hasLargeText && messageText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  prompt: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   card: { marginLeft: 4, transform: [{ rotate: '-7deg' }] },
   text: { flex: 1 },

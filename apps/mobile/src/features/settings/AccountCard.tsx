@@ -6,6 +6,11 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useHasLargeText } from '../../ui/useTextScaledWidth';
 
+/** Inserts a zero-width space before the `@`, at which a long address wraps. */
+function formatWrappingEmail(email: string): string {
+  return email.replace('@', '\u200b@');
+}
+
 export function AccountCard({ me, onPress }: { me: Me; onPress: () => void }) {
   const isStacked = useHasLargeText();
   return (
@@ -17,7 +22,7 @@ export function AccountCard({ me, onPress }: { me: Me; onPress: () => void }) {
             @{me.handle}
           </Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
-            {me.email ?? 'Signed in with Apple'}
+            {me.email ? formatWrappingEmail(me.email) : 'Signed in with Apple'}
           </Text>
           <Text variant="captionStrong" color="accentText">
             Edit profile

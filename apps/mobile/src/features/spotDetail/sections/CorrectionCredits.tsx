@@ -3,9 +3,9 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { StyleSheet, View } from 'react-native';
 import type { Spot } from '../../../api/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { FirstLineAdornment } from '../../../ui/FirstLineAdornment';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { sizes } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
 /** Names who corrected each of the spot's current values. */
@@ -20,7 +20,9 @@ export function CorrectionCredits({ credits }: { credits: Spot['correctionCredit
           onPress={() => navigation.push('UserProfile', { userId: proposerId })}
           style={styles.row}
         >
-          <Icon icon={BadgeCheck} size={16} color="successText" />
+          <FirstLineAdornment variant="caption">
+            <Icon icon={BadgeCheck} size={16} color="successText" />
+          </FirstLineAdornment>
           <Text variant="caption" color="textSecondary" style={styles.text}>
             {CORRECTION_FIELD_LABELS[field]} corrected by <Text variant="captionStrong">@{proposerHandle}</Text>
           </Text>
@@ -32,6 +34,7 @@ export function CorrectionCredits({ credits }: { credits: Spot['correctionCredit
 
 const styles = StyleSheet.create({
   credits: { marginVertical: -12 },
-  row: { minHeight: sizes.touchTarget, alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The padding makes one line a touch target of 44 points.
+  row: { paddingVertical: 13, alignSelf: 'flex-start', flexDirection: 'row', gap: 6 },
   text: { flexShrink: 1 },
 });

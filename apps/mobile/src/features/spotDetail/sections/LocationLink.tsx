@@ -21,6 +21,11 @@ function findMapRoute(spot: DisplayedSpot, viewerId: string): AppRoute | null {
   return spot.visibility === 'public' ? { name: 'DiscoverMap', params: { focus: coordinates } } : null;
 }
 
+/** Puts a no-break space before each `·`, so that no line starts with one. */
+function attachSeparators(text: string): string {
+  return text.replaceAll(' ·', '\u00A0·');
+}
+
 /** The spot's flag and town followed by `details`. It opens the map at the spot when that has its pin. */
 export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: string }) {
   const navigation = useAppNavigation();
@@ -39,7 +44,7 @@ export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: 
       <View style={styles.row}>
         {flag}
         <Text color="textSecondary" style={styles.text}>
-          {joinDetails([locationName, details])}
+          {attachSeparators(joinDetails([locationName, details]))}
         </Text>
       </View>
     );
@@ -53,7 +58,7 @@ export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: 
       {flag}
       <Text color="textSecondary" style={styles.text}>
         <Text color="accentText">{locationName ?? 'Show on map'}</Text>
-        {details && ` · ${details}`}
+        {details && attachSeparators(` · ${details}`)}
       </Text>
     </Touchable>
   );

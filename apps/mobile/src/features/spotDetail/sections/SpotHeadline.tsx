@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 import { BrandLogo } from '../../../components/BrandLogo';
 import { RarityLabel } from '../../../components/RarityLabel';
-import { formatDate, joinDetails } from '../../../ui/formatting';
+import { formatDate, joinDetails, preventLineBreaks } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import type { DisplayedSpot } from '../displayedSpot';
 import { LocationLink } from './LocationLink';
@@ -15,6 +15,7 @@ export function SpotHeadline({ spot }: { spot: DisplayedSpot }) {
   const { modelName, trim, spottedAt } = spot;
   const title = modelName ?? UNKNOWN_MODEL_LABEL;
   const isLongName = `${title} ${trim}`.length > MAX_TITLE_LENGTH;
+  const dateText = spottedAt && preventLineBreaks(formatDate(parseISO(spottedAt)));
   return (
     <View>
       <View style={[styles.row, styles.brandRow]}>
@@ -34,7 +35,7 @@ export function SpotHeadline({ spot }: { spot: DisplayedSpot }) {
           </Text>
         )}
       </View>
-      <LocationLink spot={spot} details={joinDetails([spottedAt && formatDate(parseISO(spottedAt)), spot.colour])} />
+      <LocationLink spot={spot} details={joinDetails([dateText, spot.colour])} />
     </View>
   );
 }

@@ -3,11 +3,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Zap from 'lucide-react-native/icons/zap';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Panel } from '../../../ui/Panel';
-import { Text } from '../../../ui/Text';
+import { DEFAULT_MAX_FONT_SCALE, Text } from '../../../ui/Text';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import type { DisplayedSpot } from '../displayedSpot';
+
+/** Scaled with the text, it wraps a panel whose longest label would not fit half a row. */
+const EQUAL_PANEL_BASIS = 80;
 
 interface SpecPanelProps {
   icon: LucideIcon;
@@ -16,17 +20,22 @@ interface SpecPanelProps {
   unit?: string;
   note?: string;
   accessibilityLabel: string;
-  /** Lays the panel out as one line, for a spot with a single figure. */
-  isInline: boolean;
+  /** The number of panels. A single one is laid out as one line. */
+  figureCount: number;
 }
 
-function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel, isInline }: SpecPanelProps) {
+function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel, figureCount }: SpecPanelProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
+  const hasLargeText = useHasLargeText();
+  const isInline = figureCount === 1;
+  // Three panels in one row are sized by their content, since equal ones do not fit a small phone.
+  const equalWidthStyle = (figureCount < 3 || hasLargeText) && { flexBasis: EQUAL_PANEL_BASIS * fontScale };
   return (
     <Panel
       accessible
       role="group"
       aria-label={accessibilityLabel}
-      style={[styles.panel, isInline && styles.inlinePanel]}
+      style={[styles.panel, equalWidthStyle, isInline && styles.inlinePanel]}
     >
       <View style={[styles.labelRow, isInline && styles.inlineLabelRow]}>
         <Icon icon={icon} size={13} color="textSecondary" />
@@ -51,16 +60,16 @@ function SpecPanel({ icon, label, figure, unit, note, accessibilityLabel, isInli
   );
 }
 
-interface PowerPanelProps extends Pick<SpecPanelProps, 'icon' | 'label' | 'isInline'> {
+interface PowerPanelProps extends Pick<SpecPanelProps, 'icon' | 'label' | 'figureCount'> {
   powerKw: number;
 }
 
-function PowerPanel({ icon, label, powerKw, isInline }: PowerPanelProps) {
+function PowerPanel({ icon, label, powerKw, figureCount }: PowerPanelProps) {
   return (
     <SpecPanel
       icon={icon}
       label={label}
-      isInline={isInline}
+      figureCount={figureCount}
       figure={convertKwToHorsepower(powerKw)}
       unit="hp"
       note={`${Math.round(powerKw)} kW`}
@@ -73,19 +82,22 @@ function PowerPanel({ icon, label, powerKw, isInline }: PowerPanelProps) {
 export function SpotSpecs({ spot: { powerCombustionKw, powerElectricKw, year } }: { spot: DisplayedSpot }) {
   const figureCount = [powerCombustionKw, powerElectricKw, year].filter(Boolean).length;
   if (figureCount === 0) return null;
-  const isInline = figureCount === 1;
   const note = powerCombustionKw && powerElectricKw ? 'Hybrid' : undefined;
   return (
     <View style={styles.specs}>
-      {!!powerCombustionKw && <PowerPanel icon={Fuel} label="Engine" powerKw={powerCombustionKw} isInline={isInline} />}
-      {!!powerElectricKw && <PowerPanel icon={Zap} label="Electric" powerKw={powerElectricKw} isInline={isInline} />}
+      {!!powerCombustionKw && (
+        <PowerPanel icon={Fuel} label="Engine" powerKw={powerCombustionKw} figureCount={figureCount} />
+      )}
+      {!!powerElectricKw && (
+        <PowerPanel icon={Zap} label="Electric" powerKw={powerElectricKw} figureCount={figureCount} />
+      )}
       {!!year && (
         <SpecPanel
           icon={Calendar}
           label="Year"
           figure={year}
           note={note}
-          isInline={isInline}
+          figureCount={figureCount}
           accessibilityLabel={`Year: ${year}`}
         />
       )}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionSheet, type SheetAction } from '../../../ui/ActionSheet';
 import { FullScreenModal } from '../../../ui/FullScreenModal';
 import { IconButton } from '../../../ui/IconButton';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { ValueRow } from '../../../ui/ValueRow';
 import { useSpotField, useSpotFormValue } from '../spotFormStore';
 import { formatCoordinates } from './formatCoordinates';
@@ -21,6 +22,7 @@ export function LocationRow({ chooser }: { chooser: LocationChooser }) {
   const location = useSpotField('location');
   const positionStatus = useSpotFormValue((state) => state.positionStatus);
   const photoCoordinates = useSpotFormValue(({ draft }) => findPhotoCoordinates(draft.photos));
+  const hasLargeText = useHasLargeText();
   const [openView, setOpenView] = useState<'menu' | 'map' | null>(null);
   const closeView = () => setOpenView(null);
   const openMap = () => setOpenView('map');
@@ -80,7 +82,7 @@ export function LocationRow({ chooser }: { chooser: LocationChooser }) {
             label="Remove location"
             variant="raised"
             diameter={26}
-            style={styles.removeButton}
+            style={[styles.removeButton, hasLargeText && styles.stackedRemoveButton]}
             onPress={chooser.removeLocation}
           />
         )}
@@ -112,4 +114,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1 },
   removeButton: { marginRight: -12 },
+  // On the line of the value, like the chevrons of the other rows.
+  stackedRemoveButton: { alignSelf: 'flex-end', marginBottom: 6 },
 });
