@@ -20,10 +20,7 @@ test('lists of corrections', async ({ app, page, demo, captureScreenshot }) => {
   await openCorrections(page);
   await expect(getButton(page, /^Yes · /)).toBeVisible();
   await captureScreenshot('corrections.vote');
-  const releaseVote = app.holdRoute('PUT /v1/corrections/:correctionId/vote');
   await getButton(page, /^Yes · /).click();
-  await captureScreenshot('corrections.voting');
-  releaseVote();
   await expect(page.getByText('You voted yes')).toBeVisible();
   await captureScreenshot('corrections.voted');
   await scrollToCentre(page.getByText(/· Engine power/));
@@ -45,6 +42,15 @@ test('lists of corrections', async ({ app, page, demo, captureScreenshot }) => {
   await app.goOffline();
   await getButton(page, 'Change to no').click();
   await captureScreenshot('corrections.offline');
+});
+
+test('vote in progress', async ({ app, page, demo, captureScreenshot }) => {
+  await app.open({ user: demo.mainUser });
+  await openCorrections(page);
+  const releaseVote = app.holdRoute('PUT /v1/corrections/:correctionId/vote');
+  await getButton(page, /^Yes · /).click();
+  await captureScreenshot('corrections.voting');
+  releaseVote();
 });
 
 test('lists without corrections', async ({ app, page, api, demo, captureScreenshot }) => {
@@ -137,10 +143,18 @@ test('corrections in Activity and for the owner', async ({ app, page, api, demo,
   await captureScreenshot('activity.correction');
 
   await page.getByRole('tab', { name: /^Activity/ }).click();
+  const restoreList = app.failRoute('GET /v1/spots/:spotId/corrections', SERVER_ERROR);
   await page
     .getByText(/suggests that the brand/)
     .first()
     .click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreenshot('spotCorrections.error');
+  restoreList();
+  const releaseList = app.holdRoute('GET /v1/spots/:spotId/corrections');
+  await getButton(page, 'Retry').click();
+  await captureScreenshot('spotCorrections.loading');
+  releaseList();
   await expect(getButton(page, 'Edit spot')).toBeVisible();
   await captureScreenshot('spotCorrections.owner');
   await api.fetchJson(demo.mainUser, `/v1/spots/${spot.id}`, { method: 'PATCH', payload: { modelName: 'Other' } });
