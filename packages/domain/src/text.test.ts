@@ -13,6 +13,12 @@ test('names the limit when text is too long', () => {
   expect(buildTextSchema(2).safeParse('abc').error.issues[0].message).toBe('Use at most 2 characters');
 });
 
+test('groups the digits of a four-digit limit', () => {
+  expect(buildTextSchema(1000).safeParse('a'.repeat(1001)).error.issues[0].message).toBe(
+    'Use at most 1,000 characters',
+  );
+});
+
 test.each(['a\0b', 'a\ud800b', `a${'\u0301'.repeat(500)}`])('rejects the unstorable text %j', (text) => {
   expect(buildTextSchema(10).safeParse(text).success).toBe(false);
 });

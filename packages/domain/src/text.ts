@@ -24,7 +24,7 @@ export function buildTextSchema(maxLength: number): z.ZodString {
     .refine(isStorableText, 'This text has a character that can’t be saved')
     .refine(
       (text) => text.length <= maxLength * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxLength,
-      `Use at most ${maxLength} characters`,
+      `Use at most ${maxLength.toLocaleString('en-GB')} characters`,
     );
 }
 
