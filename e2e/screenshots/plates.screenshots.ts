@@ -38,7 +38,6 @@ test('plate lookup', async ({ app, page, demo, captureScreenshot }) => {
   await getButton(page, 'Replace mine').waitFor();
   await captureScreenshot('plateLookup.conflict');
 
-  // Last, because the held request can reach the app's timeout during the capture.
   await getButton(page, 'Clear lookup').click();
   app.holdRoute('GET /v1/plates/:plate');
   await lookUpPlate(page, '12abc3');

@@ -1,13 +1,15 @@
 import { App } from '@carspotting/mobile/src/App';
+import { DEFAULT_TIMING } from '@carspotting/mobile/src/services/timing';
 import { registerRootComponent } from 'expo';
 import { createBrowserAdapters } from './adapters/browserAdapters';
 import { getScenario } from './scenario';
 import { applyTextScale } from './workarounds/textScale';
 
 export async function renderApp(): Promise<void> {
-  const { textScale } = getScenario();
+  const { textScale, requestTimeoutMs = DEFAULT_TIMING.requestTimeoutMs } = getScenario();
   if (textScale !== 1) applyTextScale(textScale);
 
   const adapters = await createBrowserAdapters();
-  registerRootComponent(() => <App adapters={adapters} />);
+  const timing = { ...DEFAULT_TIMING, requestTimeoutMs };
+  registerRootComponent(() => <App adapters={adapters} timing={timing} />);
 }

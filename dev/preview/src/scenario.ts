@@ -4,13 +4,15 @@ import type { PushPermission } from '@carspotting/mobile/src/adapters/pushNotifi
 import type { RecognizedLine } from '@carspotting/mobile/src/adapters/textRecognizer';
 
 /**
- * The state of the simulated phone. A test sets `window.previewScenario`. `apiUrl` and `textScale` are read once at
- * page load, and the other fields on each use.
+ * The state of the simulated phone. A test sets `window.previewScenario`. `apiUrl`, `textScale` and
+ * `requestTimeoutMs` are read once at page load, and the other fields on each use.
  */
 export interface PreviewScenario {
   apiUrl: string;
   /** The system's text size; 2 is 200%. */
   textScale: number;
+  /** Replaces the app's own timeout. */
+  requestTimeoutMs?: number;
   regionCode: string | null;
   /** The system's connectivity flag. It blocks no request. */
   isConnected: boolean;
