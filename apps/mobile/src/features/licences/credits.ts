@@ -8,7 +8,7 @@ export interface Credit {
 export const CREDITS: Credit[] = [
   {
     name: 'Maps',
-    summary: '© OpenMapTiles, © OpenStreetMap',
+    summary: '©\u00a0OpenMapTiles, ©\u00a0OpenStreetMap',
     text: 'Map data © OpenStreetMap contributors, available under the Open Database Licence (openstreetmap.org/copyright). The tile schema is © OpenMapTiles (openmaptiles.org), and OpenFreeMap serves the tiles.',
   },
   {

@@ -10,7 +10,8 @@ import { Icon } from '../../ui/Icon';
 import { fixedColors, radii, useTheme } from '../../ui/theme';
 
 const OVERVIEW_CAMERA: MapCamera = { center: { lat: 49, lng: 8 }, zoom: 3 };
-const EDITOR_PADDING = 40;
+/** Clears the editor's hint at the largest text size. */
+const EDITOR_PADDING = 48;
 const PREVIEW_PADDING = 14;
 
 interface ZoneMapProps {

@@ -13,10 +13,11 @@ import { LEVEL_RING_CONTENT_SIZE, LevelRing } from './LevelRing';
 
 function Standing({ details: { level, hp, country } }: { details: ProfileDetails }) {
   const { hpToNextLevel } = calculateLevelProgress(hp);
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <Text variant="figure">Level {level}</Text>
-      <View style={styles.hpLine}>
+      <View style={[styles.hpLine, hasLargeText && styles.largeHpLine]}>
         <Text variant="captionStrong" color="accentText">
           {formatNumber(hp)} HP
         </Text>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
   column: { gap: 8 },
   inlineTexts: { flex: 1 },
   hpLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  largeHpLine: { columnGap: 20 },
   country: { marginTop: 4, flexDirection: 'row', alignItems: 'center', gap: 7 },
   countryName: { flex: 1 },
   badges: { marginTop: 6, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

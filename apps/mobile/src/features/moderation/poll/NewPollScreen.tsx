@@ -91,6 +91,7 @@ export function NewPollScreen({ navigation }: RootScreenProps<'NewPoll'>) {
         <TextField
           label="Question (optional)"
           placeholder={DEFAULT_POLL_QUESTION}
+          maxFontSizeMultiplier={1.5}
           value={question}
           error={questionError}
           onChangeText={setQuestion}
