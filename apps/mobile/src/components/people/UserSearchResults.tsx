@@ -2,12 +2,13 @@ import Share from 'lucide-react-native/icons/share';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getData } from '../../api/apiClient';
 import { peopleQueryKeys, type ListedUser } from '../../services/people/peopleQueries';
 import { useApi } from '../../services/ServicesContext';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
+import { spacing } from '../../ui/theme';
 import { PagedList } from '../PagedList';
 import { FollowButton } from './FollowButton';
 import { UserListSkeleton } from './UserListSkeleton';
@@ -36,7 +37,12 @@ export function UserSearchResults({ searchText }: { searchText: string }) {
 
   if (query === '') {
     return (
-      <ScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.prompt}
+      >
         <EmptyState
           icon={UsersRound}
           title="Spot with friends"
@@ -60,3 +66,5 @@ export function UserSearchResults({ searchText }: { searchText: string }) {
   );
   return <PagedList query={users} renderItem={renderUser} skeleton={<UserListSkeleton />} emptyState={emptyState} />;
 }
+
+const styles = StyleSheet.create({ prompt: { paddingHorizontal: spacing.screenMargin } });
