@@ -75,12 +75,16 @@ test('garage with a failed upload, a queued spot and a draft', async ({ app, pag
   await captureScreenshot('garage.draft');
 });
 
-test('spots of one brand', async ({ app, page, demo, captureScreenshot }) => {
+test('spots of one brand loading', async ({ app, page, demo, captureScreenshot }) => {
   await app.open({ user: demo.mainUser });
-  const releaseRoute = app.holdRoute('GET /v1/users/:userId/spots');
+  app.holdRoute('GET /v1/users/:userId/spots');
   await page.getByRole('button', { name: /^Porsche, / }).click();
   await captureScreenshot('garageSpots.loading');
-  releaseRoute();
+});
+
+test('spots of one brand', async ({ app, page, demo, captureScreenshot }) => {
+  await app.open({ user: demo.mainUser });
+  await page.getByRole('button', { name: /^Porsche, / }).click();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreenshot('garageSpots.default');
 });

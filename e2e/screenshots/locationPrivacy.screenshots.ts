@@ -30,12 +30,19 @@ test('privacy zones', async ({ app, page, demo, captureScreenshot }) => {
   await expect(page.getByText(/^No connection\. Check/)).toBeVisible();
   await captureScreenshot('privacyZone.offline');
   await app.goOnline();
-  const releaseSave = app.holdRoute('PUT /v1/me/privacy-zones/:zoneId');
   await page.getByRole('button', { name: 'Save zone' }).click();
-  await captureScreenshot('privacyZone.submitting');
-  releaseSave();
   await expect(page.getByText(/^3 of 3 zones/)).toBeVisible();
   await captureScreenshot('privacyZones.full');
+});
+
+test('saving a privacy zone', async ({ app, page, demo, captureScreenshot }) => {
+  await openSettings(app, page, { user: demo.mainUser });
+  await page.getByRole('button', { name: /^Privacy zones/ }).click();
+  await page.getByRole('button', { name: /^Home, / }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Studio');
+  app.holdRoute('PUT /v1/me/privacy-zones/:zoneId');
+  await page.getByRole('button', { name: 'Save zone' }).click();
+  await captureScreenshot('privacyZone.submitting');
 });
 
 test('first privacy zone', async ({ app, api, page, captureScreenshot }) => {
