@@ -6,6 +6,8 @@ import { RemoteImage } from '../../components/RemoteImage';
 import { useTheme } from '../../ui/theme';
 
 const SCRIM_COLORS = ['rgba(12, 13, 16, 0)', 'rgba(12, 13, 16, 0.6)', 'rgba(12, 13, 16, 0.88)'] as const;
+/** The middle stop lies above the first line of text, which needs that opacity for 4.5:1 on a white car. */
+const SCRIM_LOCATIONS = [0, 0.3, 1] as const;
 
 interface ThumbnailProps {
   source: { thumbnailUrl: string; thumbHash: string };
@@ -28,7 +30,7 @@ export function Thumbnail({ source, children, style }: ThumbnailProps) {
 /** A row along the bottom of a photo, over a scrim. */
 export function PhotoFooter({ children }: { children: ReactNode }) {
   return (
-    <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.38, 1]} style={styles.footer}>
+    <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.footer}>
       {children}
     </LinearGradient>
   );
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingHorizontal: 12,
-    paddingTop: 28,
+    paddingTop: 36,
     paddingBottom: 10,
     flexDirection: 'row',
     alignItems: 'flex-end',
