@@ -7,10 +7,13 @@ import { joinDetails } from '../../ui/formatting';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { RarityDiamonds } from '../RarityDiamonds';
 
 /** Half a row is too narrow for a larger model name or handle. */
 export const TILE_MAX_FONT_SCALE = 1.4;
+/** Below this text-scaled width, a wide tile's model name would break inside a word at the size of a heading. */
+const MIN_HEADING_WIDTH = 360;
 
 interface PhotoTileProps {
   /** Fills the 3:2 frame. */
@@ -37,6 +40,7 @@ interface PhotoTileProps {
 export function PhotoTile(props: PhotoTileProps) {
   const { photo, brandName, modelName, isBrandHidden, rarity, caption, captionLineCount = 2, overlay, onPress } = props;
   const styles = useStyles();
+  const hasRoomForHeading = useTextScaledWidth() >= MIN_HEADING_WIDTH;
   const title = modelName ?? UNKNOWN_MODEL_LABEL;
   const specialRarity = rarity && isSpecialRarity(rarity) ? rarity : null;
   return (
@@ -64,7 +68,7 @@ export function PhotoTile(props: PhotoTileProps) {
           )}
           <View style={styles.titleRow}>
             <Text
-              variant={props.isWide ? 'heading' : 'tileTitle'}
+              variant={props.isWide && hasRoomForHeading ? 'heading' : 'tileTitle'}
               color={modelName === null ? 'textSecondary' : 'text'}
               numberOfLines={props.isWide ? 2 : 1}
               maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}
