@@ -41,9 +41,12 @@ export const hermesRules = {
   '@typescript-eslint/no-restricted-imports': [
     'error',
     {
-      paths: ['lucide-react-native', 'date-fns', '@expo-google-fonts/inter', '@expo-google-fonts/barlow-condensed'].map(
-        (name) => ({ name, allowTypeImports: true, message: 'Import a subpath: Metro bundles the whole index.' }),
-      ),
+      paths: [
+        ...['lucide-react-native', 'date-fns', '@expo-google-fonts/inter', '@expo-google-fonts/barlow-condensed'].map(
+          (name) => ({ name, allowTypeImports: true, message: 'Import a subpath: Metro bundles the whole index.' }),
+        ),
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use ui/RecyclerList.' },
+      ],
     },
   ],
 };

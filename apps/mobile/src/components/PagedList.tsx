@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PagedQuery } from '../services/usePagedQuery';
+import { RecyclerList } from '../ui/RecyclerList';
 import { spacing } from '../ui/theme';
 import { ListPlaceholder } from './ListPlaceholder';
 import { usePagingProps } from './usePagingProps';
@@ -28,7 +29,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const pagingProps = usePagingProps(query, props.listRef);
 
   return (
-    <FlashList
+    <RecyclerList
       {...pagingProps}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={<View>{header}</View>}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBar } from '../ui/HeaderBar';
+import { RecyclerList } from '../ui/RecyclerList';
 import { SearchField } from '../ui/SearchField';
 import { TextButton } from '../ui/TextButton';
 import { spacing } from '../ui/theme';
@@ -35,7 +35,7 @@ export function SearchablePicker<Item>(props: SearchablePickerProps<Item>) {
       />
       <SearchField label={props.searchLabel} value={query} onChangeText={setQuery} style={styles.searchField} />
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
-        <FlashList
+        <RecyclerList
           data={items}
           keyExtractor={props.getItemKey}
           getItemType={props.getItemType}

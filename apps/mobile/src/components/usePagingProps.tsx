@@ -7,7 +7,7 @@ import { NextPageFooter } from './NextPageFooter';
 
 type PagingProps<Item> = Omit<FlashListProps<Item>, 'renderItem'> & { ref: RefObject<FlashListRef<Item> | null> };
 
-/** Returns the `FlashList` props that page and refresh `query`. A press on the active tab scrolls to the top. */
+/** Returns the `RecyclerList` props that page and refresh `query`. A press on the active tab scrolls to the top. */
 export function usePagingProps<Item extends { id: string }>(
   query: PagedQuery<Item>,
   listRef?: RefObject<FlashListRef<Item> | null>,

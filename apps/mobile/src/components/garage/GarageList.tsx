@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
+import { RecyclerList } from '../../ui/RecyclerList';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { spacing } from '../../ui/theme';
 
@@ -24,7 +25,7 @@ export function GarageList<Row extends { key: string; type: string }>(props: Gar
   const { listRef, rows, renderRow } = props;
   useScrollToTop(listRef);
   return (
-    <FlashList
+    <RecyclerList
       ref={listRef}
       testID="brandGroupList"
       data={rows}

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SpotSummary } from '../../api/types';
 import type { PagedQuery } from '../../services/usePagedQuery';
+import { RecyclerList } from '../../ui/RecyclerList';
 import { spacing } from '../../ui/theme';
 import { ListPlaceholder } from '../ListPlaceholder';
 import { usePagingProps } from '../usePagingProps';
@@ -37,7 +38,7 @@ export function SpotGrid<Item extends SpotSummary>(props: SpotGridProps<Item>) {
   const isLastRowLoading = query.isFetchingNextPage && itemCount % TILE_COLUMN_COUNT !== 0;
 
   return (
-    <FlashList
+    <RecyclerList
       {...listProps}
       {...pagingProps}
       numColumns={TILE_COLUMN_COUNT}

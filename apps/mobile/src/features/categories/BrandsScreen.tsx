@@ -1,5 +1,5 @@
 import { listBrands, type CatalogBrand } from '@carspotting/domain/catalog/catalog';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/ServicesContext';
 import { useRefresh } from '../../services/useRefresh';
 import { formatSpotCount } from '../../ui/formatting';
+import { RecyclerList } from '../../ui/RecyclerList';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
@@ -80,7 +81,7 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>) {
         <SegmentedControl segments={SCOPE_SEGMENTS} value={scope} onChange={setScope} />
       </View>
       <View style={styles.content}>
-        <FlashList
+        <RecyclerList
           key={scope}
           ref={listRef}
           data={rows}

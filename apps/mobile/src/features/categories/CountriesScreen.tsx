@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/ServicesContext';
 import { useMe } from '../../services/session/sessionHooks';
 import { useRefresh } from '../../services/useRefresh';
+import { RecyclerList } from '../../ui/RecyclerList';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { spacing } from '../../ui/theme';
@@ -53,7 +53,7 @@ export function CountriesScreen({ navigation }: RootScreenProps<'Countries'>) {
   return (
     <Screen>
       <BackHeader title="Countries" />
-      <FlashList
+      <RecyclerList
         key={columnCount}
         data={otherCountries}
         numColumns={columnCount}

@@ -1,5 +1,4 @@
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
@@ -12,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { TILE_MAX_FONT_SCALE } from '../../components/tiles/PhotoTile';
 import { TILE_COLUMN_COUNT, TILE_ROW_GAP } from '../../components/tiles/TileRow';
 import { IconButton } from '../../ui/IconButton';
+import { RecyclerList } from '../../ui/RecyclerList';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii, spacing } from '../../ui/theme';
 
@@ -97,7 +97,7 @@ export function MapPanel<Item extends { id: string }>(props: MapPanelProps<Item>
       {items.length === 0 ? (
         placeholder
       ) : (
-        <FlashList
+        <RecyclerList
           key={`${listKey}:${isExpanded}`}
           data={items}
           horizontal={!isExpanded}
