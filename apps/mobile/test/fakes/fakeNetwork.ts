@@ -18,6 +18,8 @@ export function createFakeNetwork({ isOnline = true } = {}) {
   const connectivityFlag = createObservable(isOnline);
   const interceptions: { route: string; interceptor: Interceptor; remainingCount: number }[] = [];
   const sentRequests: { line: string; authorization: string | null; body: unknown }[] = [];
+  // Node passes an abort on to a request's signal through a weak reference, so a collected request is never aborted.
+  const interceptedRequests: Request[] = [];
   let isReachable = isOnline;
   // Fails the requests that are still held when the test ends, so that their timeouts do not keep Jest running.
   const testEnd = new AbortController();
@@ -33,6 +35,7 @@ export function createFakeNetwork({ isOnline = true } = {}) {
     const interception = interceptions.find(({ route, remainingCount }) => remainingCount > 0 && line.includes(route));
     if (!interception) return fetch(request);
     interception.remainingCount -= 1;
+    interceptedRequests.push(request);
     const response = interception.interceptor(request, () => fetch(request));
     return Promise.race([response, rejectOnAbort(request.signal), rejectOnAbort(testEnd.signal)]);
   }
