@@ -20,6 +20,8 @@ const test = base.extend<{ expectNoViolations: (screenName: string) => Promise<v
   async expectNoViolations({ page, apiFaults }, use) {
     const waitUntilIdle = createIdleWaiter(page, apiFaults);
     await use(async (screenName) => {
+      // Chromium sends no change event when a render reads the new colour scheme first, so no request may be pending.
+      await waitUntilIdle();
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await waitUntilIdle();
