@@ -3,7 +3,7 @@ import type { ApiDependencies } from '../dependencies';
 import { findSession, isTokenOfDeletedAccount, type Session } from '../services/sessions';
 import { ANONYMOUS_VIEWER_ID } from '../services/visibility';
 import type { ApiServer } from './apiServer';
-import { ApiError } from './errors';
+import { AccountSuspendedError, ApiError, UnauthenticatedError } from './errors';
 
 /**
  * Who may call a route:
@@ -31,7 +31,7 @@ declare module 'fastify' {
 
 function assertAccess(session: Session, access: RouteAccess): void {
   if (access === 'optional' || access === 'session') return;
-  if (session.suspendedAt) throw new ApiError(403, 'account_suspended', 'Your account is suspended.');
+  if (session.suspendedAt) throw new AccountSuspendedError();
   if (!session.handle) throw new ApiError(403, 'onboarding_required', 'Choose a handle first.');
   if (access === 'moderator' && session.role !== 'moderator') {
     throw new ApiError(403, 'moderator_required', 'Only moderators can do this.');
@@ -47,7 +47,7 @@ async function authenticateRequest(request: FastifyRequest, dependencies: ApiDep
   const session = token ? await findSession(dependencies, token) : undefined;
   if (!session) {
     const isAccountDeleted = token !== undefined && (await isTokenOfDeletedAccount(dependencies, token));
-    throw new ApiError(401, 'unauthenticated', 'Sign in to continue.', isAccountDeleted ? { isAccountDeleted } : {});
+    throw new UnauthenticatedError(isAccountDeleted ? { isAccountDeleted } : {});
   }
   assertAccess(session, access);
   request.viewerId = session.userId;

@@ -24,6 +24,18 @@ export class InvalidInputError extends ApiError {
   }
 }
 
+export class UnauthenticatedError extends ApiError {
+  constructor(details?: Record<string, unknown>) {
+    super(401, 'unauthenticated', 'Sign in to continue.', details);
+  }
+}
+
+export class AccountSuspendedError extends ApiError {
+  constructor() {
+    super(403, 'account_suspended', 'Your account is suspended.');
+  }
+}
+
 /** `message` names the limit. */
 export class LimitExceededError extends ApiError {
   constructor(message: string) {

@@ -36,15 +36,17 @@ export function parseCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<So
 export const cursorTimeSchema = z.iso.datetime().regex(/^[12]/).max('2000-01-01T00:00:00.000000Z'.length);
 export const timeSortKeySchema = z.tuple([cursorTimeSchema, z.uuid()]);
 
-/** Matches the rows after `cursor` in a list ordered by `timeColumn desc, idColumn desc`. */
+/** Matches the rows after `cursor` in a list ordered by `timeColumn` and then `idColumn`, both in `direction`. */
 export function buildTimeCursorFilter(
   cursor: string | undefined,
   timeColumn: string,
   idColumn: string,
+  direction: 'asc' | 'desc' = 'desc',
 ): Expression<SqlBool> {
   if (!cursor) return sql.lit(true);
   const [time, id] = parseCursor(cursor, timeSortKeySchema);
-  return sql<SqlBool>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${time}::timestamptz, ${id}::uuid)`;
+  const operator = direction === 'asc' ? sql`>` : sql`<`;
+  return sql<SqlBool>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) ${operator} (${time}::timestamptz, ${id}::uuid)`;
 }
 
 /** Builds a page from `rows` that were selected with a limit of `pageSize + 1`, such as `PAGE_QUERY_LIMIT`. */

@@ -3,9 +3,6 @@ import type { Database, DatabaseTransaction } from '../database/database';
 import { acquireTransactionLock } from '../database/locks';
 import { LimitExceededError } from '../http/errors';
 
-export const HOUR_MS = 60 * 60 * 1000;
-export const DAY_MS = 24 * HOUR_MS;
-
 export interface RateLimit {
   /** Names what is counted and for whom, such as `comment:{userId}`. Hash an address before using it here. */
   key: string;

@@ -104,7 +104,7 @@ export function createSpotNotFoundError(spotId: string): NotFoundError {
 /** The parameters of a query about the spot `spotId`. */
 export type SpotQueryParameters = QueryParameters<{ viewerId: string; spotId: string }>;
 
-function selectSpotKeys(db: Database, viewerId: string, spotId: string, scope: SpotScope) {
+function selectVisibleSpot(db: Database, viewerId: string, spotId: string, scope: SpotScope) {
   return selectVisibleSpots(db, viewerId, scope)
     .select(['spot.id', 'spot.ownerId', 'spot.brandId'])
     .where('spot.id', '=', spotId);
@@ -117,7 +117,7 @@ export async function getVisibleSpot(
   spotId: string,
   scope: SpotScope = 'viewable',
 ): Promise<{ id: string; ownerId: string; brandId: string }> {
-  const spot = await selectSpotKeys(db, viewerId, spotId, scope).modifyEnd(PREPARED_STATEMENT).executeTakeFirst();
+  const spot = await selectVisibleSpot(db, viewerId, spotId, scope).modifyEnd(PREPARED_STATEMENT).executeTakeFirst();
   if (!spot) throw createSpotNotFoundError(spotId);
   return spot;
 }
@@ -129,7 +129,7 @@ export async function lockVisibleSpot(
   spotId: string,
   scope: SpotScope = 'viewable',
 ): Promise<{ id: string; ownerId: string; brandId: string }> {
-  const spot = await selectSpotKeys(transaction, viewerId, spotId, scope)
+  const spot = await selectVisibleSpot(transaction, viewerId, spotId, scope)
     .forKeyShare('spot')
     .modifyEnd(PREPARED_STATEMENT)
     .executeTakeFirst();

@@ -130,11 +130,6 @@ export function findModel(brandId: string, modelText: string): CatalogModel | un
   return modelIndex.get(buildNameKey(modelText));
 }
 
-export function findModelById(modelId: string): CatalogModel | undefined {
-  const [brandId = ''] = modelId.split('/');
-  return findBrand(brandId)?.models.find((model) => model.id === modelId);
-}
-
 /** Converts typed model text to the values that a spot stores. */
 export function resolveModel(brandId: string, modelText: string | null): ResolvedModel {
   const text = modelText?.trim();

@@ -1,6 +1,6 @@
 import { getRarityRank } from '@carspotting/domain/rarityTiers';
+import { DAY_MS } from '../../../src/services/durations';
 import type { Spot } from '../../../src/services/spots/spotSchemas';
-import { DAY_MS } from '../../../src/services/rateLimit';
 import { MAIN_DEMO_ACCOUNT } from '../demoAccounts';
 import { calculatePastTime, getCyclicItem, getDemoUser, type DemoContext, type DemoUser } from '../demoContext';
 

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
-import { consumeRateLimit, HOUR_MS } from '../../services/rateLimit';
+import { HOUR_MS } from '../../services/durations';
+import { consumeRateLimit } from '../../services/rateLimit';
 import { calculateKeyedHash } from '../../services/keyedHash';
 
 const NONCE_LIFETIME_MS = 10 * 60_000;

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
-import { HOUR_MS } from '../../services/rateLimit';
+import { HOUR_MS } from '../../services/durations';
 
 const EMAIL = 'jan@example.com';
 const CODE_LIFETIME_MS = 10 * 60_000;

@@ -3,8 +3,9 @@ import { SIGN_IN_CODE_LENGTH } from '@carspotting/domain/account';
 import { runTransaction, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
+import { DAY_MS, HOUR_MS } from '../../services/durations';
 import { calculateKeyedHash } from '../../services/keyedHash';
-import { consumeRateLimit, DAY_MS, HOUR_MS, refundRateLimit, type RateLimit } from '../../services/rateLimit';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../services/rateLimit';
 import { buildSignInMail } from './signInMail';
 
 const CODE_LIFETIME_MINUTES = 10;

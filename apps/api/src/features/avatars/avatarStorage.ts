@@ -2,7 +2,7 @@ import { calculateCoverBox } from '@carspotting/domain/thumbnailFrame';
 import type { Box } from '@carspotting/domain/photoEdits';
 import { runTransaction, type Database, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
-import { ApiError } from '../../http/errors';
+import { AccountSuspendedError, UnauthenticatedError } from '../../http/errors';
 import type { ContentReader } from '../../services/photos/imageBody';
 import { convertToRegion } from '../../services/photos/imageProcessing';
 import {
@@ -26,8 +26,8 @@ async function getActiveUser(db: Database, userId: string): Promise<{ avatarKey:
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (!user) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
-  if (user.suspendedAt) throw new ApiError(403, 'account_suspended', 'Your account is suspended.');
+  if (!user) throw new UnauthenticatedError();
+  if (user.suspendedAt) throw new AccountSuspendedError();
   return user;
 }
 

@@ -4,7 +4,7 @@ import { fetchSection, listIds, voteForCarOfDay } from '../../../test/discoverRe
 import { createSocialRequests } from '../../../test/socialRequests';
 import { deleteSpot, patchSpot } from '../../../test/spotRequests';
 import { enqueueStartupJobs } from '../../jobRunner';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 import { closePastDays } from './dayClosing';
 
 /** Publishes two spots of one owner at `startTime`. The time zone is Europe/Amsterdam. */

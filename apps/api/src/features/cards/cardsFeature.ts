@@ -1,3 +1,4 @@
+import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { NotFoundError } from '../../http/errors';
@@ -27,9 +28,7 @@ function registerCardRoutes(server: ApiServer, { db, clock }: ApiDependencies): 
 
   server.post('/v1/spots/:spotId/card', { schema: cardRouteSchema }, async (request) => {
     const { viewerId, params } = request;
-    await db
-      .transaction()
-      .execute((transaction) => createCard(transaction, viewerId, params.spotId, clock.getCurrentTime()));
+    await runTransaction(db, (transaction) => createCard(transaction, viewerId, params.spotId, clock.getCurrentTime()));
     return getCard(request, params.spotId);
   });
 

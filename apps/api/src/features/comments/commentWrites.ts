@@ -2,8 +2,9 @@ import { LIMITS } from '@carspotting/domain/limits';
 import type { Database, DatabaseTransaction } from '../../database/database';
 import { ApiError } from '../../http/errors';
 import { createCommentNotFoundError, selectVisibleComments } from '../../services/comments/commentVisibility';
+import { HOUR_MS } from '../../services/durations';
 import { notifyUser } from '../../services/notifications/notifyUser';
-import { consumeRateLimit, HOUR_MS, type RateLimit } from '../../services/rateLimit';
+import { consumeRateLimit, type RateLimit } from '../../services/rateLimit';
 import { lockVisibleSpot } from '../../services/visibility';
 
 interface NewComment {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createSocialScenario } from '../../../test/socialScenario';
-import { HOUR_MS } from '../../services/rateLimit';
+import { HOUR_MS } from '../../services/durations';
 
 function postComment(api, user, spot, payload) {
   return api.sendRequest(user, { method: 'POST', url: `/v1/spots/${spot.id}/comments`, payload });

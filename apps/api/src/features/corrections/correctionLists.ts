@@ -3,14 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { QueryParameters } from '../../database/preparedQuery';
 import { PREPARED_STATEMENT } from '../../database/preparedStatements';
-import {
-  buildPage,
-  buildTimeCursorFilter,
-  PAGE_QUERY_LIMIT,
-  parseCursor,
-  timeSortKeySchema,
-  type Page,
-} from '../../http/pagination';
+import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import { preparePageQuery } from '../../http/preparedPages';
 import type { SpotSummary } from '../../services/spots/spotSchemas';
 import { buildSpotSummaryPage, selectSpotSummaries } from '../../services/spots/spotSummaries';
@@ -33,18 +26,20 @@ function buildCorrectionPage(viewer: Viewer, rows: CorrectionRow[]): Page<Correc
   );
 }
 
-async function fetchPage(viewer: Viewer, query: CorrectionQuery, order: 'asc' | 'desc'): Promise<Page<Correction>> {
+async function fetchCorrectionPage(
+  viewer: Viewer,
+  query: CorrectionQuery,
+  direction: 'asc' | 'desc',
+  cursor?: string,
+): Promise<Page<Correction>> {
   const rows = await query
-    .orderBy('correction.createdAt', order)
-    .orderBy('correction.id', order)
+    .where(buildTimeCursorFilter(cursor, 'correction.createdAt', 'correction.id', direction))
+    .orderBy('correction.createdAt', direction)
+    .orderBy('correction.id', direction)
     .limit(PAGE_QUERY_LIMIT)
     .modifyEnd(PREPARED_STATEMENT)
     .execute();
   return buildCorrectionPage(viewer, rows);
-}
-
-function fetchNewestFirst(viewer: Viewer, query: CorrectionQuery, cursor?: string): Promise<Page<Correction>> {
-  return fetchPage(viewer, query.where(buildTimeCursorFilter(cursor, 'correction.createdAt', 'correction.id')), 'desc');
 }
 
 const queryVotableCorrections = preparePageQuery((db, { viewerId }: QueryParameters<{ viewerId: string }>, bounds) =>
@@ -64,12 +59,13 @@ export async function listVotableCorrections(db: Database, viewer: Viewer, curso
 
 /** Lists the open corrections of `spotId`. There is at most one per field, so they fit on one page. */
 export function listSpotCorrections(db: Database, viewer: Viewer, spotId: string): Promise<Page<Correction>> {
-  return fetchNewestFirst(viewer, selectCorrections(db, viewer.viewerId).where(IS_OPEN).where('spot.id', '=', spotId));
+  const query = selectCorrections(db, viewer.viewerId).where(IS_OPEN).where('spot.id', '=', spotId);
+  return fetchCorrectionPage(viewer, query, 'desc');
 }
 
 export function listOwnCorrections(db: Database, viewer: Viewer, cursor?: string): Promise<Page<Correction>> {
   const query = selectCorrections(db, viewer.viewerId).where('correction.proposerId', '=', viewer.viewerId);
-  return fetchNewestFirst(viewer, query, cursor);
+  return fetchCorrectionPage(viewer, query, 'desc', cursor);
 }
 
 /** Selects the open corrections that `evaluateVotes` calls supported. */
@@ -89,12 +85,7 @@ export function countModerationQueue(db: Database, moderatorId: string): Promise
 
 /** Lists the corrections that await a moderator, oldest first. */
 export function listModerationQueue(db: Database, moderator: Viewer, cursor?: string): Promise<Page<Correction>> {
-  let query = selectModerationQueue(db, moderator.viewerId);
-  if (cursor) {
-    const [time, id] = parseCursor(cursor, timeSortKeySchema);
-    query = query.where(sql<boolean>`(correction."createdAt", correction.id) > (${time}::timestamptz, ${id}::uuid)`);
-  }
-  return fetchPage(moderator, query, 'asc');
+  return fetchCorrectionPage(moderator, selectModerationQueue(db, moderator.viewerId), 'asc', cursor);
 }
 
 const HAS_PROPOSED_MODEL = sql<boolean>`exists (

@@ -2,7 +2,7 @@ import { CORRECTION_LIFETIME_DAYS } from '@carspotting/domain/corrections';
 import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { closeCorrections } from '../../services/corrections/correctionClosing';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 
 const CORRECTIONS_PER_TRANSACTION = 100;
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createCorrectionScenario } from '../../../test/correctionRequests';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 
 async function createOpenCorrection() {
   const scenario = await createCorrectionScenario();

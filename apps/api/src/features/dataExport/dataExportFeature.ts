@@ -1,7 +1,8 @@
 import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
-import { consumeRateLimit, HOUR_MS, type RateLimit } from '../../services/rateLimit';
+import { HOUR_MS } from '../../services/durations';
+import { consumeRateLimit, type RateLimit } from '../../services/rateLimit';
 import { listExportFiles } from './exportFiles';
 import { createZipStream } from './zipStream';
 

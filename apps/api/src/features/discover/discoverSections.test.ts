@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { copySpot, fetchSection, listIds, voteForCarOfDay } from '../../../test/discoverRequests';
 import { createSocialRequests } from '../../../test/socialRequests';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 
 /** Fills every section. The spots of `owner` are in all of them. */
 async function createFullCommunity() {

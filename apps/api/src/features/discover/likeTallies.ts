@@ -4,7 +4,7 @@ import { acquireTransactionLock } from '../../database/locks';
 import type { QueryParameters } from '../../database/preparedQuery';
 import type { LikeTallyTable } from '../../database/tables/discoverTables';
 import type { ApiDependencies } from '../../dependencies';
-import { DAY_MS, HOUR_MS } from '../../services/rateLimit';
+import { DAY_MS, HOUR_MS } from '../../services/durations';
 
 export type LikePeriod = LikeTallyTable['period'];
 

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import type { ApiDependencies } from '../../dependencies';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 import { buildCappedCount, SMALL_COUNT_LIMIT } from '../../services/spots/spotCounts';
 import { fetchSpotSummariesById } from '../../services/spots/spotSummaries';
 import type { Viewer } from '../../services/viewer';

@@ -3,8 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { HOME_LOCATION, HOME_ZONE, putZone, setPinDelay } from '../../../test/locationPrivacyRequests';
 import { deleteSpot, patchSpot, postSpot, prepareSpotPayload } from '../../../test/spotRequests';
+import { HOUR_MS } from '../../services/durations';
 
-const HOUR_MS = 3_600_000;
 const ROUNDED_LOCATION = { lat: 52.092, lng: 5.121, localityName: 'Utrecht', countryCode: 'NL' };
 const COUNTRY_ONLY = { lat: null, lng: null, localityName: null, locationSource: 'none', countryCode: 'NL' };
 const NO_LOCATION = { ...COUNTRY_ONLY, countryCode: null };

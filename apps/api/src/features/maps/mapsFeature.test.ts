@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { copySpot, fetchSection, searchSpotIds } from '../../../test/discoverRequests';
 import { patchSpot } from '../../../test/spotRequests';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 
 const AMSTERDAM = { lat: 52.370216, lng: 4.895168, localityName: 'Amsterdam' };
 const UTRECHT = { lat: 52.091, lng: 5.122 };

@@ -3,7 +3,7 @@ import { countryCodeSchema } from '@carspotting/domain/countries';
 import { z } from 'zod';
 import { isUniqueViolation, runTransaction, type DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
-import { ApiError } from '../../http/errors';
+import { AccountSuspendedError, ApiError } from '../../http/errors';
 import { settleFirstAppearancesOfUser } from '../../services/hp/firstAppearances';
 import { lockSpotsAndOwner } from '../../services/spots/spotWrites';
 import { acceptFollowRequests } from '../../services/users/followRequests';
@@ -31,7 +31,7 @@ async function applyAccountChanges(
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  if (suspendedAt) throw new ApiError(403, 'account_suspended', 'Your account is suspended.');
+  if (suspendedAt) throw new AccountSuspendedError();
 
   await transaction
     .updateTable('user')

@@ -2,7 +2,7 @@ import { sql, type InferResult, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database';
 import type { ReportSnapshot } from '../../database/tables/socialTables';
-import { buildPage, PAGE_QUERY_LIMIT, parseCursor, timeSortKeySchema, type Page } from '../../http/pagination';
+import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
 import type { Viewer } from '../../services/viewer';
 import type { ReportedContent, ReportGroup } from './moderationSchemas';
 import { buildReportedAvatarUrl, buildReportedPhotoUrl } from './reportedMedia';
@@ -111,12 +111,12 @@ function buildReportGroup(publicUrl: string, row: ReportGroupRow): ReportGroup {
 
 /** Lists the targets that have open reports, the longest waiting first. */
 export async function listReportGroups(db: Database, moderator: Viewer, cursor?: string): Promise<Page<ReportGroup>> {
-  let query = selectReportGroups(db, moderator.viewerId);
-  if (cursor) {
-    const [time, id] = parseCursor(cursor, timeSortKeySchema);
-    query = query.where(sql<SqlBool>`(report."createdAt", report.id) > (${time}::timestamptz, ${id}::uuid)`);
-  }
-  const rows = await query.orderBy('report.createdAt').orderBy('report.id').limit(PAGE_QUERY_LIMIT).execute();
+  const rows = await selectReportGroups(db, moderator.viewerId)
+    .where(buildTimeCursorFilter(cursor, 'report.createdAt', 'report.id', 'asc'))
+    .orderBy('report.createdAt')
+    .orderBy('report.id')
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
   return buildPage(
     rows,
     (row) => [row.createdAt, row.id],

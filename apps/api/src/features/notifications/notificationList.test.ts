@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { createSocialScenario } from '../../../test/socialScenario';
 import { deleteSpot, patchSpot } from '../../../test/spotRequests';
+import { DAY_MS } from '../../services/durations';
 import { notifyModerators, notifyUser } from '../../services/notifications/notifyUser';
-import { DAY_MS } from '../../services/rateLimit';
 import { createSession } from '../../services/sessions';
 
 async function markListRead(api, user, items?) {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createSocialScenario } from '../../../test/socialScenario';
+import { DAY_MS, HOUR_MS } from '../../services/durations';
 import { notifyUser } from '../../services/notifications/notifyUser';
-import { DAY_MS, HOUR_MS } from '../../services/rateLimit';
 import { createSession } from '../../services/sessions';
 
 /** `@owner` has registered `deviceToken`. */

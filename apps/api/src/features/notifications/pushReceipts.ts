@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { PushMessage, PushTicket } from '../../adapters/pushSender';
 import type { Database } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
-import { DAY_MS } from '../../services/rateLimit';
+import { DAY_MS } from '../../services/durations';
 
 const RECEIPT_DELAY_MS = 15 * 60 * 1000;
 const RECEIPT_LIFETIME_MS = DAY_MS;

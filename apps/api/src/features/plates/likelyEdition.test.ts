@@ -1,4 +1,4 @@
-import { findModelById } from '@carspotting/domain/catalog/catalog';
+import { listBrands } from '@carspotting/domain/catalog/catalog';
 import { expect, test } from 'vitest';
 import { EDITIONS_BY_MODEL_ID } from './editions/allEditions';
 import { findLikelyEdition } from './likelyEdition';
@@ -43,5 +43,7 @@ test('has at least 150 distinct editions', () => {
 });
 
 test('has editions only of catalog models', () => {
-  expect(Object.keys(EDITIONS_BY_MODEL_ID).filter((modelId) => !findModelById(modelId))).toEqual([]);
+  const catalogModelIds = listBrands().flatMap(({ models }) => models.map(({ id }) => id));
+
+  expect(Object.keys(EDITIONS_BY_MODEL_ID).filter((modelId) => !catalogModelIds.includes(modelId))).toEqual([]);
 });

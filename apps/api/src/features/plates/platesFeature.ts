@@ -2,11 +2,13 @@ import { dutchPlateSchema } from '@carspotting/domain/dutchPlates/sidecodes';
 import { LIMITS } from '@carspotting/domain/limits';
 import { z } from 'zod';
 import { RegistryUnavailableError, type RegistryRecord, type VehicleRegistry } from '../../adapters/vehicleRegistry';
+import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { ApiError } from '../../http/errors';
+import { HOUR_MS } from '../../services/durations';
 import { getFlags } from '../../services/flags';
-import { consumeRateLimit, HOUR_MS } from '../../services/rateLimit';
+import { consumeRateLimit } from '../../services/rateLimit';
 import { buildPlateLookup, plateLookupSchema } from './plateLookup';
 
 const plateRouteSchema = { params: z.object({ plate: dutchPlateSchema }), response: { 200: plateLookupSchema } };
@@ -32,7 +34,7 @@ async function consumeLookupLimit({ db, clock }: ApiDependencies, userId: string
     windowMs: HOUR_MS,
     message: `You can look up ${LIMITS.plateLookupsPerHour} plates an hour. Try again later, or enter the details manually.`,
   };
-  await db.transaction().execute((transaction) => consumeRateLimit(transaction, limit, clock.getCurrentTime()));
+  await runTransaction(db, (transaction) => consumeRateLimit(transaction, limit, clock.getCurrentTime()));
 }
 
 async function fetchRecord(vehicleRegistry: VehicleRegistry, plate: string): Promise<RegistryRecord | null> {

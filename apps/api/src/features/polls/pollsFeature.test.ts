@@ -3,8 +3,8 @@ import { createTestApi } from '../../../test/createTestApi';
 import { fetchSection, listIds, voteInPoll } from '../../../test/discoverRequests';
 import { deleteSpot, patchSpot } from '../../../test/spotRequests';
 import { enqueueStartupJobs } from '../../jobRunner';
+import { DAY_MS } from '../../services/durations';
 import { createPoll } from '../../services/polls/pollCreation';
-import { DAY_MS } from '../../services/rateLimit';
 import { openDailyPoll } from './dailyPoll';
 
 const GOLF = { brandId: 'volkswagen', modelName: 'Golf' };

@@ -5,7 +5,8 @@ import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import type { ApiFeature, ApiServer } from '../../http/apiServer';
 import { idSchema, noContentSchema } from '../../http/schemas';
-import { consumeRateLimit, HOUR_MS, type RateLimit } from '../../services/rateLimit';
+import { HOUR_MS } from '../../services/durations';
+import { consumeRateLimit, type RateLimit } from '../../services/rateLimit';
 import { createReport } from '../../services/reports/createReport';
 
 const reportRouteSchema = {

@@ -1,6 +1,6 @@
 import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
-import { preparePhotos } from '../../services/photos/spotPhotos';
+import { preparePhotos } from '../../services/photos/photoPreparation';
 import { lockSpotClaim } from '../../services/spots/spotClaims';
 import type { SpotChanges } from '../../services/spots/spotColumns';
 import { applySpotChanges, deleteSpot } from '../../services/spots/spotWrites';

@@ -4,7 +4,7 @@ import { spotFieldSchemas } from '@carspotting/domain/spotFields';
 import { buildSingleLineSchema } from '@carspotting/domain/text';
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas';
-import { photoInputSchema } from '../../services/photos/spotPhotos';
+import { photoInputSchema } from '../../services/photos/photoPreparation';
 
 const MAX_LIKELY_EDITION_LENGTH = 200;
 const MAX_LOOKUP_FIELD_COUNT = 20;

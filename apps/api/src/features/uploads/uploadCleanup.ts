@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
+import { DAY_MS } from '../../services/durations';
 import { enqueueOriginalDeletion } from '../../services/photos/mediaDeletion';
-import { DAY_MS } from '../../services/rateLimit';
 
 const UPLOAD_RETENTION_MS = DAY_MS;
 

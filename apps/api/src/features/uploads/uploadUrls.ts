@@ -1,7 +1,7 @@
 import type { ApiDependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
+import { HOUR_MS } from '../../services/durations';
 import { buildOriginalKey } from '../../services/photos/mediaKeys';
-import { HOUR_MS } from '../../services/rateLimit';
 import { signToken, verifyToken } from '../../services/signedTokens';
 
 const UPLOAD_AUDIENCE = 'upload';

@@ -6,7 +6,7 @@ import { createTestApi } from '../../../test/createTestApi';
 import { createSolidImage } from '../../../test/imageHelpers';
 import { createTestJpeg } from '../../../test/spotFactories';
 import { createLogger } from '../../logger';
-import { DAY_MS, HOUR_MS } from '../../services/rateLimit';
+import { DAY_MS, HOUR_MS } from '../../services/durations';
 import { deleteAbandonedUploads } from './uploadCleanup';
 
 const HEIC_HEADER = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');

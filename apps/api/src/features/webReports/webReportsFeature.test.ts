@@ -1,7 +1,7 @@
 import { LIMITS } from '@carspotting/domain/limits';
 import { describe, expect, test } from 'vitest';
 import { createModerationScenario } from '../../../test/moderationScenario';
-import { HOUR_MS } from '../../services/rateLimit';
+import { HOUR_MS } from '../../services/durations';
 
 const CLIENT_ADDRESS = '127.0.0.7';
 

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database, DatabaseTransaction } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
+import { HOUR_MS } from '../durations';
 import { enqueueJob } from '../jobs';
-import { HOUR_MS } from '../rateLimit';
 import { buildOriginalKey } from './mediaKeys';
 
 const mediaJobSchema = z.object({ key: z.string() });

@@ -18,7 +18,7 @@ export const photoInputSchema = z.object({
   focusBox: boxSchema.nullable().optional(),
   plateMasks: z.array(boxSchema).max(MAX_PLATE_MASKS).optional(),
 });
-export type PhotoInput = z.infer<typeof photoInputSchema>;
+type PhotoInput = z.infer<typeof photoInputSchema>;
 
 type PhotoRow = Omit<Selectable<PhotoTable>, 'sortIndex'>;
 type RenditionColumns = Pick<PhotoRow, 'width' | 'height' | 'renditionKey' | 'thumbHash'>;

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { fetchImage } from '../../../test/imageHelpers';
-import { HOUR_MS } from '../rateLimit';
-import { preparePhotos, replaceSpotPhotos } from './spotPhotos';
+import { HOUR_MS } from '../durations';
+import { preparePhotos } from './photoPreparation';
+import { replaceSpotPhotos } from './spotPhotos';
 
 const FILES_PER_PHOTO = 4;
 const CROP = { x: 0, y: 0, w: 0.5, h: 0.5, aspect: 'free' };

@@ -6,8 +6,6 @@ import { cancelMediaDeletion, enqueueMediaDeletion, enqueueOriginalDeletion } fr
 import { buildRenditionKeyPrefix, buildSpotKeyPrefix } from './mediaKeys';
 import { createPhotosMissingError, type PreparedPhoto } from './photoPreparation';
 
-export { photoInputSchema, preparePhotos, type PhotoInput, type PreparedPhoto } from './photoPreparation';
-
 interface StoredPhoto {
   id: string;
   renditionKey: string;

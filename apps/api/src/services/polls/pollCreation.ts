@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { InvalidInputError } from '../../http/errors';
 import { idSchema } from '../../http/schemas';
-import { DAY_MS } from '../rateLimit';
+import { DAY_MS } from '../durations';
 import { ANONYMOUS_VIEWER_ID, getVisibleSpot } from '../visibility';
 
 const POLL_DURATION_MS = DAY_MS;
