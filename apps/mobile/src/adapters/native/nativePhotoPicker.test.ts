@@ -1,35 +1,15 @@
-import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { nativePhotoConverter } from './nativePhotoConverter';
+import { createCacheFile } from '../../../test/nativeFiles';
 import { nativePhotoPicker } from './nativePhotoPicker';
-import { nativeTextRecognizer } from './nativeTextRecognizer';
 
-jest.mock('@react-native-ml-kit/text-recognition', () => ({
-  __esModule: true,
-  default: { recognize: jest.fn() },
-  TextRecognitionScript: { LATIN: 'Latin' },
-}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 
-function createFile(fileName, content = 'original bytes') {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
-  file.write(content);
-  return file;
-}
-
 afterEach(() => {
-  jest.useRealTimers();
   jest.restoreAllMocks();
   jest.clearAllMocks();
 });
@@ -61,8 +41,10 @@ describe('the library picker', () => {
 
     nativePhotoPicker.pickFromLibrary(1).then(onResult);
     await jest.advanceTimersByTimeAsync(300);
-
     expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+
+    await jest.runAllTimersAsync();
+    expect(onResult).toHaveBeenCalledTimes(1);
   });
 
   test.each([
@@ -126,7 +108,7 @@ if (Platform.OS === 'android') {
     });
 
     test("returns a copy, so that the user's file is never moved", async () => {
-      const pickedFile = createFile('picked.jpg');
+      const pickedFile = createCacheFile('picked.jpg');
       jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result: [pickedFile] });
 
       const { uris } = await nativePhotoPicker.pickFromFiles(1);
@@ -155,69 +137,3 @@ if (Platform.OS === 'android') {
     });
   });
 }
-
-describe('the converter', () => {
-  /** Returns the native objects that have not been released. */
-  function mockManipulator(sourceSize, saveAsync = async (size) => ({ uri: 'converted.jpg', ...size })) {
-    const liveObjects = new Set();
-    function trackObject(properties) {
-      const nativeObject = { ...properties, release: () => liveObjects.delete(nativeObject) };
-      liveObjects.add(nativeObject);
-      return nativeObject;
-    }
-    let size = sourceSize;
-    const context = trackObject({
-      resize(targetSize) {
-        size = targetSize;
-        return context;
-      },
-      renderAsync: async () => trackObject({ ...size, saveAsync: () => saveAsync(size) }),
-    });
-    ImageManipulator.manipulate.mockReturnValue(context);
-    return liveObjects;
-  }
-
-  test.each([
-    [4032, 3024, 3072, 2304],
-    [3024, 4032, 2304, 3072],
-    [800, 600, 800, 600],
-    [20000, 2, 3072, 1],
-  ])('converts %d × %d to %d × %d', async (sourceWidth, sourceHeight, width, height) => {
-    mockManipulator({ width: sourceWidth, height: sourceHeight });
-
-    expect(await nativePhotoConverter.convertToJpeg('a.heic', 3072)).toEqual({ uri: 'converted.jpg', width, height });
-  });
-
-  test('releases every bitmap when saving fails', async () => {
-    const liveObjects = mockManipulator({ width: 4032, height: 3024 }, () => Promise.reject(new Error('Disk full')));
-
-    await expect(nativePhotoConverter.convertToJpeg('a.heic', 3072)).rejects.toThrow('Disk full');
-
-    expect(liveObjects.size).toBe(0);
-  });
-
-  test('reads the bytes of a file unchanged', async () => {
-    const file = createFile('bytes.jpg', new Uint8Array([255, 216, 0]));
-
-    expect([...new Uint8Array(await nativePhotoConverter.readBytes(file.uri))]).toEqual([255, 216, 0]);
-  });
-});
-
-describe('the text recognizer', () => {
-  test('returns the lines of all blocks that have a frame', async () => {
-    const frame = { left: 1, top: 2, width: 30, height: 8 };
-    TextRecognition.recognize.mockResolvedValue({
-      blocks: [{ lines: [{ text: 'NL' }] }, { lines: [{ text: '12-ABC-3', frame, elements: [] }] }],
-    });
-
-    expect(await nativeTextRecognizer.recognizeLines(createFile('plate.jpg').uri)).toEqual([
-      { text: '12-ABC-3', frame },
-    ]);
-  });
-
-  test('rejects a missing file before it reaches ML Kit', async () => {
-    await expect(nativeTextRecognizer.recognizeLines(new File(Paths.cache, 'missing.jpg').uri)).rejects.toThrow(
-      'No image file',
-    );
-  });
-});
