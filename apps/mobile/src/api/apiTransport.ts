@@ -18,6 +18,13 @@ export interface AccountOptions {
   onFailure(error: ApiRequestError, request: { url: string; token: string }): void;
 }
 
+/** Rejects on truncated JSON: on Android, Expo's `text()` resolves to the partial body when a transfer is interrupted. */
+async function readBodyText(response: Response): Promise<string> {
+  const bodyText = await response.text();
+  if (response.headers.get('Content-Type')?.startsWith('application/json')) JSON.parse(bodyText);
+  return bodyText;
+}
+
 async function fetchWholeResponse({ network, timeoutMs }: TransportOptions, request: Request): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
@@ -25,7 +32,7 @@ async function fetchWholeResponse({ network, timeoutMs }: TransportOptions, requ
   request.signal.addEventListener('abort', abortRequest);
   try {
     const response = await network.sendRequest(new Request(request, { signal: controller.signal }));
-    const bodyText = await response.text();
+    const bodyText = await readBodyText(response);
     if (!response.ok) throw createResponseError(response.status, bodyText);
     return new Response(bodyText || null, { status: response.status });
   } catch (error) {
