@@ -3,7 +3,7 @@ export type PhotoPickResult =
   | { status: 'picked'; uris: string[] }
   | { status: 'cancelled' }
   | { status: 'denied' }
-  /** The phone has no camera, or the picker failed. */
+  /** The phone has no camera, the picker failed, or an earlier pick is still pending. */
   | { status: 'unavailable' };
 
 /** A result with photos arrives after the picker has closed, so the caller can present a modal. */

@@ -86,6 +86,44 @@ describe('the camera', () => {
   });
 });
 
+describe('while the library picker is still delivering its photos', () => {
+  let finishFirstPick;
+
+  beforeEach(() => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    let resolveResponse;
+    launchImageLibrary.mockReturnValue(new Promise((resolve) => (resolveResponse = resolve)));
+    const firstPick = nativePhotoPicker.pickFromLibrary(1);
+    finishFirstPick = () => {
+      resolveResponse({ didCancel: true });
+      return firstPick;
+    };
+  });
+
+  afterEach(() => finishFirstPick());
+
+  test('does not launch the library picker again', () => {
+    nativePhotoPicker.pickFromLibrary(1);
+
+    expect(launchImageLibrary).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports the camera as unavailable', async () => {
+    launchCamera.mockResolvedValue({ assets: [{ uri: 'shot' }] });
+
+    expect(await nativePhotoPicker.takePhoto()).toEqual({ status: 'unavailable' });
+  });
+
+  test('launches the camera once the first pick has ended', async () => {
+    launchCamera.mockResolvedValue({ assets: [{ uri: 'shot' }] });
+
+    await finishFirstPick();
+
+    expect(await nativePhotoPicker.takePhoto()).toEqual({ status: 'picked', uris: ['shot'] });
+  });
+});
+
 test('offers the file picker on Android only', () => {
   expect(nativePhotoPicker.pickFromFiles !== undefined).toBe(Platform.OS === 'android');
 });

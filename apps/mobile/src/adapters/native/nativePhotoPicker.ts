@@ -14,6 +14,8 @@ const SCOPED_STORAGE_API_LEVEL = 29;
 /** Any other quality, a maximum size or another representation makes the picker re-encode and drop the EXIF data. */
 const ORIGINAL_FILE_OPTIONS = { mediaType: 'photo', quality: 1, assetRepresentationMode: 'current' } as const;
 
+let isPickPending = false;
+
 function isAndroidWithoutScopedStorage(): boolean {
   return Platform.OS === 'android' && Platform.Version < SCOPED_STORAGE_API_LEVEL;
 }
@@ -31,6 +33,20 @@ function convertResponse(
   // The picker of older Android versions ignores `selectionLimit`.
   const uris = assets.flatMap((asset) => asset.uri ?? []).slice(0, maxCount);
   return uris.length > 0 ? { status: 'picked', uris } : { status: 'unavailable' };
+}
+
+/**
+ * react-native-image-picker holds one callback, and still downloads cloud photos after its picker has closed. A second
+ * launch in that time would receive the first one's photos, and iOS aborts when the callback is then called again.
+ */
+async function runExclusively(pickPhotos: () => Promise<PhotoPickResult>): Promise<PhotoPickResult> {
+  if (isPickPending) return { status: 'unavailable' };
+  isPickPending = true;
+  try {
+    return await pickPhotos();
+  } finally {
+    isPickPending = false;
+  }
 }
 
 /** The system picker runs outside the app and needs no permission. */
@@ -79,7 +95,7 @@ async function pickFromFiles(maxCount: number): Promise<PhotoPickResult> {
 }
 
 export const nativePhotoPicker: PhotoPicker = {
-  pickFromLibrary,
-  takePhoto,
+  pickFromLibrary: (maxCount) => runExclusively(() => pickFromLibrary(maxCount)),
+  takePhoto: () => runExclusively(takePhoto),
   pickFromFiles: Platform.OS === 'android' ? pickFromFiles : undefined,
 };
