@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import type { AppAdapters } from '../appAdapters';
 import { resolveApiUrl } from './apiUrl';
-import { configureTileCache } from './map/tileCache';
 import { NativeMapView } from './map/NativeMapView';
 import { nativeAppleAuthentication } from './nativeAppleAuthentication';
 import { createNativeDevice } from './nativeDevice';
@@ -26,7 +25,6 @@ export function createNativeAdapters(): AppAdapters {
     configuredPort: process.env.EXPO_PUBLIC_API_PORT,
     metroHostUri: Constants.expoConfig?.hostUri,
   });
-  configureTileCache();
 
   return {
     apiUrl,

@@ -1,4 +1,3 @@
-import { OfflineManager } from '@maplibre/maplibre-react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
@@ -12,6 +11,7 @@ const mockNativeMethods = {
   refresh: jest.fn(),
 };
 
+jest.mock('./tileCache', () => ({ configureTileCache: jest.fn() }));
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -25,7 +25,6 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     Camera: createComponent('camera'),
     GeoJSONSource: createComponent('source'),
     Layer: createComponent('layer'),
-    OfflineManager: { setMaximumAmbientCacheSize: jest.fn(async () => {}) },
     ViewAnnotation: createComponent('annotation'),
   };
 });
@@ -175,8 +174,8 @@ test('keeps the attribution above the covered area', () => {
   expect(screen.getByTestId('map').props.attributionPosition.bottom).toBeGreaterThan(120);
 });
 
-test('sizes the tile cache in bytes', () => {
-  configureTileCache();
+test('configures the tile cache when it mounts', () => {
+  renderMap();
 
-  expect(OfflineManager.setMaximumAmbientCacheSize).toHaveBeenCalledWith(157_286_400);
+  expect(configureTileCache).toHaveBeenCalled();
 });

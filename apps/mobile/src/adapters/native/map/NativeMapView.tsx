@@ -6,11 +6,12 @@ import {
   type CameraRef,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { darkTheme, lightTheme } from '../../../ui/theme';
 import type { MapCamera, MapViewProps } from '../../mapView';
 import { convertToCameraStop, convertToCoordinates, convertToViewport } from './mapCamera';
 import { MarkerAnnotation } from './MarkerAnnotation';
+import { configureTileCache } from './tileCache';
 
 /** Also limits the zoom when the camera fits the bounds of a single point. */
 const MAX_ZOOM = 18;
@@ -36,6 +37,8 @@ export function NativeMapView({
   const pendingCameraRef = useRef<MapCamera | null>(null);
   const [initialViewState] = useState(() => convertToCameraStop(initialCamera));
   const [styleLoadCount, setStyleLoadCount] = useState(0);
+
+  useEffect(configureTileCache, []);
 
   function moveCamera(camera: MapCamera): void {
     // The native camera does not exist before the map has loaded.
