@@ -18,6 +18,14 @@ function registerRequestLogging(server: ApiServer): void {
   });
 }
 
+/** iOS otherwise writes a response, with its request's token, to a disk cache that the app cannot clear on sign-out. */
+function registerDefaultCacheControl(server: ApiServer): void {
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+}
+
 /** Parsing drops undeclared fields. The type provider's serializer encodes instead, which takes twice as long. */
 function compileSerializer({ schema }: { schema: ZodType }): (body: unknown) => string {
   return (body) => JSON.stringify(schema.parse(body));
@@ -39,6 +47,7 @@ export function createServer(dependencies: ApiDependencies, configureServer?: (s
     throw new NotFoundError(`No ${request.method} route matches this path`);
   });
   registerRequestLogging(server);
+  registerDefaultCacheControl(server);
   configureServer?.(server);
 
   server.register(async (routeScope: ApiServer) => {
