@@ -117,6 +117,8 @@ export default function buildAppConfig(): ExpoConfig {
           microphonePermission: false,
         },
       ],
+      // The app is in English. A right-to-left layout would mirror the crop and plate boxes, but not their photo.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-location',
         {

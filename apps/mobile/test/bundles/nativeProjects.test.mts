@@ -108,6 +108,12 @@ describe('the Android project', () => {
     expect(application.$['android:usesCleartextTraffic']).toBeUndefined();
   });
 
+  test('turns right-to-left layout off', async () => {
+    const strings = await readFile(path.join(projectDirectory, 'android/app/src/main/res/values/strings.xml'), 'utf8');
+
+    expect(strings).toMatch(/name="ExpoLocalization_supportsRTL"[^>]*>false</);
+  });
+
   test('opens spot and user links on the API host', async () => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readAppManifest());
     const appLinkFilter = activity['intent-filter'].find((filter) => filter.$?.['android:autoVerify'] === 'true');
