@@ -1,7 +1,8 @@
 import { expect, test, vi } from 'vitest';
-import { createEmptyDatabase, spawnApi, WAIT_OPTIONS } from '../test/apiProcess';
+import { createEmptyDatabase, spawnApi } from '../test/apiProcess';
 import { createTestApi } from '../test/createTestApi';
 import { startSmtpServer } from '../test/smtpServer';
+import { WAIT_OPTIONS } from '../test/waitOptions';
 import { assertDeploymentKind } from './database/deployment';
 
 function postJson(url: string, body: object) {

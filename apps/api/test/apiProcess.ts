@@ -7,8 +7,7 @@ import { onTestFinished, vi } from 'vitest';
 import { createNamedDatabase, dropNamedDatabase } from '../dev/databaseAdministration';
 import { TEST_SESSION_SECRET } from './startTestApi';
 import { buildTestDatabaseUrl } from './testDatabases';
-
-export const WAIT_OPTIONS = { timeout: 100_000, interval: 50 };
+import { WAIT_OPTIONS } from './waitOptions';
 
 export async function createEmptyDatabase() {
   const databaseUrl = buildTestDatabaseUrl();

@@ -15,6 +15,8 @@ import { cloneDatabase } from './testDatabases';
 import { createUserFactories, type TestUser } from './userFactories';
 
 export const TEST_SESSION_SECRET = 'test-session-secret-of-at-least-32-characters';
+/** Some tests send more simultaneous requests than the pool has connections. */
+const CONNECTION_TIMEOUT_MS = 100_000;
 
 export interface TestApiOptions {
   dependencies?: Partial<ApiDependencies>;
@@ -27,7 +29,7 @@ export type TestApi = Awaited<ReturnType<typeof startTestApi>>;
 /** Starts the real server, with fake adapters, on a clone of the database at `templateUrl`. */
 export async function startTestApi(templateUrl: string, options: TestApiOptions = {}) {
   const databaseUrl = await cloneDatabase(templateUrl);
-  const pool = createPool(databaseUrl, createLogger('silent'));
+  const pool = createPool(databaseUrl, createLogger('silent'), CONNECTION_TIMEOUT_MS);
   const dependencies = Object.assign(
     createFakeDependencies(createDatabase(pool), TEST_SESSION_SECRET),
     options.dependencies,

@@ -27,10 +27,11 @@ function createTypeOverrides(): pg.TypeOverrides {
   return types;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+/** `connectionTimeoutMs` also limits the wait for a free connection. */
+export function createPool(databaseUrl: string, logger: Logger, connectionTimeoutMs = CONNECTION_TIMEOUT_MS): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionTimeoutMs,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     options: PLANNER_OPTIONS,
     types: createTypeOverrides(),

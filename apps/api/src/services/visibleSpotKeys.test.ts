@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createTestApi } from '../../test/createTestApi';
 import { copySpot } from '../../test/discoverRequests';
-import { waitForBlockedStatement } from '../../test/lockWaits';
+import { waitForBlockedStatements } from '../../test/lockWaits';
 import { selectVisibleSpotKeys } from './visibleSpotKeys';
 
 const RESTRICTIONS = [
@@ -45,7 +45,7 @@ test('omits a spot that is inserted while its owner turns private', async () => 
   await api.db.transaction().execute(async (transaction) => {
     await updateOwner({ isPrivate: true }, transaction);
     insertion = copySpot(api, spot, 1);
-    await waitForBlockedStatement(api.db);
+    await waitForBlockedStatements(api.db);
   });
   await insertion;
 
@@ -59,7 +59,7 @@ test('omits a spot whose owner turns private before its insert commits', async (
   await api.db.transaction().execute(async (transaction) => {
     await copySpot({ ...api, db: transaction }, spot, 1);
     update = updateOwner({ isPrivate: true });
-    await waitForBlockedStatement(api.db);
+    await waitForBlockedStatements(api.db);
   });
   await update;
 

@@ -1,8 +1,8 @@
 import pg from 'pg';
 import { onTestFinished, vi } from 'vitest';
 import { getDatabaseName, runServerStatement } from '../../dev/databaseAdministration';
-import { WAIT_OPTIONS } from '../apiProcess';
 import type { TestApi } from '../startTestApi';
+import { WAIT_OPTIONS } from '../waitOptions';
 
 /** Tells the connections of the API's processes from those of the test. */
 export const API_APPLICATION_NAME = 'api-under-test';

@@ -1,9 +1,10 @@
 import { vi } from 'vitest';
 import { systemClock } from '../../src/adapters/production/systemClock';
-import { createMediaDirectory, spawnApi, WAIT_OPTIONS } from '../apiProcess';
+import { createMediaDirectory, spawnApi } from '../apiProcess';
 import { createTestApi } from '../createTestApi';
 import { createSocialRequests } from '../socialRequests';
 import { createSpotFactories } from '../spotFactories';
+import { WAIT_OPTIONS } from '../waitOptions';
 import { API_APPLICATION_NAME, createDatabaseFaults } from './databaseFaults';
 import { startMailServer, startPushService } from './outsideServices';
 

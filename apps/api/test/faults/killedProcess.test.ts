@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
-import { WAIT_OPTIONS } from '../apiProcess';
 import { fetchHp, postSpot, prepareSpotPayload } from '../spotRequests';
+import { WAIT_OPTIONS } from '../waitOptions';
 import { createDeployment } from './deployment';
 
 /** Starts `sendWrite`, and kills `api` while its transaction waits to insert into `tableName`. */

@@ -1,6 +1,6 @@
 // A like locks a spot and then its owner. A write that held the owner while it waited for the spot would deadlock.
 import { expect, test } from 'vitest';
-import { waitForBlockedStatement } from '../lockWaits';
+import { waitForBlockedStatements } from '../lockWaits';
 import { createModerationScenario } from '../moderationScenario';
 
 type Scenario = Awaited<ReturnType<typeof createModerationScenario>>;
@@ -10,7 +10,7 @@ async function isOwnerLockedBeforeSpot({ api, owner, spot }: Scenario, sendReque
   const { request, unlockedOwner } = await api.db.transaction().execute(async (transaction) => {
     await transaction.selectFrom('spot').select('id').where('id', '=', spot.id).forNoKeyUpdate().execute();
     const request = sendRequest();
-    await waitForBlockedStatement(api.db);
+    await waitForBlockedStatements(api.db);
     const ownerQuery = transaction.selectFrom('user').select('id').where('id', '=', owner.id);
     return { request, unlockedOwner: await ownerQuery.forNoKeyUpdate().skipLocked().executeTakeFirst() };
   });

@@ -3,10 +3,10 @@ import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { createLogger } from '../../src/logger';
-import { WAIT_OPTIONS } from '../apiProcess';
 import { createTestApi } from '../createTestApi';
 import { fetchHp, postSpot, prepareSpotPayload } from '../spotRequests';
 import { createTestJpeg } from '../spotFactories';
+import { WAIT_OPTIONS } from '../waitOptions';
 import { createDeployment } from './deployment';
 
 const INTERNAL_ERROR = { code: 'internal_error', message: 'Something went wrong on our side. Please try again.' };

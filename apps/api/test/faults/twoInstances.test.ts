@@ -2,7 +2,8 @@ import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { migrationScripts } from '../../src/database/migrationList';
 import { MIGRATION_LOCK_ID } from '../../src/database/migrate';
-import { createEmptyDatabase, WAIT_OPTIONS } from '../apiProcess';
+import { createEmptyDatabase } from '../apiProcess';
+import { WAIT_OPTIONS } from '../waitOptions';
 import { createDeployment } from './deployment';
 
 const WAITER_QUERY = `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;

@@ -35,7 +35,6 @@ beforeAll(async () => {
   await api.followUser({ follower, followee: subjects[0].owner });
   await api.fetchJson(follower, `/v1/spots/${subjects[0].spot.id}/save`, { method: 'PUT' });
   viewers = { follower, stranger, moderator: await api.createUser({ role: 'moderator' }), anonymous: null };
-  api.clock.setTime(new Date());
 });
 
 afterAll(() => world.api.close());

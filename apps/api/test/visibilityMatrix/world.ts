@@ -1,5 +1,6 @@
 import type { Spot } from '../../src/services/spots/spotSchemas';
 import type { TestApi } from '../startTestApi';
+import { MIDWEEK_NOON } from '../testTimes';
 import type { TestUser } from '../userFactories';
 import { SPOT_STATES, type SpotState } from './audiences';
 
@@ -34,6 +35,7 @@ const STATE_CHANGES: Record<SpotState, { modelName: string; spot?: object; owner
 
 /** Each subject is a Porsche of its own catalog model, with 3 photos, at its own point in the Netherlands. */
 export async function createPublicWorld(api: TestApi): Promise<World> {
+  api.clock.setTime(MIDWEEK_NOON);
   const subjects: Subject[] = [];
   for (const [index, state] of SPOT_STATES.entries()) {
     const owner = await api.createUser({ handle: `owner_${index}`, country: 'NL' });

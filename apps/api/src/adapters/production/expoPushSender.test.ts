@@ -39,7 +39,8 @@ async function startPushService(buildAnswer, options = {}) {
     server.close();
   });
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const sender = createExpoPushSender({ origin, retryDelayMs: 1, logger: createLogger('silent'), ...options });
+  const logger = createLogger('silent');
+  const sender = createExpoPushSender({ origin, retryDelayMs: 1, timeoutMs: 100_000, logger, ...options });
   return { sender, requests };
 }
 

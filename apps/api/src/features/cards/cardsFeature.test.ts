@@ -114,9 +114,9 @@ test('keeps the serial number after an edit that keeps the model', async () => {
 
 test('explains the tier of a classic by its model and its age', async () => {
   const { api, createCard } = await setUpCards();
-  const year = api.clock.getCurrentTime().getUTCFullYear() - 35;
+  api.clock.setTime('2025-07-01T12:00:00Z');
 
-  const card = await createCard({ ...GOLF, year });
+  const card = await createCard({ ...GOLF, year: 1990 });
 
   expect(card.reasons.map(({ text }) => text)).toEqual([
     'The Golf is an everyday sight',

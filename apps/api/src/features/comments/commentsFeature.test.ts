@@ -30,13 +30,15 @@ test('stores a comment as the trimmed text that was typed', async () => {
   expect(await fetchComments(api, owner, spot)).toEqual({ texts: ['<script>"wow"</script> 🏎️'], commentCount: 1 });
 });
 
-test('accepts 500 grapheme clusters, and refuses more, blank text and NUL', async () => {
+test.each([
+  ['500 grapheme clusters', 201, '🇳🇱'.repeat(500)],
+  ['501 characters', 400, 'a'.repeat(501)],
+  ['blank text', 400, ' \n '],
+  ['a NUL character', 400, 'a\0b'],
+])('answers a comment of %s with %i', async (_description, expectedStatus, text) => {
   const { api, visitor, spot } = await createSocialScenario();
-  const texts = ['🇳🇱'.repeat(500), 'a'.repeat(501), ' \n ', 'a\0b'];
 
-  const responses = await Promise.all(texts.map((text) => postComment(api, visitor, spot, { text })));
-
-  expect(responses.map((response) => response.statusCode)).toEqual([201, 400, 400, 400]);
+  expect((await postComment(api, visitor, spot, { text })).statusCode).toBe(expectedStatus);
 });
 
 test('stores and notifies once for a repeated id', async () => {
@@ -98,13 +100,19 @@ test.each([
   expect(await fetchComments(api, owner, spot)).toEqual(expectedComments);
 });
 
-test('lets a blocked author delete their comment, and post no other', async () => {
+test('lets a blocked author delete their comment', async () => {
   const { api, social, owner, visitor, spot } = await createSocialScenario();
   const comment = await social.postComment(visitor, spot);
   await social.blockUser(owner, visitor);
 
   expect((await deleteComment(api, visitor, comment)).statusCode).toBe(204);
-  expect((await postComment(api, visitor, spot, { text: 'Again' })).statusCode).toBe(404);
+});
+
+test('answers 404 to the comment of a blocked user', async () => {
+  const { api, social, owner, visitor, spot } = await createSocialScenario();
+  await social.blockUser(owner, visitor);
+
+  expect((await postComment(api, visitor, spot, { text: 'Great colour' })).statusCode).toBe(404);
 });
 
 test("acceptance check 8: after A blocks B, B's comments are hidden for A", async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createTestApi } from '../../../test/createTestApi';
 import { HOME_LOCATION, HOME_ZONE, putZone, setPinDelay } from '../../../test/locationPrivacyRequests';
+import { waitForBlockedStatements } from '../../../test/lockWaits';
 import { deleteSpot, patchSpot, postSpot, prepareSpotPayload } from '../../../test/spotRequests';
 import { HOUR_MS } from '../../services/durations';
 
@@ -139,20 +140,14 @@ describe('a privacy zone', () => {
     const { api, owner, spot, fetchSpot } = await setUpOwner();
     await patchSpot(api, owner, spot, { lat: null, lng: null });
     const payload = await prepareSpotPayload(api, owner, HOME_LOCATION);
-    const countLockWaits = async () =>
-      (
-        await api.pool.query(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-        )
-      ).rowCount;
 
     // All three requests wait for the owner's row, with the zone first in the queue.
     const requests = await api.db.transaction().execute(async (transaction) => {
       await transaction.selectFrom('user').select('id').where('id', '=', owner.id).forNoKeyUpdate().execute();
       const zoneRequest = putZone(api, owner);
-      await expect.poll(countLockWaits, { timeout: 20_000 }).toBe(1);
+      await waitForBlockedStatements(api.db, 1);
       const spotRequests = [postSpot(api, owner, payload), patchSpot(api, owner, spot, HOME_LOCATION)];
-      await expect.poll(countLockWaits, { timeout: 20_000 }).toBe(3);
+      await waitForBlockedStatements(api.db, 3);
       return [zoneRequest, ...spotRequests];
     });
     await Promise.all(requests);

@@ -56,12 +56,14 @@ test('moves a saved spot to its new brand when the owner edits it', async () => 
   expect(await listBrandIds()).toEqual(['porsche', 'volvo']);
 });
 
-test('starts the list at a letter, or narrows it to a brand', async () => {
+test.each([
+  ['?fromLetter=P', ['porsche', 'volvo', 'other']],
+  ['?fromLetter=%23', ['other']],
+  ['?brandId=audi', ['audi', 'audi']],
+])('lists for the query %s the brands %j', async (query, expectedBrandIds) => {
   const { listBrandIds } = await createSavedSpots(BRAND_IDS);
 
-  expect(await listBrandIds('?fromLetter=P')).toEqual(['porsche', 'volvo', 'other']);
-  expect(await listBrandIds('?fromLetter=%23')).toEqual(['other']);
-  expect(await listBrandIds('?brandId=audi')).toEqual(['audi', 'audi']);
+  expect(await listBrandIds(query)).toEqual(expectedBrandIds);
 });
 
 test('pages across a brand boundary without a gap or a repeat', async () => {
