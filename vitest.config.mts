@@ -7,6 +7,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: 'domain', include: ['packages/domain/src/**/*.test.ts'], testTimeout: 60_000, isolate: false } },
+      { test: { name: 'dev', include: ['dev/*.test.ts'], testTimeout: 60_000 } },
       {
         test: {
           name: 'api',

@@ -4,10 +4,21 @@ import { startDevelopmentApi, type DevelopmentApi } from '../apps/api/dev/develo
 import { requireDatabaseUrl } from '../apps/api/src/database/databaseUrl';
 import { startBundlers } from './bundlers';
 import { assertPortsAreFree, readDevelopmentSettings, type DevelopmentSettings } from './developmentSettings';
+import { waitForMetro } from './metroStatus';
 import { writePreviewVendorFiles } from './previewVendorFiles';
 import { formatStartupSummary } from './startupSummary';
 
 const DATA_DIRECTORY = path.join(import.meta.dirname, '../.data');
+
+async function printSummaryWhenReady(
+  settings: DevelopmentSettings,
+  api: DevelopmentApi,
+  signal: AbortSignal,
+): Promise<void> {
+  const { METRO_PORT, PREVIEW_PORT } = settings.ports;
+  await Promise.all([waitForMetro(METRO_PORT, signal), waitForMetro(PREVIEW_PORT, signal)]);
+  if (!signal.aborted) console.log(formatStartupSummary(settings, api));
+}
 
 /** Runs until a bundler exits, or until SIGINT or SIGTERM arrives. */
 async function runBundlers(settings: DevelopmentSettings, api: DevelopmentApi): Promise<void> {
@@ -17,7 +28,7 @@ async function runBundlers(settings: DevelopmentSettings, api: DevelopmentApi): 
 
   await writePreviewVendorFiles();
   const bundlers = startBundlers(settings, abortController.signal);
-  console.log(formatStartupSummary(settings, api));
+  void printSummaryWhenReady(settings, api, abortController.signal);
 
   const firstResult = await Promise.race(bundlers);
   const isUnexpectedExit = !abortController.signal.aborted && firstResult.failed;
