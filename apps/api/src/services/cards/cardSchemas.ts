@@ -15,6 +15,7 @@ export const cardSummarySchema = spotSchema
     year: true,
     powerCombustionKw: true,
     powerElectricKw: true,
+    visibility: true,
     rarity: true,
     thumbnailUrl: true,
     thumbHash: true,

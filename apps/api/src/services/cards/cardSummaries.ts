@@ -38,6 +38,7 @@ export function buildCardSummary(viewer: Viewer, row: CardSummaryRow): CardSumma
     year: spot.year,
     powerCombustionKw: row.powerCombustionKw,
     powerElectricKw: row.powerElectricKw,
+    visibility: spot.visibility,
     rarity: spot.rarity,
     foil: isSpecialRarity(spot.rarity),
     serialNumber: row.serialNumber,

@@ -33,6 +33,25 @@ describe('unfollowing', () => {
     expect(readCachedResponses()).not.toContain(spot.id);
   });
 
+  test.each([
+    ['a summary', 'spots', () => ['list']],
+    ['a card', 'cards', () => ['list']],
+    ['a garage tile', 'garage', queryKeys.garage],
+  ])('removes a followers-only spot that is cached only as %s', async (_name, resource, buildQueryKey) => {
+    const { api, user, account } = await startSignedInServices();
+    const owner = await api.createUser();
+    await api.followUser({ follower: user, followee: owner });
+    const spot = await api.createSpot(owner, { visibility: 'followers' });
+    await api.fetchJson(owner, `/v1/spots/${spot.id}/card`, { method: 'POST' });
+    const response = await api.fetchJson(user, `/v1/users/${owner.id}/${resource}`);
+    account.queryClient.setQueryData(buildQueryKey(owner.id), response);
+
+    await unfollowUser(account, owner.id);
+
+    expect(JSON.stringify(response)).toContain(spot.id);
+    expect(JSON.stringify(account.queryClient.getQueriesData({}))).not.toContain(spot.id);
+  });
+
   test("removes a private account's spot from the disk", async () => {
     const { adapters, user, account, owner, spot } = await cacheFollowedAccount();
     await account.saveCache();

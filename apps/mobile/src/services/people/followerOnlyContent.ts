@@ -1,8 +1,9 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import type { Garage } from '../../api/types';
 import { findCachedObjects, listCachedSpots } from '../cache/cachedObjects';
 import { dropResponses, removeSpotsFromCache } from '../cache/cacheRemoval';
 import { updateCachedObjects } from '../cache/cacheUpdates';
+import { queryKeys } from '../cache/sharedQueries';
 import type { Profile } from './peopleQueries';
 
 /** `sourceQuery` is the response that reported the account as private. It is current, so it stays. */
@@ -18,9 +19,8 @@ function removePrivateAccountContent(queryClient: QueryClient, userId: string, s
   removeSpotsFromCache(queryClient, spotIds);
 }
 
-/** A summary does not state who may see its spot, so only spots that are also cached in full can be found. */
 function removeFollowersOnlySpots(queryClient: QueryClient, userId: string): void {
-  const spots = listCachedSpots(queryClient, userId).filter(({ isPublic }) => isPublic === false);
+  const spots = listCachedSpots(queryClient, userId).filter(({ visibility }) => visibility === 'followers');
   removeSpotsFromCache(
     queryClient,
     spots.map(({ id }) => id),
@@ -31,15 +31,20 @@ function isCachedAsPrivate(queryClient: QueryClient, userId: string): boolean {
   const evidence = findCachedObjects(
     queryClient,
     ({ id, isPrivate, ownerId, visibility, isPublic }) =>
-      (id === userId && isPrivate === true) || (ownerId === userId && visibility === 'public' && !isPublic),
+      (id === userId && isPrivate === true) || (ownerId === userId && visibility === 'public' && isPublic === false),
   );
   return evidence.length > 0;
 }
 
 /** Removes from the cache what only the followers of `userId` may see. */
 export function removeFollowerOnlyContent(queryClient: QueryClient, userId: string): void {
-  if (isCachedAsPrivate(queryClient, userId)) removePrivateAccountContent(queryClient, userId);
-  else removeFollowersOnlySpots(queryClient, userId);
+  if (isCachedAsPrivate(queryClient, userId)) {
+    removePrivateAccountContent(queryClient, userId);
+    return;
+  }
+  removeFollowersOnlySpots(queryClient, userId);
+  // A garage tile does not state the visibility of its spots.
+  dropResponses(queryClient, (query) => matchQuery({ queryKey: queryKeys.garage(userId) }, query));
 }
 
 /**
