@@ -7,7 +7,16 @@ export interface Country {
   name: string;
 }
 
-const countryNamesByCode = new Map(Object.entries(countryNames));
+/** `countries-list` spells its English names in ASCII. */
+const ACCENTED_NAMES = {
+  AX: 'Åland',
+  BL: 'Saint Barthélemy',
+  CW: 'Curaçao',
+  RE: 'Réunion',
+  ST: 'São Tomé and Príncipe',
+};
+
+const countryNamesByCode = new Map(Object.entries({ ...countryNames, ...ACCENTED_NAMES }));
 
 export const countryCodeSchema = z
   .string()
