@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { CountBadge } from './CountBadge';
 import { formatCompactNumber } from './formatting';
 import { Text } from './Text';
 import { createStylesHook, radii, sizes } from './theme';
@@ -56,13 +57,7 @@ export function SegmentedControl<Value extends string>({
               >
                 {segment.label}
               </Text>
-              {countLabel && (
-                <View style={styles.count}>
-                  <Text variant="badge" color="onAccent" allowFontScaling={false}>
-                    {countLabel}
-                  </Text>
-                </View>
-              )}
+              {countLabel && <CountBadge label={countLabel} />}
             </View>
           </Touchable>
         );
@@ -86,12 +81,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
   label: { flexShrink: 1 },
-  count: {
-    minWidth: 18,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    alignItems: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
 }));

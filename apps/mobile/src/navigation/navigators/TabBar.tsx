@@ -6,9 +6,10 @@ import Compass from 'lucide-react-native/icons/compass';
 import Search from 'lucide-react-native/icons/search';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { View } from 'react-native';
+import { CountBadge } from '../../ui/CountBadge';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { createStylesHook, radii } from '../../ui/theme';
+import { createStylesHook } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { TabParamList } from '../routes';
 
@@ -48,13 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <Text variant="badge" color={color} maxFontSizeMultiplier={1.1} style={styles.label}>
               {route.name}
             </Text>
-            {badge !== undefined && (
-              <View style={styles.badge}>
-                <Text variant="badge" color="onAccent" allowFontScaling={false} style={styles.label}>
-                  {badge}
-                </Text>
-              </View>
-            )}
+            {badge !== undefined && <CountBadge label={badge} style={styles.badge} />}
           </Touchable>
         );
       })}
@@ -66,15 +61,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
   tab: { flex: 1, paddingTop: 8, paddingBottom: 4, alignItems: 'center', gap: 2 },
   label: { fontSize: 11 },
-  badge: {
-    position: 'absolute',
-    top: 3,
-    left: '52%',
-    minWidth: 18,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    alignItems: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
+  badge: { position: 'absolute', top: 3, left: '52%' },
 }));
