@@ -6,6 +6,8 @@ export interface PushMessage {
   data: { type: string; refId: string };
   /** A message replaces an earlier one with the same value on the phone. At most 64 bytes. */
   collapseId: string;
+  /** The number on the app's icon, on iOS. */
+  badge: number;
 }
 
 /** `tokenRejected` means that the device token is no longer valid. `failed` says nothing about the token. */

@@ -8,7 +8,14 @@ import { createExpoPushSender } from './expoPushSender';
 
 function buildMessage(index = 0) {
   const data = { type: 'like', refId: 'spot' };
-  return { to: `ExponentPushToken[${index}]`, title: 'Likes', body: 'Text', data, collapseId: 'notification' };
+  return {
+    to: `ExponentPushToken[${index}]`,
+    title: 'Likes',
+    body: 'Text',
+    data,
+    collapseId: 'notification',
+    badge: 1,
+  };
 }
 
 function buildFailure(error: string) {

@@ -35,10 +35,21 @@ test('pushes plain text and the target to each device', async () => {
   expect(messages[0]).toEqual({
     to: expect.any(String),
     collapseId: (await listRows(api, 'notification'))[0].id,
+    badge: 1,
     title: 'Comments',
     body: '@visitor commented: “<b>"Wow"</b>”',
     data: { type: 'comment', refId: spot.id },
   });
+});
+
+test("sends the unread count as the app icon's badge", async () => {
+  const { social, visitor, spot, deliverPushes } = await createPushScenario();
+  await social.likeSpot(visitor, spot);
+  await deliverPushes();
+
+  await social.postComment(visitor, spot);
+
+  expect((await deliverPushes()).map(({ badge }) => badge)).toEqual([1, 2]);
 });
 
 test('pushes nothing of a muted group, and still lists it', async () => {

@@ -4,6 +4,7 @@ import type { PushMessage } from '../../adapters/pushSender';
 import type { Database } from '../../database/database';
 import type { ApiDependencies } from '../../dependencies';
 import { buildNotification, selectNotifications } from './notificationItems';
+import { countUnreadNotifications } from './notificationList';
 import { recordPushTickets } from './pushReceipts';
 import { getPushPreferences } from './pushSettings';
 
@@ -41,9 +42,11 @@ async function buildPushMessages(db: Database, notificationId: string): Promise<
   if (!preferences[pushGroup]) return [];
 
   const content = { title: PUSH_GROUP_LABELS[pushGroup], body: buildPushBody(segments), data: { type, refId } };
+  const badge = await countUnreadNotifications(db, recipient.id);
   return (await listDeviceTokens(db, recipient.id)).map((token) => ({
     to: token,
     collapseId: notificationId,
+    badge,
     ...content,
   }));
 }
