@@ -79,7 +79,14 @@ export function MapPanel<Item extends { id: string }>(props: MapPanelProps<Item>
                 {label}
               </Text>
             )}
-            <Text role="heading" aria-live="polite" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text
+              role="heading"
+              aria-live="polite"
+              variant="heading"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {title}
             </Text>
           </View>
