@@ -2,12 +2,13 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppProviders } from '../src/AppProviders';
 import { AppMap } from '../src/components/map/AppMap';
 import { RemoteImage } from '../src/components/RemoteImage';
 import { Button } from '../src/ui/Button';
+import { ErrorText } from '../src/ui/ErrorText';
 import { FullScreenModal } from '../src/ui/FullScreenModal';
 import { Text } from '../src/ui/Text';
 import { useToast } from '../src/ui/Toast';
@@ -85,6 +86,14 @@ describe('the keyboard', () => {
 
     expect(dismissKeyboard).toHaveBeenCalled();
   });
+});
+
+test('VoiceOver announces an error when it appears', () => {
+  render(<ErrorText message={null} />);
+
+  screen.rerender(<ErrorText message="That code is wrong." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('That code is wrong.');
 });
 
 test('nested text sets no line height of its own', () => {
