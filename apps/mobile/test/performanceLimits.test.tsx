@@ -2,10 +2,12 @@ import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/rea
 import { Image } from 'expo-image';
 import { PagedList } from '../src/components/PagedList';
 import { SpotGrid } from '../src/components/tiles/SpotGrid';
-import { AMSTERDAM, createNumberedSpots, listLabels, renderSearch, selectTab } from './browseSteps';
+import { AMSTERDAM, createNumberedSpots } from './browseSteps';
 import { createTestApi } from './createTestApi';
 import { renderApp } from './renderApp';
 import { renderRoute } from './renderRoute';
+import { listLabels, selectTab } from './screenActions';
+import { renderSearch } from './searchSteps';
 import { createSpotScenario } from './socialSteps';
 
 /** The app sends these at start, whichever tab is open. */

@@ -1,4 +1,4 @@
-import { pressButton, typeText } from './spotFormActions';
+import { pressButton, typeText } from './screenActions';
 
 export const PLATE_LINES = [{ text: 'I2-ABC-3', frame: { left: 30, top: 40, width: 30, height: 8 } }];
 

@@ -7,7 +7,7 @@ import { createFakeAdapters, type FakeAdapters } from './fakes/fakeAdapters';
 const ONE_HOUR_MS = 3_600_000;
 
 /** Retries follow at once, and no other timer ends within a test, however slow the machine is. */
-const TEST_TIMING: Timing = {
+export const TEST_TIMING: Timing = {
   requestTimeoutMs: ONE_HOUR_MS,
   healthCheckIntervalMs: ONE_HOUR_MS,
   queueIntervalMs: ONE_HOUR_MS,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { chooseSheetAction, pressButton } from '../screenActions';
 import { createSpotScenario, postComment, renderSpotDetail } from '../socialSteps';
-import { chooseSheetAction, pressButton } from '../spotFormActions';
 
 /** Opens the comments of a spot, and blocks one of its two commenters from their comment. */
 async function blockCommenter() {

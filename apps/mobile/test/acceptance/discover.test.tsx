@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CHIRON, createCommunity, F40, findPollOptions, GOLF, openDiscoverTab, renderDiscover } from '../discoverSteps';
-import { pressButton } from '../spotFormActions';
+import { pressButton } from '../screenActions';
 
 test('acceptance check 6: Mark all read, once confirmed, takes three unread spots to 0', async () => {
   const { api, viewer } = await createCommunity([F40, CHIRON, GOLF]);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { lookUpPlate } from '../plateSteps';
-import { openNewSpotForm, pressButton, typeText } from '../spotFormActions';
+import { pressButton, typeText } from '../screenActions';
+import { openNewSpotForm } from '../spotFormSteps';
 
 test('acceptance check 4: a Dutch plate fills brand and model, and "Clear lookup" empties them', async () => {
   await openNewSpotForm({ country: 'NL' });

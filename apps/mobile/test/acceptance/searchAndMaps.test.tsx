@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AMSTERDAM, createNumberedSpots, listLabels, renderSearch, scrollList, selectTab } from '../browseSteps';
+import { AMSTERDAM, createNumberedSpots } from '../browseSteps';
 import { createTestApi } from '../createTestApi';
 import { renderApp } from '../renderApp';
-import { addPhotoAndBrandSpot, pressButton } from '../spotFormActions';
+import { listLabels, pressButton, scrollList, selectTab } from '../screenActions';
+import { renderSearch } from '../searchSteps';
+import { addPhotoAndBrandSpot } from '../spotFormSteps';
 
 const RESULT_PATTERN = /^Porsche Result/;
 

@@ -21,12 +21,12 @@ export function createFakeNetwork({ isOnline = true } = {}) {
   // Node passes an abort on to a request's signal through a weak reference, so a collected request is never aborted.
   const interceptedRequests: Request[] = [];
   let isReachable = isOnline;
-  // Fails the requests that are still held when the test ends, so that their timeouts do not keep Jest running.
+  // Fails the held and the later requests when the test ends, so that their timeouts do not keep Jest running.
   const testEnd = new AbortController();
   registerCleanup(() => testEnd.abort());
 
   async function sendRequest(request: Request) {
-    if (!isReachable || request.signal.aborted) throw new TypeError('Network request failed');
+    if (!isReachable || request.signal.aborted || testEnd.signal.aborted) throw new TypeError('Network request failed');
     const line = `${request.method} ${new URL(request.url).pathname}`;
     const isJson = request.headers.get('Content-Type') === 'application/json';
     const body = isJson ? JSON.parse(await request.clone().text()) : undefined;

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../../test/createTestApi';
 import { createFakeAdapters } from '../../../test/fakes/fakeAdapters';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/spotFormActions';
+import { pressButton } from '../../../test/screenActions';
 
 const EMAIL = 'jan@example.com';
 const ONBOARDING_TITLE = 'Who’s spotting?';

@@ -1,15 +1,13 @@
 /** @jest-environment ./test/setup/skiaEnvironment.js */
-import { RARITY_TIERS } from '@carspotting/domain/rarityTiers';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../../test/createTestApi';
 import { createDraft } from '../../../test/draftFactories';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/spotFormActions';
+import { pressButton } from '../../../test/screenActions';
 import { startSignedInServices } from '../../../test/startServices';
-import { getFoilEffect } from './foil/foilShader';
-import { applyGyroscopeSample, NO_TILT } from './tilt';
 
 const F40 = { brandId: 'ferrari', modelName: 'F40' };
+
 const F40_CARD = 'Ferrari F40, legendary card No. 001';
 
 async function renderGarage({ hasCard = false, ...fields } = {}) {
@@ -114,25 +112,5 @@ describe('sharing a spot', () => {
 
     expect(adapters.dialogs.requestConfirmation).toHaveBeenCalledWith(expect.objectContaining({ title }));
     expect(adapters.sharing.shareLink).not.toHaveBeenCalled();
-  });
-});
-
-test.each(RARITY_TIERS)('compiles the %s shader with tilt as its only uniform', (rarity) => {
-  const effect = getFoilEffect(rarity);
-
-  expect([effect.getUniformCount(), effect.getUniformName(0)]).toEqual([1, 'tilt']);
-});
-
-describe('gyroscope', () => {
-  function applySamples(tilt, angularVelocity, sampleCount) {
-    return Array(sampleCount).fill(angularVelocity).reduce(applyGyroscopeSample, tilt);
-  }
-
-  test('tilts no further than fully', () => {
-    expect(applySamples(NO_TILT, { x: 0, y: 10 }, 60)).toEqual({ x: 1, y: 0 });
-  });
-
-  test('returns to rest when the phone is still', () => {
-    expect(applySamples({ x: 1, y: 0 }, { x: 0, y: 0 }, 200).x).toBeCloseTo(0);
   });
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { chooseSheetAction, pressButton, typeText } from '../../../test/screenActions';
 import { createSpotScenario, postComment, renderSpotDetail } from '../../../test/socialSteps';
-import { chooseSheetAction, pressButton, typeText } from '../../../test/spotFormActions';
 
 const POST_ROUTE = 'POST /v1/spots/';
 

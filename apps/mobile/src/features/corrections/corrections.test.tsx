@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { selectTab } from '../../../test/browseSteps';
 import { renderApp } from '../../../test/renderApp';
 import { renderRoute } from '../../../test/renderRoute';
+import { pressButton, selectTab, typeText } from '../../../test/screenActions';
 import { createSpotScenario, renderSpotDetail } from '../../../test/socialSteps';
-import { pressButton, typeText } from '../../../test/spotFormActions';
 
 const SENT_MESSAGE = /^Correction sent/;
 

@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { AMSTERDAM, createNumberedSpots, listLabels, queryMapPanel, scrollList } from '../../../test/browseSteps';
+import { AMSTERDAM, createNumberedSpots, queryMapPanel } from '../../../test/browseSteps';
 import { createTestApi } from '../../../test/createTestApi';
 import { renderApp } from '../../../test/renderApp';
 import { renderRoute } from '../../../test/renderRoute';
+import { listLabels, pressButton, scrollList } from '../../../test/screenActions';
 import { renderSpotDetail } from '../../../test/socialSteps';
-import { pressButton } from '../../../test/spotFormActions';
 
 const TOKYO = { lat: 35.68, lng: 139.69, locationSource: 'manual', localityName: 'Tokyo' };
 const WORLD_BOUNDS = [-180, -85, 180, 85];

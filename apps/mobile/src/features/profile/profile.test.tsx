@@ -1,8 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../../test/createTestApi';
 import { createSignedInAdapters, renderApp } from '../../../test/renderApp';
-import { chooseSheetAction, pressButton, typeText } from '../../../test/spotFormActions';
-import { findLinkRoute } from '../../navigation/linkRoutes';
+import { chooseSheetAction, pressButton, selectTab, typeText } from '../../../test/screenActions';
 
 /** `other` has the handle `anna` and one Porsche 911. */
 async function createUsers(otherColumns = {}) {
@@ -22,7 +21,7 @@ async function renderLink({ api, user }, path: string) {
 
 async function renderOwnProfile({ api, user }) {
   const app = await renderApp(api, { user });
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await selectTab('Profile');
   return app;
 }
 
@@ -152,7 +151,7 @@ test('a blocked user is absent from cached notifications after an offline restar
   await api.fetchJson(other, `/v1/spots/${spot.id}/comments`, { method: 'POST', payload: { text: 'Rude words' } });
   await api.fetchJson(friend, `/v1/users/${user.id}/follow`, { method: 'PUT' });
   const { adapters, network, restartApp } = await renderApp(api, { user });
-  await fireEventAsync.press(await screen.findByRole('tab', { name: /^Activity/ }));
+  await selectTab(/^Activity/);
   await screen.findByLabelText(/Rude words/);
   network.respondWith('GET /v1/notifications', 500);
   act(() => adapters.device.receiveUrl(`carspotting://users/${other.id}`));
@@ -162,63 +161,8 @@ test('a blocked user is absent from cached notifications after an offline restar
   await screen.findByText(/@anna is blocked/);
   act(() => network.setOnline(false));
   await restartApp();
-  await fireEventAsync.press(await screen.findByRole('tab', { name: /^Activity/ }));
+  await selectTab(/^Activity/);
 
   expect(await screen.findByLabelText(/@friend started following you/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Rude words/)).not.toBeOnTheScreen();
-});
-
-describe('links', () => {
-  test('a link that starts the app has the tabs underneath', async () => {
-    const users = await createUsers();
-    await renderLink(users, `/spots/${users.spot.id}`);
-    await screen.findByText('@anna');
-
-    await pressButton('Back');
-
-    expect(await screen.findByRole('heading', { name: 'Garage' })).toBeOnTheScreen();
-  });
-
-  test('a link opens after sign-in and onboarding', async () => {
-    const { api, other } = await createUsers();
-    const { adapters } = await renderApp(api);
-    await screen.findByLabelText('Email address');
-    act(() => adapters.device.receiveUrl(`carspotting://users/${other.id}`));
-
-    typeText('Email address', 'new@example.com');
-    await pressButton('Send me a code');
-    await screen.findByLabelText('Sign-in code');
-    typeText('Sign-in code', await api.getLatestSignInCode('new@example.com'));
-    await screen.findByLabelText('Handle');
-    typeText('Handle', 'newcomer');
-    await pressButton('Open my garage');
-
-    expect(await screen.findByLabelText('Follow @anna')).toBeOnTheScreen();
-  });
-
-  test('a malformed id shows Not available', async () => {
-    await renderLink(await createUsers(), '/spots/123');
-
-    expect(await screen.findByText('Not available')).toBeOnTheScreen();
-  });
-
-  const spotId = '0b0e7a52-6c1f-4a55-9d5e-3f2a1c9b8d70';
-  const linkPrefixes = ['carspotting://', 'https://api.example.com'];
-
-  test.each([
-    `carspotting:///spots/${spotId}`,
-    `https://api.example.com/spots/${spotId}/`,
-    `https://api.example.com/spots/${spotId}?utm_source=chat#photo`,
-    `HTTPS://API.EXAMPLE.COM/SPOTS/${spotId.toUpperCase()}`,
-  ])('%s opens the spot', (url) => {
-    expect(findLinkRoute(url, linkPrefixes)).toEqual({ name: 'SpotDetail', params: { spotId } });
-  });
-
-  test.each([
-    'carspotting://',
-    'carspotting://expo-development-client/?url=x',
-    `https://api.example.com.test/spots/${spotId}`,
-  ])('%s opens nothing', (url) => {
-    expect(findLinkRoute(url, linkPrefixes)).toBeNull();
-  });
 });

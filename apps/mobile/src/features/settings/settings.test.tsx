@@ -6,7 +6,7 @@ import { createDraft } from '../../../test/draftFactories';
 import { createFakeAdapters } from '../../../test/fakes/fakeAdapters';
 import { enqueueDraft, PHOTO_UPLOAD_ROUTE } from '../../../test/queueHelpers';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/spotFormActions';
+import { pressButton } from '../../../test/screenActions';
 import { startServices } from '../../../test/startServices';
 
 async function openSettings(api, options) {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chooseSheetAction, pressButton } from '../../../test/screenActions';
 import { createSpotScenario, renderAppFromLink, renderSpotDetail } from '../../../test/socialSteps';
-import { chooseSheetAction, pressButton } from '../../../test/spotFormActions';
 
 async function renderOtherUsersSpot() {
   const scenario = await createSpotScenario();

@@ -3,14 +3,8 @@ import { createTestApi } from '../../../test/createTestApi';
 import { lookUpPlate, PLATE_LINES } from '../../../test/plateSteps';
 import { waitForRequestBody } from '../../../test/queueHelpers';
 import { renderApp } from '../../../test/renderApp';
-import {
-  addFirstPhoto,
-  chooseSheetAction,
-  openEditForm,
-  openNewSpotForm,
-  pressButton,
-  typeText,
-} from '../../../test/spotFormActions';
+import { chooseSheetAction, pressButton, typeText } from '../../../test/screenActions';
+import { addFirstPhoto, openEditForm, openNewSpotForm } from '../../../test/spotFormSteps';
 
 const DUTCH_USER = { country: 'NL' };
 const COVERING_USER = { isPlateCoverEnabled: true };

@@ -1,23 +1,7 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestApi, type TestApi, type TestUser } from './createTestApi';
 import { renderApp } from './renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-/** Also reports the end of the sheet's dismissal, as iOS does and Jest's `Modal` does not. */
-export async function chooseSheetAction(name: string | RegExp) {
-  await screen.findByRole('button', { name });
-  const [modal] = screen.UNSAFE_getAllByProps({ visible: true, transparent: true });
-  await pressButton(name);
-  await waitFor(() => expect(modal.props.visible).toBe(false));
-  await fireEventAsync(modal, 'dismiss');
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
+import { chooseSheetAction, pressButton } from './screenActions';
 
 /** Starts the app as a new user and opens an empty spot form. */
 export async function openNewSpotForm(userColumns = {}) {
