@@ -2,8 +2,8 @@ import type { ReactNode, Ref } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 /** The result of `forwardRef`, with which react-native-web defines `Text` and `TextInput`. */
-interface ForwardRefComponent {
-  render(props: TextProps, ref: Ref<unknown>): ReactNode;
+export interface ForwardRefComponent {
+  render(props: TextProps, ref: Ref<HTMLElement>): ReactNode;
 }
 
 function scaleTextProps(props: TextProps, textScale: number): TextProps {
