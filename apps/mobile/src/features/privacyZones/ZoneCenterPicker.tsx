@@ -22,6 +22,7 @@ interface ZoneCenterPickerProps {
 export function ZoneCenterPicker({ circle, onChange }: ZoneCenterPickerProps) {
   const { location, device } = useAdapters();
   const [address, setAddress] = useState('');
+  const [mapHeight, setMapHeight] = useState<number>();
   const search = useMutation({ mutationFn: (text: string) => location.findCoordinates(text) });
   const position = useMutation({ mutationFn: () => location.getCurrentPosition() });
 
@@ -56,12 +57,13 @@ export function ZoneCenterPicker({ circle, onChange }: ZoneCenterPickerProps) {
         }}
         onSubmitEditing={searchAddress}
       />
-      <View style={styles.map}>
+      <View style={styles.map} onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}>
         <ZoneMap
           circle={circle}
           unavailableMessage={
             circle ? 'The centre is set, so you can still save.' : 'Search for an address, or use your location.'
           }
+          height={mapHeight}
           onPress={changeCenter}
         >
           <View style={styles.hint}>

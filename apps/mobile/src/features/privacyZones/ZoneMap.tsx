@@ -17,6 +17,8 @@ const PREVIEW_PADDING = 14;
 interface ZoneMapProps {
   /** Null until the user has chosen a centre. The camera follows it, so its identity must be stable. */
   circle: ZoneCircle | null;
+  /** The parent's height, when it can change. The camera then fits the circle again. */
+  height?: number;
   /** Makes the map interactive. */
   onPress?: (coordinates: Coordinates) => void;
   unavailableMessage?: string;
@@ -46,16 +48,18 @@ function buildCenterMarker({ lat, lng }: Coordinates): MapMarker {
 }
 
 /** Draws one zone and keeps it in view. It fills its parent. */
-export function ZoneMap({ circle, onPress, unavailableMessage, children }: ZoneMapProps) {
+export function ZoneMap({ circle, height, onPress, unavailableMessage, children }: ZoneMapProps) {
   const color = useTheme().colors.accentText;
   const mapRef = useRef<MapViewHandle>(null);
   const padding = onPress ? EDITOR_PADDING : PREVIEW_PADDING;
   const camera = useMemo(() => buildCamera(circle, padding), [circle, padding]);
   const areas = useMemo(() => (circle ? { polygons: buildPolygons(circle), color } : undefined), [circle, color]);
   const markers = useMemo(() => (circle ? [buildCenterMarker(circle)] : []), [circle]);
+  // Without a circle, a resize keeps the region to which the user has moved the map.
+  const fittedHeight = circle && height;
   useEffect(() => {
     mapRef.current?.moveCamera(camera);
-  }, [camera]);
+  }, [camera, fittedHeight]);
 
   return (
     <AppMap
