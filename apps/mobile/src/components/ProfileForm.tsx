@@ -13,6 +13,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { FormLayout } from '../ui/FormLayout';
 import { RowPanel } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { useHasLargeText } from '../ui/useTextScaledWidth';
 import { AvatarPicker } from './AvatarPicker';
 import { CountryRow } from './CountryRow';
 import { HandleField } from './HandleField';
@@ -42,6 +43,8 @@ export function ProfileForm({ me, header, submitLabel, onEdited, onSaved }: Prof
     () => me.country ?? countryCodeSchema.safeParse(device.getRegionCode()).data ?? null,
   );
   const [errors, setErrors] = useState<ProfileErrors>({});
+  // Below a `header` in large text, the optional avatar would push the handle and its error off the screen.
+  const isAvatarLast = useHasLargeText() && header !== undefined;
 
   const saveProfile = useMutation({
     mutationFn: (body: { handle: string; country: string }) => getData(api.PATCH('/v1/me', { body })),
@@ -62,6 +65,11 @@ export function ProfileForm({ me, header, submitLabel, onEdited, onSaved }: Prof
     if (handle && country && !saveProfile.isPending) saveProfile.mutate({ handle, country });
   }
 
+  const avatarPicker = (
+    <View style={styles.avatar}>
+      <AvatarPicker user={me} />
+    </View>
+  );
   const footer = (
     <>
       <ErrorText message={errors.request} />
@@ -72,9 +80,7 @@ export function ProfileForm({ me, header, submitLabel, onEdited, onSaved }: Prof
   return (
     <FormLayout footer={footer}>
       {header}
-      <View style={styles.avatar}>
-        <AvatarPicker user={me} />
-      </View>
+      {!isAvatarLast && avatarPicker}
       <HandleField
         value={handleText}
         error={errors.handle}
@@ -99,6 +105,7 @@ export function ProfileForm({ me, header, submitLabel, onEdited, onSaved }: Prof
       <Text variant="caption" color="textSecondary">
         Your country sets your leaderboard. In the Netherlands you can also look up plates.
       </Text>
+      {isAvatarLast && avatarPicker}
     </FormLayout>
   );
 }

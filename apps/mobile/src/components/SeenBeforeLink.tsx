@@ -7,11 +7,13 @@ import { formatDate, joinDetails } from '../ui/formatting';
 import { ListRow } from '../ui/ListRow';
 import { RowPanel } from '../ui/Panel';
 import { useDebouncedValue } from '../ui/useDebouncedValue';
+import { useHasLargeText } from '../ui/useTextScaledWidth';
 import { RemoteImage } from './RemoteImage';
 
 /** Links to the viewer's latest spot before `spotId` that has `plate`. Renders nothing without one. */
 export function SeenBeforeLink({ spotId, plate }: { spotId: string; plate: string }) {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const earlierSpots = useEarlierSpots(spotId, useDebouncedValue(plate));
   const latestSpot = earlierSpots?.items[0];
   if (!latestSpot) return null;
@@ -23,7 +25,7 @@ export function SeenBeforeLink({ spotId, plate }: { spotId: string; plate: strin
       <ListRow
         title={spotCount === 1 ? 'Seen before' : `Seen ${spotCount}${earlierSpots.nextCursor ? '+' : ''} times before`}
         subtitle={joinDetails([formatDate(parseISO(spottedAt)), localityName])}
-        leading={<RemoteImage url={thumbnailUrl} thumbHash={thumbHash} style={styles.thumbnail} />}
+        leading={!hasLargeText && <RemoteImage url={thumbnailUrl} thumbHash={thumbHash} style={styles.thumbnail} />}
         onPress={() => navigation.push('SpotDetail', { spotId: id })}
       />
     </RowPanel>

@@ -6,6 +6,7 @@ import type { SpotSummary } from '../api/types';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { RemoteImage } from './RemoteImage';
+import { TILE_MAX_FONT_SCALE } from './tiles/PhotoTile';
 
 const THUMBNAIL_WIDTH = 96;
 const THUMBNAIL_RADIUS = 10;
@@ -31,13 +32,18 @@ export function SpotRow({ spot, caption, onPress, children }: SpotRowProps) {
       >
         <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={styles.thumbnail} />
         <View style={styles.texts}>
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
             {spot.brandName}
           </Text>
-          <Text variant="tileTitle" color={spot.modelName ? 'text' : 'textSecondary'} numberOfLines={2}>
+          <Text
+            variant="tileTitle"
+            color={spot.modelName ? 'text' : 'textSecondary'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
             {caption}
           </Text>
         </View>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { sizes, spacing } from './theme';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
-/** In a narrower window, equal sides cannot hold a `TextButton` with enlarged text. */
-const MIN_EQUAL_SIDES_WIDTH = 360;
+/** A longer title is truncated: React Native ignores `minimumFontScale`, and would shrink it until it is unreadable. */
+const MAX_FITTED_TITLE_LENGTH = 30;
 
 interface HeaderBarProps {
   title: string;
@@ -15,8 +16,9 @@ interface HeaderBarProps {
 
 /** A centred title between two controls. */
 export function HeaderBar({ title, subtitle, leading, trailing }: HeaderBarProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasEqualSides = width >= MIN_EQUAL_SIDES_WIDTH || fontScale <= 1;
+  const { fontScale } = useWindowDimensions();
+  // In a narrow window, equal sides cannot hold a `TextButton` with enlarged text.
+  const hasEqualSides = !useIsNarrowWindow() || fontScale <= 1;
   const sideStyle = [styles.side, hasEqualSides && styles.equalSide];
   return (
     <View style={styles.header}>
@@ -27,8 +29,7 @@ export function HeaderBar({ title, subtitle, leading, trailing }: HeaderBarProps
           role="heading"
           variant="navigationTitle"
           numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.75}
+          adjustsFontSizeToFit={title.length <= MAX_FITTED_TITLE_LENGTH}
           maxFontSizeMultiplier={1.2}
         >
           {title}

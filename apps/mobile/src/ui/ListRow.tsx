@@ -21,14 +21,15 @@ interface ListRowProps {
 
 export function ListRow({ title, subtitle, icon, leading, trailing, color, onPress }: ListRowProps) {
   const chevron = onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
-  // With large text, the words take the icon's room, and the subtitle takes the row's full width.
+  // With large text, the words take the icon's room, and the subtitle also runs below `trailing`.
   const hasLargeText = useHasLargeText();
+  const hasFullWidthSubtitle = hasLargeText && !leading;
   const subtitleText = subtitle && (
-    <Text variant="caption" color="textSecondary" style={hasLargeText && styles.fullWidth}>
+    <Text variant="caption" color="textSecondary" style={hasFullWidthSubtitle && styles.fullWidth}>
       {subtitle}
     </Text>
   );
-  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
+  const rowStyle = [styles.row, hasFullWidthSubtitle && styles.wrappingRow];
   const content = (
     <>
       {icon ? !hasLargeText && <Icon icon={icon} color={color} /> : leading}
@@ -36,10 +37,10 @@ export function ListRow({ title, subtitle, icon, leading, trailing, color, onPre
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        {!hasLargeText && subtitleText}
+        {!hasFullWidthSubtitle && subtitleText}
       </View>
       {trailing === undefined ? chevron : trailing}
-      {hasLargeText && subtitleText}
+      {hasFullWidthSubtitle && subtitleText}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;

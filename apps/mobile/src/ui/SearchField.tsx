@@ -3,9 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useHasLargeText } from './useTextScaledWidth';
 
 /** The placeholder is the only visible label, and it cannot wrap. */
 const MAX_FONT_SCALE = 1.4;
+const NARROW_MAX_FONT_SCALE = 1.25;
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;
@@ -13,6 +16,8 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
+  const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const clearButton = (
     <IconButton
       icon={X}
@@ -26,9 +31,9 @@ export function SearchField(props: SearchFieldProps) {
   return (
     <TextField
       isLabelHidden
-      icon={Search}
+      icon={hasLargeText ? undefined : Search}
       placeholder={props.label}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isNarrow ? NARROW_MAX_FONT_SCALE : MAX_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

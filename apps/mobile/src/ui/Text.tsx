@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 import { textStyles, type TextVariant } from './typography';
 
@@ -18,6 +18,18 @@ const IsNestedContext = createContext(false);
 /** Android applies a nested text's line height to the whole line, which clips the larger text around it. */
 const INHERITED_LINE_HEIGHT = { lineHeight: undefined };
 
+/** The line height of Inter and Barlow Condensed, as a multiple of the font size. */
+const NATURAL_LINE_HEIGHT = 1.21;
+
+/**
+ * Replaces the variant's line height with padding. iOS fits text by its font size alone, so a frame that is rounded to
+ * just under a fixed line height would shrink the font to 4 points.
+ */
+function buildFittedStyle(variant: TextVariant): TextStyle {
+  const { fontSize, lineHeight } = textStyles[variant];
+  return { lineHeight: undefined, paddingVertical: (lineHeight - fontSize * NATURAL_LINE_HEIGHT) / 2 };
+}
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -34,6 +46,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
         style={[
           textStyles[variant],
           isNested && INHERITED_LINE_HEIGHT,
+          props.adjustsFontSizeToFit && buildFittedStyle(variant),
           { color: colors[color], textAlign: align },
           style,
         ]}

@@ -3,9 +3,12 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { DEFAULT_MAX_FONT_SCALE, Text } from './Text';
 import { createStylesHook, radii, sizes, useTheme } from './theme';
 import { fontFamilies } from './typography';
+
+/** A single line cannot wrap, so a larger placeholder or value would be cut off. */
+const SINGLE_LINE_MAX_FONT_SCALE = 1.5;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -60,7 +63,7 @@ export function TextField(props: TextFieldProps) {
         <TextInput
           aria-label={label}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={inputProps.multiline ? DEFAULT_MAX_FONT_SCALE : SINGLE_LINE_MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           style={[styles.input, inputProps.multiline && !isCompact && styles.multilineInput]}

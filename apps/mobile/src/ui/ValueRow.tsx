@@ -52,7 +52,7 @@ export function ValueRow({
         <Text
           variant={value ? 'bodyStrong' : 'body'}
           color={value ? 'text' : 'textSecondary'}
-          numberOfLines={1}
+          numberOfLines={isStacked ? 3 : 1}
           style={styles.valueText}
         >
           {shownValue}

@@ -46,7 +46,20 @@ export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00A0');
 }
 
+/** Inserts a zero-width space before the `@`, at which a long address wraps. */
+export function formatWrappingEmail(email: string): string {
+  return email.replace('@', '\u200b@');
+}
+
+/** Lets a power such as `525 hp · 386 kW` wrap only after the dot. Other text is unchanged. */
+export function attachPowerUnits(text: string): string {
+  return text.replace(/\d (hp|kW)( ·)?/g, preventLineBreaks);
+}
+
+/** Starts with a no-break space, so that no line starts with the dot. */
+export const DETAIL_SEPARATOR = '\u00A0· ';
+
 /** Joins the parts that are present: `Amsterdam · 8 Jan · Red`. */
 export function joinDetails(parts: (string | number | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }

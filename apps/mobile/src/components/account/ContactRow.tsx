@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useAdapters } from '../../services/ServicesContext';
+import { formatWrappingEmail } from '../../ui/formatting';
 import { ListRow } from '../../ui/ListRow';
 import { useToast } from '../../ui/Toast';
 
@@ -11,5 +12,5 @@ export function ContactRow({ contactEmail }: { contactEmail: string }) {
     device.openUrl(`mailto:${contactEmail}`).catch(() => showToast(`No mail app found. Write to ${contactEmail}.`));
   }
 
-  return <ListRow icon={Mail} title="Contact us" subtitle={contactEmail} onPress={openMailApp} />;
+  return <ListRow icon={Mail} title="Contact us" subtitle={formatWrappingEmail(contactEmail)} onPress={openMailApp} />;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 
 export interface Explanation {
   icon: LucideIcon;
@@ -13,13 +14,16 @@ export interface Explanation {
 /** Lists the consequences of the action that a sheet confirms. */
 export function ExplanationList({ explanations }: { explanations: Explanation[] }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.list}>
       {explanations.map(({ icon, title, text }) => (
         <View key={title} accessible style={styles.row}>
-          <View style={styles.iconDisc}>
-            <Icon icon={icon} />
-          </View>
+          {!hasLargeText && (
+            <View style={styles.iconDisc}>
+              <Icon icon={icon} />
+            </View>
+          )}
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">

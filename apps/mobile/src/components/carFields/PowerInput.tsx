@@ -59,19 +59,22 @@ export function PowerUnitSelector() {
       <Text variant="caption" color="textSecondary">
         Enter power in
       </Text>
-      {POWER_UNITS.map((option) => (
-        <Chip
-          key={option}
-          label={option}
-          accessibilityLabel={`Enter power in ${option}`}
-          isSelected={option === unit}
-          onPress={() => setUnit(option)}
-        />
-      ))}
+      <View style={styles.options}>
+        {POWER_UNITS.map((option) => (
+          <Chip
+            key={option}
+            label={option}
+            accessibilityLabel={`Enter power in ${option}`}
+            isSelected={option === unit}
+            onPress={() => setUnit(option)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   units: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  options: { flexDirection: 'row', gap: 8 },
 });

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { radii, sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { Avatar } from '../Avatar';
+import { HandleText } from '../HandleText';
 
 const AVATAR_SIZE = 34;
 const AVATAR_GAP = 10;
@@ -24,24 +25,29 @@ interface CommentRowProps {
 export const CommentRow = memo(function CommentRow({ comment, maxLineCount, onOpenMenu }: CommentRowProps) {
   const navigation = useAppNavigation();
   const { author } = comment;
+  const time = formatRelativeTime(parseISO(comment.createdAt));
   return (
     <View style={styles.row}>
       <View style={styles.header}>
         <Touchable
           aria-label={`Profile of @${author.handle}`}
+          accessibilityValue={{ text: time }}
           onPress={() => navigation.navigate('UserProfile', { userId: author.id })}
           style={styles.author}
         >
           <View style={styles.avatar}>
             <Avatar user={author} size={AVATAR_SIZE} />
           </View>
-          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.handle}>
-            @{author.handle}
+          <HandleText
+            handle={author.handle}
+            variant="captionStrong"
+            maxFontSizeMultiplier={1.3}
+            style={styles.handle}
+          />
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {time}
           </Text>
         </Touchable>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.time}>
-          {formatRelativeTime(parseISO(comment.createdAt))}
-        </Text>
         <IconButton
           icon={Ellipsis}
           label={`Actions for the comment by @${author.handle}`}
@@ -77,16 +83,19 @@ export function CommentListSkeleton({ rowCount }: { rowCount: number }) {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 4 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
   author: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    paddingVertical: 13,
     paddingLeft: AVATAR_SIZE + AVATAR_GAP,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
   },
   avatar: { position: 'absolute', left: 0, top: 15 },
-  handle: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  handle: { maxWidth: '100%' },
   menuButton: { marginLeft: 'auto', alignItems: 'flex-end' },
   body: { marginTop: -12, paddingLeft: AVATAR_SIZE + AVATAR_GAP, pointerEvents: 'none' },
   skeletonRow: { paddingTop: 15, paddingBottom: 9, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Correction } from '../../services/corrections/correctionQueries';
 import { Badge } from '../../ui/Badge';
-import { formatRelativeTime, joinDetails, preventLineBreaks } from '../../ui/formatting';
+import { DETAIL_SEPARATOR, formatRelativeTime, joinDetails, preventLineBreaks } from '../../ui/formatting';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii, sizes } from '../../ui/theme';
@@ -18,6 +18,8 @@ import { ValueChange } from './ValueChange';
 
 /** Extends the proposer's line of text to a full touch target. */
 const PROPOSER_HIT_SLOP = { top: 18, bottom: 8 };
+/** At twice its size, a long handle breaks in the middle. */
+const BYLINE_MAX_FONT_SCALE = 1.5;
 
 interface CorrectionCardProps {
   correction: Correction;
@@ -62,9 +64,11 @@ export function CorrectionCard({ correction, isSpotHidden, children }: Correctio
             onPress={() => navigation.push('UserProfile', { userId: proposerId })}
             style={styles.proposer}
           >
-            <Text variant="caption" color="textSecondary">
-              <Text variant="captionStrong">@{proposerHandle}</Text>
-              {` · ${preventLineBreaks(time)}`}
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
+              <Text variant="captionStrong" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
+                @{proposerHandle}
+              </Text>
+              {DETAIL_SEPARATOR + preventLineBreaks(time)}
             </Text>
           </Touchable>
         </View>

@@ -1,6 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Correction } from '../../services/corrections/correctionQueries';
+import { attachPowerUnits } from '../../ui/formatting';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { textStyles } from '../../ui/typography';
@@ -20,14 +21,14 @@ export function ValueChange({ correction: { oldValueLabel, newValueLabel } }: { 
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.value, oldValueLabel !== null && styles.oldValue]}
       >
-        {oldText}
+        {attachPowerUnits(oldText)}
       </Text>
       <View style={styles.newValue}>
         <View style={[styles.arrow, { height: textStyles.heading.lineHeight * fontScale }]}>
           <Icon icon={ArrowRight} size={16 * fontScale} />
         </View>
         <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
-          {newValueLabel}
+          {attachPowerUnits(newValueLabel)}
         </Text>
       </View>
     </View>

@@ -28,9 +28,10 @@ function renderTile(userId: string, section: BrandSection, isWide: boolean, tile
 export function GarageListRow({ userId, row }: { userId: string; row: GarageRow }) {
   const canFitWideTile = useCanFitWideTile();
   if (row.type === 'brand') return <BrandHeader userId={userId} brandGroup={row.section} />;
-  const isWide = canFitWideTile && hasSingleModelTile(row.section);
+  const isOnlyTile = hasSingleModelTile(row.section);
+  const isWide = isOnlyTile && canFitWideTile;
   return (
-    <TileRow isWide={isWide}>
+    <TileRow isWide={isOnlyTile}>
       {renderTile(userId, row.section, isWide, row.tiles[0])}
       {renderTile(userId, row.section, isWide, row.tiles[1])}
     </TileRow>

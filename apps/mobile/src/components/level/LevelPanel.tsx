@@ -1,7 +1,7 @@
 import { calculateLevelProgress } from '@carspotting/domain/hp';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../ui/formatting';
+import { DETAIL_SEPARATOR, formatNumber } from '../../ui/formatting';
 import { Panel } from '../../ui/Panel';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
@@ -29,10 +29,11 @@ export function LevelPanel({ hp, counts, accessory }: LevelPanelProps) {
         {nonZeroCounts.length === 0 && 'Every spot earns HP'}
         {nonZeroCounts.map(({ count, noun }, index) => (
           <Fragment key={noun}>
-            {index > 0 && ' · '}
+            {index > 0 && DETAIL_SEPARATOR}
             <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
               {formatNumber(count)}
-            </Text>{' '}
+            </Text>
+            {'\u00A0'}
             {count === 1 ? noun : `${noun}s`}
           </Fragment>
         ))}

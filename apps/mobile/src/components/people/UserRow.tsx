@@ -6,8 +6,9 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
+import { useHasLargeText, useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { Avatar } from '../Avatar';
+import { HandleText } from '../HandleText';
 
 /** Below this text-scaled width, the controls move under the handle. */
 const MIN_INLINE_WIDTH = 290;
@@ -48,6 +49,8 @@ function describeUser({ level, isPrivate }: RowUser): string | null {
 export function UserRow({ user, subtitle, onPress, hasTwoControls, children }: UserRowProps) {
   const navigation = useAppNavigation();
   const isStacked = useTextScaledWidth() < (hasTwoControls ? MIN_INLINE_WIDTH_WITH_TWO_CONTROLS : MIN_INLINE_WIDTH);
+  // With large text, two controls fit one line only at the row's full width.
+  const isIndented = !(useHasLargeText() && hasTwoControls);
   const description = subtitle ?? describeUser(user);
   const openProfile = () => navigation.navigate('UserProfile', { userId: user.id });
   const identityStyle = [styles.identity, isStacked && styles.stackedIdentity];
@@ -55,9 +58,7 @@ export function UserRow({ user, subtitle, onPress, hasTwoControls, children }: U
     <>
       <Avatar user={user} size={sizes.touchTarget} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          @{user.handle}
-        </Text>
+        <HandleText handle={user.handle} variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} />
         {description && (
           <View style={styles.description}>
             {user.isPrivate && <Icon icon={Lock} size={12} color="textSecondary" />}
@@ -79,7 +80,11 @@ export function UserRow({ user, subtitle, onPress, hasTwoControls, children }: U
           {identity}
         </Touchable>
       )}
-      {isStacked && children ? <View style={styles.controlLine}>{children}</View> : children}
+      {isStacked && children ? (
+        <View style={[styles.controlLine, isIndented && styles.indentedLine]}>{children}</View>
+      ) : (
+        children
+      )}
     </View>
   );
 }
@@ -91,11 +96,11 @@ const styles = StyleSheet.create({
   controlLine: {
     flexBasis: '100%',
     flexWrap: 'wrap',
-    paddingLeft: sizes.touchTarget + AVATAR_GAP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
   },
+  indentedLine: { paddingLeft: sizes.touchTarget + AVATAR_GAP },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },
   texts: { flex: 1 },
   description: { flexDirection: 'row', alignItems: 'center', gap: 4 },

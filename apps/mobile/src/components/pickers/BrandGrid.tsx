@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowWindow } from '../../ui/useIsNarrowWindow';
 import { BrandLogo } from '../BrandLogo';
 
 /** The narrowest window, at the default text size, in which "Lamborghini" fits a quarter of the width. */
@@ -17,6 +18,7 @@ interface BrandGridProps {
 export function BrandGrid({ brands, selectedBrandId, onSelect }: BrandGridProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const maxFontScale = useIsNarrowWindow() ? 1.15 : 1.3;
   const cellWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '33.3%' : '25%';
   return (
     <View style={styles.grid}>
@@ -29,7 +31,7 @@ export function BrandGrid({ brands, selectedBrandId, onSelect }: BrandGridProps)
             style={[styles.tile, id === selectedBrandId && styles.selectedTile]}
           >
             <BrandLogo brandId={id} size={36} />
-            <Text variant="badge" align="center" numberOfLines={2}>
+            <Text variant="badge" align="center" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
               {name}
             </Text>
           </Touchable>

@@ -12,6 +12,8 @@ interface SearchResultGridProps extends Pick<FlashListProps<SpotSummary>, 'onScr
   /** Must be stable: a new object scrolls the grid to its top. */
   filters: SearchFilters;
   header?: ReactNode;
+  /** Drawn below `header`, except above an error: on a small phone, it would push Retry off the screen. */
+  suggestions?: ReactNode;
   emptyState: ReactNode;
   hasLargeFirstTile?: boolean;
   /** Also called on pull to refresh, for the data of `header`. */
@@ -20,10 +22,11 @@ interface SearchResultGridProps extends Pick<FlashListProps<SpotSummary>, 'onScr
 
 /** The spots that match `filters`. A tile opens the pager over the same results. */
 export function SearchResultGrid(props: SearchResultGridProps) {
-  const { filters, header, emptyState, hasLargeFirstTile, onRefresh, onScroll } = props;
+  const { filters, header, suggestions, emptyState, hasLargeFirstTile, onRefresh, onScroll } = props;
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<SpotSummary>>(null);
   const results = useSpotSearch(filters);
+  const hasLoadFailed = !results.items && results.error !== null;
   const largeSpot = hasLargeFirstTile ? results.items?.[0] : undefined;
   const items = useMemo(() => (largeSpot ? results.items?.slice(1) : results.items), [largeSpot, results.items]);
 
@@ -50,6 +53,7 @@ export function SearchResultGrid(props: SearchResultGridProps) {
       header={
         <>
           {header}
+          {!hasLoadFailed && suggestions}
           {largeSpot && <LargeSpotTile spot={largeSpot} onPress={openSpot} />}
           {hasLargeFirstTile && !results.items && !results.error && <LargeSpotTileSkeleton />}
         </>

@@ -7,13 +7,21 @@ import { joinDetails } from '../../ui/formatting';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowWindow } from '../../ui/useIsNarrowWindow';
 import { useTextScaledWidth } from '../../ui/useTextScaledWidth';
 import { RarityDiamonds } from '../RarityDiamonds';
 
-/** Half a row is too narrow for a larger model name or handle. */
+/** Half a row is too narrow for a larger name or handle. */
 export const TILE_MAX_FONT_SCALE = 1.4;
+/** The largest scale at which "Mercedes-Benz" and "Unknown model" fit half a row of 320 points. */
+const NARROW_NAME_MAX_FONT_SCALE = 1.2;
 /** Below this text-scaled width, a wide tile's model name would break inside a word at the size of a heading. */
 const MIN_HEADING_WIDTH = 360;
+
+/** Returns the `maxFontSizeMultiplier` of a tile's brand and model, which have one line each. */
+export function useTileNameFontScale(): number {
+  return useIsNarrowWindow() ? NARROW_NAME_MAX_FONT_SCALE : TILE_MAX_FONT_SCALE;
+}
 
 interface PhotoTileProps {
   /** Fills the 3:2 frame. */
@@ -41,6 +49,7 @@ export function PhotoTile(props: PhotoTileProps) {
   const { photo, brandName, modelName, isBrandHidden, rarity, caption, captionLineCount = 2, overlay, onPress } = props;
   const styles = useStyles();
   const hasRoomForHeading = useTextScaledWidth() >= MIN_HEADING_WIDTH;
+  const nameFontScale = useTileNameFontScale();
   const title = modelName ?? UNKNOWN_MODEL_LABEL;
   const specialRarity = rarity && isSpecialRarity(rarity) ? rarity : null;
   return (
@@ -62,7 +71,7 @@ export function PhotoTile(props: PhotoTileProps) {
         </View>
         <View style={props.isWide && styles.wideTexts}>
           {!isBrandHidden && (
-            <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+            <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={nameFontScale}>
               {brandName}
             </Text>
           )}
@@ -71,7 +80,7 @@ export function PhotoTile(props: PhotoTileProps) {
               variant={props.isWide && hasRoomForHeading ? 'heading' : 'tileTitle'}
               color={modelName === null ? 'textSecondary' : 'text'}
               numberOfLines={props.isWide ? 2 : 1}
-              maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={nameFontScale}
               style={styles.title}
             >
               {title}

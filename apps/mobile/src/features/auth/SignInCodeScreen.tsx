@@ -71,7 +71,9 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
           <Text color="textSecondary">
             We sent {resendCode.isSuccess ? 'a new' : 'a'} {SIGN_IN_CODE_LENGTH}-digit code to
           </Text>
-          <Text variant="navigationTitle">{email}</Text>
+          <Text variant="navigationTitle" maxFontSizeMultiplier={1.2}>
+            {email}
+          </Text>
         </View>
         <CodeField code={code} isInvalid={errorMessage !== undefined} onChangeCode={changeCode} />
         <ErrorText message={errorMessage} />

@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { createStylesHook, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 import { AppleSignInButton } from './AppleSignInButton';
 import { CardFanIllustration } from './CardFanIllustration';
 import { useSendSignInCode } from './useSendSignInCode';
@@ -21,6 +22,7 @@ import { useSendSignInCode } from './useSendSignInCode';
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const sendCode = useSendSignInCode();
   const [emailText, setEmailText] = useState('');
   const [emailError, setEmailError] = useState<string>();
@@ -53,12 +55,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FormLayout footer={footer}>
-        <View style={styles.illustration}>
+        <View style={[styles.illustration, hasLargeText && styles.shrinkableIllustration]}>
           <CardFanIllustration />
         </View>
-        <Text role="heading" variant="display" style={styles.headline}>
+        <Text role="heading" variant="display" allowFontScaling={false} style={styles.headline}>
           Spot it.{'\n'}
-          <Text variant="display" color="accentText">
+          <Text variant="display" allowFontScaling={false} color="accentText">
             Park it in your garage.
           </Text>
         </Text>
@@ -97,6 +99,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   illustration: { flex: 1, minHeight: 120, marginHorizontal: -spacing.screenMargin },
+  shrinkableIllustration: { minHeight: 56 },
   headline: { marginBottom: 10, lineHeight: 54 },
   rulesLink: { minHeight: sizes.touchTarget, marginBottom: -12, justifyContent: 'center' },
   closeButton: { position: 'absolute', left: spacing.screenMargin },

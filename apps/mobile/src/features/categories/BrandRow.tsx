@@ -31,11 +31,11 @@ export function BrandRow({ brand, countText, isFirst, isLast, onPress }: BrandRo
       <BrandLogo brandId={brand.id} size={LOGO_SIZE} />
       <View style={[styles.content, !isLast && styles.divider]}>
         <View style={styles.texts}>
-          <Text variant="tileTitle" maxFontSizeMultiplier={1.7} style={styles.name}>
+          <Text variant="tileTitle" maxFontSizeMultiplier={1.5} style={styles.name}>
             {brand.name}
           </Text>
           {countText && (
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.7}>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {countText}
             </Text>
           )}

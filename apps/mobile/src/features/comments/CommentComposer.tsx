@@ -37,7 +37,7 @@ export function CommentComposer({ spotId, shouldFocus, onPosted }: CommentCompos
           placeholder="Add a comment…"
           autoFocus={shouldFocus}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           value={text}

@@ -1,10 +1,12 @@
-import { UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
+import { formatModelName, UNKNOWN_MODEL_LABEL } from '@carspotting/domain/spotFields';
 import { StyleSheet, View } from 'react-native';
 import type { SpotSummary } from '../../api/types';
+import { useTileNameFontScale } from '../../components/tiles/PhotoTile';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 
-/** The cards have a fixed width, in which a larger name would be cut off. */
-const MAX_FONT_SCALE = 1.4;
+/** With large text, a longer model and trim leave the trim only a letter or two. */
+const MAX_LARGE_TEXT_NAME_LENGTH = 16;
 
 interface CarTitleProps {
   spot: SpotSummary;
@@ -13,12 +15,13 @@ interface CarTitleProps {
 }
 
 export function BrandLabel({ spot, isOnPhoto }: Omit<CarTitleProps, 'variant'>) {
+  const nameFontScale = useTileNameFontScale();
   return (
     <Text
       variant="label"
       color={isOnPhoto ? 'onPhoto' : 'textSecondary'}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={nameFontScale}
     >
       {spot.brandName}
     </Text>
@@ -28,13 +31,14 @@ export function BrandLabel({ spot, isOnPhoto }: Omit<CarTitleProps, 'variant'>) 
 /** The model on one line. Only the largest variant has room for the trim. */
 export function ModelTitle({ spot, variant, isOnPhoto }: CarTitleProps) {
   const modelColor = spot.modelName ? 'text' : 'textSecondary';
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: useTileNameFontScale() };
+  const isNameTooLong = useHasLargeText() && formatModelName(spot).length > MAX_LARGE_TEXT_NAME_LENGTH;
   return (
     <View style={styles.names}>
       <Text variant={variant} color={isOnPhoto ? 'onPhoto' : modelColor} {...lineProps} style={styles.model}>
         {spot.modelName ?? UNKNOWN_MODEL_LABEL}
       </Text>
-      {variant === 'figure' && !!spot.trim && (
+      {variant === 'figure' && !!spot.trim && !isNameTooLong && (
         <Text variant="tileTitle" color={isOnPhoto ? 'onPhoto' : 'textSecondary'} {...lineProps} style={styles.trim}>
           {spot.trim}
         </Text>

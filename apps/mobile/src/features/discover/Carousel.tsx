@@ -23,7 +23,7 @@ export function Carousel<Item>({ items, widthFraction, getKey, renderItem }: Car
       horizontal
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => <View style={{ width }}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => <View style={[styles.item, { width }]}>{renderItem(item, index)}</View>}
       initialNumToRender={3}
       windowSize={3}
       snapToInterval={width + spacing.gridGap}
@@ -38,5 +38,7 @@ export function Carousel<Item>({ items, widthFraction, getKey, renderItem }: Car
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.screenMargin, flexGrow: 0 },
+  // Every item is as high as the highest.
+  item: { flexGrow: 1 },
   content: { paddingHorizontal: spacing.screenMargin, gap: spacing.gridGap },
 });

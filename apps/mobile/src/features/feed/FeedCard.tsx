@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Spot } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { CommentsButton } from '../../components/comments/CommentsButton';
+import { HandleText } from '../../components/HandleText';
 import { LikeablePhoto } from '../../components/likes/LikeablePhoto';
 import { LikeButton } from '../../components/likes/LikeButton';
 import { SaveButton } from '../../components/likes/SaveButton';
@@ -40,9 +41,7 @@ export const FeedCard = memo(function FeedCard({ spot }: { spot: Spot }) {
       <Touchable onPress={() => navigation.navigate('UserProfile', { userId: owner.id })} style={styles.owner}>
         <Avatar user={owner} size={34} />
         <View style={styles.flexible}>
-          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
-            @{owner.handle}
-          </Text>
+          <HandleText handle={owner.handle} variant="captionStrong" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE} />
           <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
             {joinDetails([formatRelativeTime(parseISO(spot.createdAt)), spot.localityName])}
           </Text>

@@ -47,10 +47,10 @@ export function DraftRow({ draft }: { draft: SpotDraft }) {
           {coverPhoto ? <DraftThumbnail photo={coverPhoto} /> : <Icon icon={Camera} color="textSecondary" />}
         </View>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {joinDetails(['Draft', formatRelativeTime(new Date(draft.updatedAt))])}
           </Text>
         </View>

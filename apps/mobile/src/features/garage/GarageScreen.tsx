@@ -26,6 +26,7 @@ import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/theme';
 import { TitleHeader } from '../../ui/TitleHeader';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 import { ADD_SPOT_BUTTON_CLEARANCE, AddSpotButton } from './AddSpotButton';
 import { DraftList } from './DraftList';
 import { GarageMapPreview } from './GarageMapPreview';
@@ -63,6 +64,8 @@ export function GarageScreen() {
   const isSearching = searchText !== null;
   const hasLoadFailed = !garage.data && garage.error !== null;
   const isEmpty = garage.data !== undefined && sections.length === 0;
+  // With large text, the panel would push the only Add spot button off the screen.
+  const isLevelPanelHidden = useHasLargeText() && isEmpty;
 
   function scrollToLetter(letter: string): void {
     void listRef.current?.scrollToIndex({ index: saved.rows.findIndex(({ brand }) => brand.letter === letter) });
@@ -100,7 +103,7 @@ export function GarageScreen() {
 
   const header = (
     <View style={[styles.header, hasIndex && styles.besideIndex]}>
-      {garage.data && <LeaderboardLevelPanel garage={garage.data} />}
+      {garage.data && !isLevelPanelHidden && <LeaderboardLevelPanel garage={garage.data} />}
       {!garage.data && !garage.error && <LevelPanelBlock />}
       {!hasLoadFailed && spotPins && bounds && <GarageMapPreview spotPins={spotPins} bounds={bounds} />}
       <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />

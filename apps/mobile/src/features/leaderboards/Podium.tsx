@@ -39,7 +39,7 @@ function PodiumStep({ entry, step }: { entry: LeaderboardEntry | undefined; step
     return (
       <View aria-hidden style={styles.step}>
         <View style={[styles.vacancy, { width: avatarSize, height: avatarSize }]} />
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
           Up for grabs
         </Text>
         {block}
@@ -57,7 +57,7 @@ function PodiumStep({ entry, step }: { entry: LeaderboardEntry | undefined; step
         <Avatar user={entry.user} size={avatarSize} />
         <View style={styles.flag}>{entry.country && <CountryFlag countryCode={entry.country} height={14} />}</View>
       </View>
-      <Text variant="tileTitle" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.handle}>
+      <Text variant="tileTitle" align="center" numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.handle}>
         {formatWrappingHandle(entry.user.handle)}
       </Text>
       <HpFigure hp={entry.hp} />

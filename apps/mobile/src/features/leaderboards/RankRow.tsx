@@ -25,7 +25,7 @@ export function RankRow({ rank, hp, user, title, subtitle, country, isViewer, is
       </Text>
       <Avatar user={user} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <View style={styles.subtitleRow}>

@@ -47,7 +47,6 @@ export function PrivacyZoneScreen({ route }: RootScreenProps<'PrivacyZone'>) {
         <TextField
           label="Name"
           placeholder="Home, school or work"
-          maxFontSizeMultiplier={1.5}
           returnKeyType="done"
           value={form.values.name}
           error={form.nameError}

@@ -11,6 +11,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useLocationPrivacy } from '../../services/useLocationPrivacy';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { joinDetails } from '../../ui/formatting';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { radii, sizes, spacing } from '../../ui/theme';
@@ -55,7 +56,7 @@ export function PrivacyZonesScreen({ navigation }: RootScreenProps<'PrivacyZones
         ))}
         {zones.length < MAX_PRIVACY_ZONE_COUNT && <Button {...addAction} />}
         <Text variant="caption" color="textSecondary" align="center">
-          {zones.length} of {MAX_PRIVACY_ZONE_COUNT} zones · Only you can see them
+          {joinDetails([`${zones.length} of ${MAX_PRIVACY_ZONE_COUNT} zones`, 'Only you can see them'])}
         </Text>
       </>
     );

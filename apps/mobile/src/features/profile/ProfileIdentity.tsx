@@ -47,7 +47,13 @@ export function ProfileIdentity({ profile }: { profile: Profile }) {
         <Avatar user={profile} size={LEVEL_RING_CONTENT_SIZE} />
       </LevelRing>
       <View style={!isStacked && styles.inlineTexts}>
-        {details ? <Standing details={details} /> : <Text variant="heading">{profile.handle}</Text>}
+        {details ? (
+          <Standing details={details} />
+        ) : (
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {profile.handle}
+          </Text>
+        )}
         {(isPrivate || isFollower) && (
           <View style={styles.badges}>
             {isPrivate && <Badge label="Private" icon={Lock} variant="neutral" />}

@@ -32,9 +32,11 @@ export function SearchScreen() {
   const header = (
     <View style={styles.header}>
       <FilterChips filter={carFilter} onChange={setCarFilter} />
-      {query === '' && (
-        <PopularBrands selectedBrandId={carFilter.brandId} onSelect={(brandId) => setCarFilter({ brandId })} />
-      )}
+    </View>
+  );
+  const suggestions = query === '' && (
+    <View style={styles.suggestions}>
+      <PopularBrands selectedBrandId={carFilter.brandId} onSelect={(brandId) => setCarFilter({ brandId })} />
     </View>
   );
 
@@ -51,6 +53,7 @@ export function SearchScreen() {
         <SearchResultGrid
           filters={filters}
           header={header}
+          suggestions={suggestions}
           hasLargeFirstTile
           emptyState={
             <NoResultsState
@@ -67,5 +70,6 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.screenMargin, paddingBottom: 6, gap: 8 },
-  header: { paddingBottom: 14, gap: 8 },
+  header: { paddingBottom: 8 },
+  suggestions: { paddingBottom: 14 },
 });

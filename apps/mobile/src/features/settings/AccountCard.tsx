@@ -1,15 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { Me } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
+import { HandleText } from '../../components/HandleText';
+import { formatWrappingEmail } from '../../ui/formatting';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useHasLargeText } from '../../ui/useTextScaledWidth';
-
-/** Inserts a zero-width space before the `@`, at which a long address wraps. */
-function formatWrappingEmail(email: string): string {
-  return email.replace('@', '\u200b@');
-}
 
 export function AccountCard({ me, onPress }: { me: Me; onPress: () => void }) {
   const isStacked = useHasLargeText();
@@ -18,9 +15,7 @@ export function AccountCard({ me, onPress }: { me: Me; onPress: () => void }) {
       <Panel style={[styles.card, !isStacked && styles.inlineCard]}>
         <Avatar user={me} size={56} />
         <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
-            @{me.handle}
-          </Text>
+          <HandleText handle={me.handle ?? ''} variant="heading" />
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {me.email ? formatWrappingEmail(me.email) : 'Signed in with Apple'}
           </Text>

@@ -1,6 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +7,9 @@ import { SaveButton } from '../../components/likes/SaveButton';
 import { SeenBeforeLink } from '../../components/SeenBeforeLink';
 import { useViewerId } from '../../services/session/sessionHooks';
 import { useRefresh } from '../../services/useRefresh';
-import { Badge } from '../../ui/Badge';
-import { formatDate } from '../../ui/formatting';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { createStylesHook, spacing } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useTextScaledWidth';
 import { CardButton } from './CardButton';
 import { DeletionOverlay } from './DeletionOverlay';
 import { hasReactionState, type DisplayedSpot } from './displayedSpot';
@@ -27,6 +23,7 @@ import { HiddenLocationNotice } from './sections/HiddenLocationNotice';
 import { OpenCorrections } from './sections/OpenCorrections';
 import { OwnerRow } from './sections/OwnerRow';
 import { PendingDetails } from './sections/PendingDetails';
+import { SpotBadges, useCanFitBadgesOnPhoto } from './sections/SpotBadges';
 import { SpotCardRow } from './sections/SpotCardRow';
 import { SpotFacts } from './sections/SpotFacts';
 import { SpotHeadline } from './sections/SpotHeadline';
@@ -43,9 +40,9 @@ import type { SpotDetail } from './useSpotDetail';
 const MAX_TOP_BAR_TITLE_LENGTH = 18;
 
 /** Leaves out the brand when it would push the model out of the top bar. */
-function formatTopBarTitle(spot: DisplayedSpot): string {
+function formatTopBarTitle(spot: DisplayedSpot, hasLargeText: boolean): string {
   const carName = formatCarName(spot);
-  return carName.length > MAX_TOP_BAR_TITLE_LENGTH ? (spot.modelName ?? spot.brandName) : carName;
+  return hasLargeText || carName.length > MAX_TOP_BAR_TITLE_LENGTH ? (spot.modelName ?? spot.brandName) : carName;
 }
 
 interface SpotDetailContentProps extends SpotDetail {
@@ -60,6 +57,8 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const heroSize = useHeroSize(spot.photos);
+  const canFitBadgesOnPhoto = useCanFitBadgesOnPhoto(spot);
+  const hasLargeText = useHasLargeText();
   const { refresh, isRefreshing } = useRefresh(async () => (queuedSpot ? undefined : refetch()));
   const [isOverPhoto, setIsOverPhoto] = useState(true);
   const isOwner = useViewerId() === spot.ownerId;
@@ -78,20 +77,14 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
         contentContainerStyle={{ paddingBottom: (reactionSpot ? 0 : insets.bottom) + spacing.screenMargin }}
       >
         <SpotHero photos={spot.photos} reactionSpot={reactionSpot}>
-          {spot.carOfDayDate && (
-            <Badge
-              label={`Car of the Day · ${formatDate(parseISO(spot.carOfDayDate))}`}
-              icon={Trophy}
-              variant="accent"
-            />
-          )}
-          {spot.isFirstAppearance && <Badge label="First appearance" icon={Sparkles} variant="accent" />}
+          {canFitBadgesOnPhoto && <SpotBadges spot={spot} />}
         </SpotHero>
         <View style={styles.banner}>
           <ConnectionBanner />
         </View>
         <View style={styles.sections}>
           <SpotHeadline spot={spot} />
+          {!canFitBadgesOnPhoto && <SpotBadges spot={spot} />}
           {queuedSpot && <UploadNotice queuedSpot={queuedSpot} />}
           <VisibilityNotice spot={spot} />
           {publishedSpot && !queuedSpot && <HiddenLocationNotice spot={publishedSpot} />}
@@ -117,7 +110,7 @@ export function SpotDetailContent(props: SpotDetailContentProps) {
           {isOwner && publishedSpot && <CardButton spot={publishedSpot} />}
         </SpotActionBar>
       )}
-      <SpotTopBar title={formatTopBarTitle(spot)} isOverPhoto={isOverPhoto}>
+      <SpotTopBar title={formatTopBarTitle(spot, hasLargeText)} isOverPhoto={isOverPhoto}>
         {publishedSpot && <ShareSpotButton spot={publishedSpot} isOverPhoto={isOverPhoto} />}
         <SpotMenu
           spot={spot}

@@ -1,6 +1,7 @@
 import { CORRECTION_FIELD_LABELS, formatCorrectionValue, type CorrectionField } from '@carspotting/domain/corrections';
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
 import { View } from 'react-native';
+import { attachPowerUnits } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme';
 import { RemoteImage } from '../../RemoteImage';
@@ -15,11 +16,11 @@ export function CurrentValue({ spot, field }: { spot: CorrectedSpot; field: Corr
     <View accessible style={styles.row}>
       <RemoteImage url={spot.thumbnailUrl} thumbHash={spot.thumbHash} style={styles.thumbnail} />
       <View style={styles.texts}>
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
           Current {CORRECTION_FIELD_LABELS[field].toLowerCase()}
         </Text>
         <Text variant="heading" color={value === null ? 'textSecondary' : 'text'} numberOfLines={2}>
-          {value === null ? EMPTY_VALUE_LABEL : formatCorrectionValue(field, String(value))}
+          {value === null ? EMPTY_VALUE_LABEL : attachPowerUnits(formatCorrectionValue(field, String(value)))}
         </Text>
       </View>
     </View>

@@ -2,6 +2,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { View } from 'react-native';
 import type { Correction } from '../../../services/corrections/correctionQueries';
 import { useViewerId } from '../../../services/session/sessionHooks';
+import { attachPowerUnits } from '../../../ui/formatting';
 import { ListRow } from '../../../ui/ListRow';
 import { createStylesHook, radii } from '../../../ui/theme';
 
@@ -13,7 +14,7 @@ export function OpenCorrectionNotice({ correction }: { correction: Correction })
     <View style={styles.notice}>
       <ListRow
         icon={PencilLine}
-        title={`${proposerName} already suggested ${correction.newValueLabel}`}
+        title={`${proposerName} already suggested ${attachPowerUnits(correction.newValueLabel)}`}
         subtitle="A detail has one open correction at a time. It’s up for a vote on the spot."
       />
     </View>

@@ -7,11 +7,13 @@ import { Icon } from '../../../ui/Icon';
 import { RowPanel } from '../../../ui/Panel';
 import { SectionHeading } from '../../../ui/SectionHeading';
 import { Text } from '../../../ui/Text';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { useCountdown } from '../useCountdown';
 
 export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Schemas['CarOfDayBallot'] }) {
   const navigation = useAppNavigation();
   const countdown = useCountdown(closesAt);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
       <View>
@@ -29,9 +31,11 @@ export function BallotHeader({ ballot: { closesAt, votedSpot } }: { ballot: Sche
           />
         ) : (
           <View style={styles.prompt}>
-            <Icon icon={Trophy} size={28} color="accentText" />
+            {!hasLargeText && <Icon icon={Trophy} size={28} color="accentText" />}
             <View style={styles.promptTexts}>
-              <Text variant="tileTitle">Which one deserves the day?</Text>
+              <Text variant="tileTitle" maxFontSizeMultiplier={1.7}>
+                Which one deserves the day?
+              </Text>
               <Text variant="caption" color="textSecondary">
                 You haven’t voted yet
               </Text>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { DETAIL_SEPARATOR, preventLineBreaks } from '../../../ui/formatting';
 import { SectionHeading } from '../../../ui/SectionHeading';
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
@@ -33,11 +34,9 @@ export function CarOfDaySection({ winner, ballot: { items, votedSpot, closesAt }
           <View style={[styles.ballotHeading, winner && styles.belowWinner]}>
             <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.ballotTitle}>
               Today’s ballot
-              <Text
-                variant="caption"
-                color="textSecondary"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >{` · ${countdown.label}`}</Text>
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {DETAIL_SEPARATOR + preventLineBreaks(countdown.label)}
+              </Text>
             </Text>
             <TextButton
               label="See all"
@@ -63,5 +62,5 @@ const styles = StyleSheet.create({
   section: { gap: 2 },
   ballotHeading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   belowWinner: { marginTop: 4 },
-  ballotTitle: { flex: 1 },
+  ballotTitle: { flex: 1, paddingVertical: 8 },
 });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
+import { HandleText } from '../../../components/HandleText';
 import { PhotoMosaic } from '../../../components/tiles/PhotoMosaic';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useViewerId } from '../../../services/session/sessionHooks';
@@ -30,9 +31,7 @@ export function GarageCard({ garage }: { garage: PublicGarage }) {
       <View style={styles.footer}>
         <Avatar user={owner} size={34} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            @{owner.handle}
-          </Text>
+          <HandleText handle={owner.handle} variant="bodyStrong" maxFontSizeMultiplier={1.4} />
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {countText}
           </Text>

@@ -3,6 +3,7 @@ import type { Schemas } from '../../../api/types';
 import { formatCarName } from '../../../components/formatCarName';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { Carousel } from '../Carousel';
 import { Section } from '../Section';
 import { SpotLink } from '../SpotLink';
@@ -12,6 +13,12 @@ type ThenAndNowPair = Schemas['ThenAndNowPair'];
 
 function PairCard({ pair: { olderSpot, newerSpot, yearCount } }: { pair: ThenAndNowPair }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const carName = (
+    <Text variant="captionStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      {formatCarName(olderSpot)}
+    </Text>
+  );
   return (
     <View style={styles.card}>
       <View style={styles.photos}>
@@ -21,12 +28,11 @@ function PairCard({ pair: { olderSpot, newerSpot, yearCount } }: { pair: ThenAnd
           </SpotLink>
         ))}
       </View>
+      {hasLargeText && <View style={styles.nameLine}>{carName}</View>}
       <View style={styles.footer}>
         <Text variant="figure">{olderSpot.year}</Text>
         <View style={styles.half}>
-          <Text variant="captionStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {formatCarName(olderSpot)}
-          </Text>
+          {!hasLargeText && carName}
           <View style={styles.timeline}>
             <View style={styles.line} />
             <Text variant="badge" color="accentText">
@@ -55,10 +61,18 @@ export function ThenAndNowSection({ pairs }: { pairs: ThenAndNowPair[] }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
+  card: { flexGrow: 1, overflow: 'hidden', borderRadius: radii.panel, backgroundColor: colors.surface },
   photos: { flexDirection: 'row', gap: 2 },
   half: { flex: 1 },
-  footer: { paddingHorizontal: 14, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  nameLine: { marginBottom: -10, paddingTop: 10, paddingHorizontal: 14 },
+  footer: {
+    flexGrow: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
   timeline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

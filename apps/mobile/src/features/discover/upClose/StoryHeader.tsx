@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import type { Spot } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
+import { HandleText } from '../../../components/HandleText';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatRelativeTime, joinDetails } from '../../../ui/formatting';
 import { IconButton } from '../../../ui/IconButton';
@@ -25,9 +26,7 @@ export function StoryHeader({ spot, isPlaying, onPlayingChange }: StoryHeaderPro
       <Touchable onPress={() => navigation.navigate('UserProfile', { userId: spot.ownerId })} style={styles.owner}>
         <Avatar user={spot.owner} size={34} />
         <View style={styles.texts}>
-          <Text variant="captionStrong" color="onPhoto" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            @{spot.ownerHandle}
-          </Text>
+          <HandleText handle={spot.ownerHandle} variant="captionStrong" color="onPhoto" maxFontSizeMultiplier={1.4} />
           <Text variant="caption" color="onPhoto" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {joinDetails([formatRelativeTime(parseISO(spot.createdAt)), spot.localityName])}
           </Text>

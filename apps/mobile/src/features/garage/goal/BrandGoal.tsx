@@ -6,10 +6,10 @@ import { buildGarageQuery } from '../../../services/cache/sharedQueries';
 import { useApi } from '../../../services/ServicesContext';
 import type { QueuedSpot } from '../../../services/uploadQueue/useQueuedSpots';
 import { SectionHeading } from '../../../ui/SectionHeading';
+import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { EmptySlot } from './EmptySlot';
 import { GoalPanel } from './GoalPanel';
 
-const SLOT_COLUMN_COUNT = 3;
 const SLOT_PADDING = 4;
 
 interface BrandGoalProps {
@@ -22,6 +22,7 @@ interface BrandGoalProps {
 export function BrandGoal({ userId, brandId, queuedSpots }: BrandGoalProps) {
   const garage = useQuery(buildGarageQuery(useApi(), userId)).data;
   const [isExpanded, setIsExpanded] = useState(false);
+  const columnCount = useHasLargeText() ? 2 : 3;
   const modelGroups = garage?.brandGroups.find((group) => group.brandId === brandId)?.modelGroups ?? [];
   const goal = garage && calculateBrandGoal(brandId, modelGroups, queuedSpots);
   if (!goal) return null;
@@ -38,11 +39,11 @@ export function BrandGoal({ userId, brandId, queuedSpots }: BrandGoalProps) {
         <View>
           <SectionHeading
             title="Still to spot"
-            action={missingModels.length > SLOT_COLUMN_COUNT ? toggleAction : undefined}
+            action={missingModels.length > columnCount ? toggleAction : undefined}
           />
           <View style={styles.slots}>
-            {(isExpanded ? missingModels : missingModels.slice(0, SLOT_COLUMN_COUNT)).map((model) => (
-              <View key={model.id} style={styles.cell}>
+            {(isExpanded ? missingModels : missingModels.slice(0, columnCount)).map((model) => (
+              <View key={model.id} style={[styles.cell, columnCount === 2 && styles.wideCell]}>
                 <EmptySlot model={model} />
               </View>
             ))}
@@ -59,4 +60,5 @@ const styles = StyleSheet.create({
   slots: { marginHorizontal: -SLOT_PADDING, flexDirection: 'row', flexWrap: 'wrap' },
   // Rounded down, so that three cells always fit on a line.
   cell: { width: '33.3%', padding: SLOT_PADDING },
+  wideCell: { width: '50%' },
 });

@@ -15,12 +15,14 @@ function SavedBrandHeader({ brand }: { brand: SavedBrand }) {
   return (
     <View style={styles.header}>
       <BrandLogo brandId={brand.brandId} size={28} />
-      <Text role="heading" variant="heading" numberOfLines={1} style={styles.name}>
-        {brand.brandName}
-      </Text>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-        {formatNumber(brand.spotCount)} saved
-      </Text>
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.name}>
+          {brand.brandName}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {formatNumber(brand.spotCount)} saved
+        </Text>
+      </View>
     </View>
   );
 }
@@ -40,5 +42,14 @@ export const SavedListRow = memo(function SavedListRow({ row }: { row: SavedRow 
 const styles = StyleSheet.create({
   row: { paddingRight: INDEX_CLEARANCE },
   header: { minHeight: sizes.touchTarget, marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
+  texts: {
+    flex: 1,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  name: { maxWidth: '100%' },
 });

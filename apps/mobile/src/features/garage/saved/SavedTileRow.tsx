@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getData } from '../../../api/apiClient';
-import { TILE_MAX_FONT_SCALE } from '../../../components/tiles/PhotoTile';
+import { TILE_MAX_FONT_SCALE, useTileNameFontScale } from '../../../components/tiles/PhotoTile';
 import { SpotTile } from '../../../components/tiles/SpotTile';
 import { TILE_COLUMN_COUNT, TileRow } from '../../../components/tiles/TileRow';
 import { useCanFitWideTile } from '../../../components/tiles/useCanFitWideTile';
@@ -24,6 +24,7 @@ interface PendingTileProps {
 /** Has the height of a loaded tile, so that rows keep their offsets while spots arrive. */
 function PendingTile({ isWide, hasFailed, onRetry }: PendingTileProps) {
   const styles = useStyles();
+  const nameFontScale = useTileNameFontScale();
   const retryButton = hasFailed && (
     <TextButton label="Retry" icon={RotateCw} variant="captionStrong" onPress={onRetry} />
   );
@@ -42,7 +43,7 @@ function PendingTile({ isWide, hasFailed, onRetry }: PendingTileProps) {
   return (
     <View>
       <View style={styles.frame}>{retryButton}</View>
-      <Text variant="tileTitle" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+      <Text variant="tileTitle" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={nameFontScale}>
         {hasFailed ? 'Couldn’t load' : '\u00a0'}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
@@ -55,7 +56,8 @@ function PendingTile({ isWide, hasFailed, onRetry }: PendingTileProps) {
 /** One row of a brand's saved spots. The rows of a brand share a query, and each requests the pages that it needs. */
 export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; firstSpotIndex: number }) {
   const { brandId, spotCount } = brand;
-  const isWide = useCanFitWideTile() && spotCount === 1;
+  const isOnlyTile = spotCount === 1;
+  const isWide = useCanFitWideTile() && isOnlyTile;
   const api = useApi();
   const spots = usePagedQuery(
     savedQueryKeys.brandSpots(brandId),
@@ -89,7 +91,7 @@ export function SavedTileRow({ brand, firstSpotIndex }: { brand: SavedBrand; fir
   }
 
   return (
-    <TileRow isWide={isWide}>
+    <TileRow isWide={isOnlyTile}>
       {renderTile(firstSpotIndex)}
       {renderTile(firstSpotIndex + 1)}
     </TileRow>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RemoteImage } from '../../../components/RemoteImage';
 import type { LoggedDecision } from '../../../services/moderation/moderationQueries';
 import { Button } from '../../../ui/Button';
-import { formatRelativeTime } from '../../../ui/formatting';
+import { formatRelativeTime, joinDetails, preventLineBreaks } from '../../../ui/formatting';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
@@ -44,7 +44,8 @@ export function DecisionRow({ decision, onDecide }: DecisionRowProps) {
         {reason && <Text color="textSecondary">“{reason}”</Text>}
         <View style={styles.footer}>
           <Text variant="caption" color="textSecondary" style={styles.byline}>
-            By {formatAccount(moderatorHandle)} · {formatRelativeTime(parseISO(createdAt))}
+            By{' '}
+            {joinDetails([formatAccount(moderatorHandle), preventLineBreaks(formatRelativeTime(parseISO(createdAt)))])}
           </Text>
           {undoDecision && (
             <Button

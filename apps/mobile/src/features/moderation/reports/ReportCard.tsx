@@ -4,7 +4,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 import type { ReportGroup } from '../../../services/moderation/moderationQueries';
 import { Badge } from '../../../ui/Badge';
-import { formatCount, formatNumber, formatRelativeTime } from '../../../ui/formatting';
+import {
+  DETAIL_SEPARATOR,
+  formatCount,
+  formatNumber,
+  formatRelativeTime,
+  joinDetails,
+  preventLineBreaks,
+} from '../../../ui/formatting';
 import { Divider } from '../../../ui/Panel';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
@@ -34,7 +41,7 @@ export function ReportCard({ group, onDecide }: ReportCardProps) {
         {stateLabel && <Badge variant="neutral" label={stateLabel} />}
         {author.isSuspended && <Badge variant="neutral" label="Suspended" />}
         <Text variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.3} style={styles.time}>
-          {TARGET_NAMES[targetType]} · {formatRelativeTime(parseISO(group.firstReportedAt))}
+          {joinDetails([TARGET_NAMES[targetType], formatRelativeTime(parseISO(group.firstReportedAt))])}
         </Text>
       </View>
       {versions.map((content, index) => (
@@ -63,7 +70,7 @@ export function ReportCard({ group, onDecide }: ReportCardProps) {
             “{text}”
             {!hasAccount && (
               <Text variant="caption" color="textSecondary">
-                {' · No\u00a0account'}
+                {DETAIL_SEPARATOR + preventLineBreaks('No account')}
               </Text>
             )}
           </Text>

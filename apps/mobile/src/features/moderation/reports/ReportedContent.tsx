@@ -2,10 +2,14 @@ import { formatModelName } from '@carspotting/domain/spotFields';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
-import { joinDetails } from '../../../ui/formatting';
+import { HandleText } from '../../../components/HandleText';
+import { DETAIL_SEPARATOR, joinDetails } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, radii } from '../../../ui/theme';
 import { ReportedPhotos } from './ReportedPhotos';
+
+/** At twice its size, a long handle breaks in the middle. */
+const BYLINE_MAX_FONT_SCALE = 1.5;
 
 interface ReportedContentProps {
   content: Schemas['ReportedContent'];
@@ -19,16 +23,14 @@ export function ReportedContent({ content, authorHandle }: ReportedContentProps)
     return (
       <View style={styles.account}>
         <Avatar user={content} size={56} />
-        <Text variant="heading" style={styles.handle}>
-          @{content.handle}
-        </Text>
+        <HandleText handle={content.handle} variant="heading" style={styles.handle} />
       </View>
     );
   }
   if (content.type === 'comment') {
     return (
       <View style={styles.comment}>
-        <Text variant="captionStrong">@{authorHandle}</Text>
+        <HandleText handle={authorHandle} variant="captionStrong" />
         <Text>{content.text}</Text>
       </View>
     );
@@ -45,9 +47,11 @@ export function ReportedContent({ content, authorHandle }: ReportedContentProps)
           {brandName}
         </Text>
         <Text variant="heading">{formatModelName(content)}</Text>
-        <Text variant="caption" color="textSecondary">
-          <Text variant="captionStrong">@{authorHandle}</Text>
-          {details && ` · ${details}`}
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
+          <Text variant="captionStrong" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
+            @{authorHandle}
+          </Text>
+          {details && DETAIL_SEPARATOR + details}
         </Text>
       </View>
       {caption && <Text>{caption}</Text>}

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'none',
   },
-  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  badges: { flex: 1 },
 });

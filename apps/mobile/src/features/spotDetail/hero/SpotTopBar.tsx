@@ -45,7 +45,13 @@ export function SpotTopBar({ title, isOverPhoto, children }: SpotTopBarProps) {
           variant={isOverPhoto ? 'onPhoto' : 'surface'}
           onPress={() => navigation.goBack()}
         />
-        <Text variant="navigationTitle" numberOfLines={1} align="center" style={styles.title}>
+        <Text
+          variant="navigationTitle"
+          numberOfLines={1}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {!isOverPhoto && pageRole === 'standalone' && title}
         </Text>
         {children}

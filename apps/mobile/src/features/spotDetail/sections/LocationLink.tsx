@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useViewerId } from '../../../services/session/sessionHooks';
 import { useQueuedSpot } from '../../../services/uploadQueue/useQueuedSpots';
 import { FirstLineAdornment } from '../../../ui/FirstLineAdornment';
-import { joinDetails } from '../../../ui/formatting';
+import { DETAIL_SEPARATOR, joinDetails } from '../../../ui/formatting';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import type { DisplayedSpot } from '../displayedSpot';
@@ -19,11 +19,6 @@ function findMapRoute(spot: DisplayedSpot, viewerId: string): AppRoute | null {
   if (!coordinates) return null;
   if (spot.ownerId === viewerId) return { name: 'GarageMap', params: { focus: { spotId: spot.id, coordinates } } };
   return spot.visibility === 'public' ? { name: 'DiscoverMap', params: { focus: coordinates } } : null;
-}
-
-/** Puts a no-break space before each `·`, so that no line starts with one. */
-function attachSeparators(text: string): string {
-  return text.replaceAll(' ·', '\u00A0·');
 }
 
 /** The spot's flag and town followed by `details`. It opens the map at the spot when that has its pin. */
@@ -44,7 +39,7 @@ export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: 
       <View style={styles.row}>
         {flag}
         <Text color="textSecondary" style={styles.text}>
-          {attachSeparators(joinDetails([locationName, details]))}
+          {joinDetails([locationName, details])}
         </Text>
       </View>
     );
@@ -58,7 +53,7 @@ export function LocationLink({ spot, details }: { spot: DisplayedSpot; details: 
       {flag}
       <Text color="textSecondary" style={styles.text}>
         <Text color="accentText">{locationName ?? 'Show on map'}</Text>
-        {details && attachSeparators(` · ${details}`)}
+        {details && DETAIL_SEPARATOR + details}
       </Text>
     </Touchable>
   );

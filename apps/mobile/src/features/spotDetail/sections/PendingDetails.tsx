@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/apiError';
+import { useConnectionStatus } from '../../../services/useConnectionStatus';
 import { Notice } from '../../../ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
 import { TextButton } from '../../../ui/TextButton';
@@ -23,9 +24,15 @@ export function DetailBlocks() {
 
 /** Stands in for the fields that a list's summary lacks, while they load or after that has failed. */
 export function PendingDetails({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  // Offline, the banner above already gives the reason.
+  const isOffline = useConnectionStatus() === 'offline';
   if (error) {
     return (
-      <Notice icon={TrafficCone} title="Couldn’t load the rest of this spot" message={getErrorMessage(error)}>
+      <Notice
+        icon={TrafficCone}
+        title="Couldn’t load the rest of this spot"
+        message={isOffline ? undefined : getErrorMessage(error)}
+      >
         <TextButton label="Retry" icon={RotateCw} onPress={onRetry} />
       </Notice>
     );

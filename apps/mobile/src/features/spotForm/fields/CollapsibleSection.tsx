@@ -32,7 +32,7 @@ export function CollapsibleSection({ title, icon, summary, hasError, children }:
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <Icon icon={icon} />
+        {!isStacked && <Icon icon={icon} />}
         <View style={isStacked ? styles.stackedTexts : styles.inlineTexts}>
           <Text variant="bodyStrong">{title}</Text>
           {!isExpanded && (

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PowerInput, PowerUnitSelector } from '../../../components/carFields/PowerInput';
 import { TrimInput } from '../../../components/carFields/TrimInput';
 import type { SpotDraftFields } from '../../../storage/spotDraft';
-import { joinDetails } from '../../../ui/formatting';
+import { attachPowerUnits, joinDetails } from '../../../ui/formatting';
 import { useHasLargeText } from '../../../ui/useTextScaledWidth';
 import { useSpotField, useSpotForm, useSpotFormValue } from '../spotFormStore';
 import { CollapsibleSection } from './CollapsibleSection';
@@ -18,7 +18,7 @@ function summarizeDetails({ year, trim, colour, plate, powerCombustionKw, powerE
   const [combustionHp, electricHp] = [powerCombustionKw, powerElectricKw].map(parsePower).map(convertKwToHorsepower);
   const powers = [combustionHp && `${combustionHp} hp`, electricHp && `${electricHp} hp electric`];
   const texts = [year, trim, colour].map((text) => text.trim());
-  return joinDetails([...texts, ...powers]) || plate.trim() || 'Year, colour, power';
+  return attachPowerUnits(joinDetails([...texts, ...powers])) || plate.trim() || 'Year, colour, power';
 }
 
 export function DetailsSection() {
