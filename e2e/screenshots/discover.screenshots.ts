@@ -3,7 +3,9 @@ import { expect, test as base } from '../support/screenshotFixtures';
 const DISCOVER_ROUTE = /^GET .*\/v1\/discover$/;
 const POLL_VOTE_ROUTE = 'PUT /v1/polls/:pollId/vote';
 const NEW_SPOTS_ROUTE = 'GET /v1/discover/new-spots';
+const SPOT_ROUTE = 'GET /v1/spots/:spotId';
 const FULL_PHOTO_ROUTE = /^GET .*\/full\.jpg/;
+const STALE_CACHE_AGE_MS = 10 * 60_000;
 const STACK_PAGE_SIZE = 20;
 const SERVER_ERROR = { message: 'Something went wrong. Please try again.' };
 const LISTS = [
@@ -134,7 +136,7 @@ test('poll refusals', async ({ api, app, page, openDiscover, scrollToHeading, ca
   await openDiscover();
   const restoreRoute = app.failRoute(POLL_VOTE_ROUTE, SERVER_ERROR);
   await page.getByRole('radio').first().click();
-  await scrollToHeading('Then & Now');
+  await scrollToHeading('Which would you take?');
   await captureScreenshot('discover.pollFailed');
   restoreRoute();
   await api.pool.query(`update poll set "activeTo" = "activeFrom" + interval '1 second'`);
@@ -147,7 +149,7 @@ test('poll refusals', async ({ api, app, page, openDiscover, scrollToHeading, ca
   await openDiscover();
   await page.getByRole('radio').first().click();
   await expect(page.getByText('This poll was withdrawn')).toBeVisible();
-  await scrollToHeading('Then & Now');
+  await scrollToHeading('Which would you take?');
   await captureScreenshot('discover.pollWithdrawn');
 });
 
@@ -186,9 +188,32 @@ test('story whose photo fails', async ({ app, page, openDiscover, pressButton, c
 test('story of a hidden spot', async ({ api, page, openDiscover, openWithoutSpots, captureScreenshot }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openDiscover(await api.createUser());
-  await openWithoutSpots(/^Story: /, 'GET /v1/spots/:spotId');
+  await openWithoutSpots(/^Story: /, SPOT_ROUTE);
   await expect(page.getByText('Not available')).toBeVisible();
   await captureScreenshot('upClose.notAvailable');
+});
+
+test('story that has left Discover', async ({ api, app, page, openDiscover, pressButton, captureScreenshot }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const restoreRoute = app.failRoute(SPOT_ROUTE, SERVER_ERROR);
+  await openDiscover(await api.createUser());
+  await pressButton(/^Story: /);
+  await expect(page.getByRole('button', { name: 'Play' })).toBeVisible();
+
+  // A story plays from Discover's copy of the spot, so its placeholder needs a refresh that drops this copy.
+  await api.db.updateTable('spot').set({ hidden: true }).execute();
+  await page.clock.setSystemTime(Date.now() + STALE_CACHE_AGE_MS);
+  await app.emitSystemEvent('preview:foreground', false);
+  await app.emitSystemEvent('preview:foreground', true);
+  await expect(page.getByText('The street is yours')).toBeAttached();
+  await expect(page.getByText('Couldn’t load this story')).toBeVisible();
+  await captureScreenshot('upClose.storyError');
+
+  restoreRoute();
+  app.holdRoute(SPOT_ROUTE);
+  await pressButton('Retry');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreenshot('upClose.storyLoading');
 });
 
 test('Car of the Day', async ({ page, openDiscover, pressButton, captureScreenshot }) => {

@@ -27,6 +27,7 @@ test('leaderboard of a newcomer', async ({ app, api, page, captureScreenshot }) 
   `);
   await api.runTask('refreshHpDistribution');
   await app.open({ user: await api.createUser({ country: 'GB', hp: 10 }) });
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Leaderboard' }).click();
   await page.getByRole('button', { name: 'Friends' }).click();
   await captureScreenshot('leaderboard.empty');
@@ -36,4 +37,6 @@ test('leaderboard of a newcomer', async ({ app, api, page, captureScreenshot }) 
 
   await page.getByRole('button', { name: 'Worldwide' }).click();
   await captureScreenshot('leaderboard.extremes');
+  await page.getByText('@longest_handle_00006').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreenshot('leaderboard.rows');
 });

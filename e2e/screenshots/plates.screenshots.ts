@@ -35,7 +35,7 @@ test('plate lookup', async ({ app, page, demo, captureScreenshot }) => {
   await captureScreenshot('plateLookup.reconnected');
   await getButton(page, 'Set brand to Porsche').click();
   await getButton(page, 'Plate Lookup').click();
-  await getButton(page, 'Replace mine').waitFor();
+  await getButton(page, 'Replace mine').evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureScreenshot('plateLookup.conflict');
 
   await getButton(page, 'Clear lookup').click();

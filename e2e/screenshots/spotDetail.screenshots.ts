@@ -126,7 +126,7 @@ test('spot error', async ({ app, page, openGarageWithSpot, tapSpot, captureScree
 test('spot known only from a list, offline', async ({ app, page, openGarageWithSpot, tapSpot, captureScreenshot }) => {
   const spot = await openGarageWithSpot(HYBRID_FIELDS);
   await page.getByRole('button', { name: 'Ferrari, 1 spot' }).click();
-  await expect(page.getByText(/^Stradale · /)).toBeVisible();
+  await expect(page.getByText(/^Stradale\s· /)).toBeVisible();
   await app.goOffline();
   await tapSpot(spot);
   await expect(page.getByText('Couldn’t load the rest of this spot')).toBeVisible();
