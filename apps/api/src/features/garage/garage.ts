@@ -1,5 +1,6 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
 import type { Database } from '../../database/database';
+import { buildCoverReference } from '../../services/photos/coverPhoto';
 import { buildRenditionUrl } from '../../services/photos/photoUrls';
 import { buildUserSummary } from '../../services/users/userSummary';
 import type { Viewer } from '../../services/viewer';
@@ -10,7 +11,7 @@ import type { BrandGroup, Garage, ModelGroup } from './garageSchemas';
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
 function buildModelGroup(publicUrl: string, row: ModelGroupRow): ModelGroup {
-  const cover = { spotId: row.coverSpotId, photoId: row.photoId, renditionKey: row.renditionKey };
+  const cover = buildCoverReference(row.coverSpotId, row);
   return {
     modelKey: row.modelKey,
     modelName: row.modelName,

@@ -2,6 +2,7 @@ import type { Rarity } from '@carspotting/domain/rarityTiers';
 import { sql } from 'kysely';
 import { prepareQuery } from '../../database/preparedQuery';
 import { selectCardCount } from '../../services/cards/cardCollection';
+import { buildCoverFilter, COVER_COLUMNS } from '../../services/photos/coverPhoto';
 import { USER_SUMMARY_COLUMNS } from '../../services/users/userSummary';
 import {
   buildActiveFollowFilter,
@@ -42,11 +43,9 @@ export const queryModelGroups = prepareQuery((db, { viewerId, userId }: UserQuer
     ]);
   return db
     .selectFrom(groups.as('modelGroup'))
-    .innerJoin('photo as cover', (join) =>
-      join.onRef('cover.spotId', '=', 'modelGroup.coverSpotId').on('cover.sortIndex', '=', sql.lit(0)),
-    )
+    .innerJoin('photo as cover', (join) => join.on(buildCoverFilter('modelGroup.coverSpotId')))
     .selectAll('modelGroup')
-    .select(['cover.id as photoId', 'cover.renditionKey', 'cover.thumbHash']);
+    .select(COVER_COLUMNS);
 });
 
 export type ModelGroupRow = Awaited<ReturnType<typeof queryModelGroups>>[number];

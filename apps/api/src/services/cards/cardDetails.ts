@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { prepareQuery, type QueryParameters } from '../../database/preparedQuery';
 import { buildOpaqueText, PREPARED_STATEMENT } from '../../database/preparedStatements';
+import { buildCoverReference } from '../photos/coverPhoto';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import { buildBoundedCount, buildCappedCount, LARGE_COUNT_LIMIT, type CappedCount } from '../spots/spotCounts';
 import type { Viewer } from '../viewer';
@@ -57,7 +58,7 @@ export async function findCard(db: Database, viewer: Viewer, query: CardQuery): 
     .executeTakeFirst();
   if (!row) return undefined;
 
-  const cover = { spotId: row.id, photoId: row.coverPhotoId, renditionKey: row.renditionKey };
+  const cover = buildCoverReference(row.id, row);
   const { source, destination } = calculateThumbnailFrame({
     photoSize: { width: row.originalWidth, height: row.originalHeight },
     crop: row.crop,

@@ -1,6 +1,7 @@
 import { getBrandName } from '@carspotting/domain/catalog/catalog';
-import { sql, type InferResult } from 'kysely';
+import type { InferResult } from 'kysely';
 import type { Database } from '../../database/database';
+import { buildCoverFilter, buildCoverReference, COVER_COLUMNS } from '../photos/coverPhoto';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import { buildLocality } from '../spots/spotSummaries';
 import type { Viewer } from '../viewer';
@@ -11,9 +12,7 @@ import type { MapSpot } from './mapSchemas';
 /** Selects only the columns of `buildMapSpot`, because a map has hundreds of rows. */
 export function selectMapSpots(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
   return selectVisibleSpotKeys(db, viewerId, scope)
-    .innerJoin('photo as cover', (join) =>
-      join.onRef('cover.spotId', '=', 'spot.id').on('cover.sortIndex', '=', sql.lit(0)),
-    )
+    .innerJoin('photo as cover', (join) => join.on(buildCoverFilter()))
     .select([
       'spot.id',
       'spot.ownerId',
@@ -26,16 +25,14 @@ export function selectMapSpots(db: Database, viewerId: UserIdOperand, scope: Spo
       'spot.publicCountryCode',
       'spot.publicLatThousandths',
       'spot.spottedAt',
-      'cover.id as coverPhotoId',
-      'cover.renditionKey',
-      'cover.thumbHash',
+      ...COVER_COLUMNS,
     ]);
 }
 
 type MapSpotRow = InferResult<ReturnType<typeof selectMapSpots>>[number];
 
 export function buildMapSpot({ viewerId, publicUrl }: Viewer, row: MapSpotRow): MapSpot {
-  const cover = { spotId: row.id, photoId: row.coverPhotoId, renditionKey: row.renditionKey };
+  const cover = buildCoverReference(row.id, row);
   const { localityName, countryCode } = buildLocality(viewerId, row);
   return {
     id: row.id,

@@ -5,6 +5,7 @@ import type { QueryParameters } from '../../database/preparedQuery';
 import { buildAnyId } from '../../database/preparedStatements';
 import { buildRowExists } from '../../database/rowExistence';
 import { buildPage, buildTimeCursorFilter, PAGE_QUERY_LIMIT, type Page } from '../../http/pagination';
+import { buildCoverFilter, buildCoverReference, COVER_COLUMNS } from '../photos/coverPhoto';
 import { buildRenditionUrl } from '../photos/photoUrls';
 import type { Viewer } from '../viewer';
 import { prepareScopedQueries, selectVisibleSpots, type SpotScope, type UserIdOperand } from '../visibility';
@@ -13,9 +14,7 @@ import type { SpotSummary } from './spotSchemas';
 /** Selects the columns of `buildSpotSummary` from the spots in `scope` that `viewerId` may see. */
 export function selectSpotSummaries(db: Database, viewerId: UserIdOperand, scope: SpotScope = 'viewable') {
   return selectVisibleSpots(db, viewerId, scope)
-    .innerJoin('photo as cover', (join) =>
-      join.onRef('cover.spotId', '=', 'spot.id').on('cover.sortIndex', '=', sql.lit(0)),
-    )
+    .innerJoin('photo as cover', (join) => join.on(buildCoverFilter()))
     .select([
       'spot.id',
       'spot.ownerId',
@@ -35,9 +34,7 @@ export function selectSpotSummaries(db: Database, viewerId: UserIdOperand, scope
       'spot.publicLatThousandths',
       'spot.spottedAt',
       'spot.createdAt',
-      'cover.id as coverPhotoId',
-      'cover.renditionKey',
-      'cover.thumbHash',
+      ...COVER_COLUMNS,
       buildRowExists(sql`select from "spotLike" where "userId" = ${viewerId} and "spotId" = spot.id`).as('isLiked'),
       buildRowExists(sql`select from "savedSpot" where "userId" = ${viewerId} and "spotId" = spot.id`).as('isSaved'),
     ]);
@@ -62,7 +59,7 @@ export function buildLocality(
 
 export function buildSpotSummary({ viewerId, publicUrl }: Viewer, row: SpotSummaryRow): SpotSummary {
   const { localityName, countryCode } = buildLocality(viewerId, row);
-  const cover = { spotId: row.id, photoId: row.coverPhotoId, renditionKey: row.renditionKey };
+  const cover = buildCoverReference(row.id, row);
   return {
     id: row.id,
     ownerId: row.ownerId,
