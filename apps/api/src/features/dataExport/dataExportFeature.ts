@@ -31,7 +31,6 @@ function registerDataExportRoutes(server: ApiServer, dependencies: ApiDependenci
       return reply
         .type('application/zip')
         .header('Content-Disposition', 'attachment; filename="car-spotting-export.zip"')
-        .header('Cache-Control', 'no-store')
         .send(createZipStream(files));
     },
   );

@@ -47,9 +47,7 @@ async function fetchRecord(vehicleRegistry: VehicleRegistry, plate: string): Pro
 }
 
 function registerPlateRoutes(server: ApiServer, dependencies: ApiDependencies): void {
-  server.get('/v1/plates/:plate', { schema: plateRouteSchema }, async (request, reply) => {
-    // The URL holds the plate, which is personal data.
-    reply.header('cache-control', 'no-store');
+  server.get('/v1/plates/:plate', { schema: plateRouteSchema }, async (request) => {
     await assertLookupAllowed(dependencies, request.viewerId);
     await consumeLookupLimit(dependencies, request.viewerId);
 

@@ -32,11 +32,9 @@ function selectEarlierSpots(db: Database, ownerId: string, { plate, beforeSpotId
 }
 
 function registerSeenBeforeRoutes(server: ApiServer, { db }: ApiDependencies): void {
-  server.get('/v1/me/seen-before', { schema: routeSchema }, (request, reply) => {
-    // The URL holds the plate, which is personal data.
-    reply.header('cache-control', 'no-store');
-    return fetchSpotPage(request, selectEarlierSpots(db, request.viewerId, request.query), request.query.cursor);
-  });
+  server.get('/v1/me/seen-before', { schema: routeSchema }, (request) =>
+    fetchSpotPage(request, selectEarlierSpots(db, request.viewerId, request.query), request.query.cursor),
+  );
 }
 
 export const seenBeforeFeature: ApiFeature = { registerRoutes: registerSeenBeforeRoutes };
