@@ -5,6 +5,8 @@ import { createApiFaults, type ApiFaults } from './apiFaults';
 import { createAppDriver, type AppDriver } from './appDriver';
 
 const MAX_BUNDLER_MESSAGE_LENGTH = 1500;
+/** A held request, or any request on a busy machine, can take longer than the app's own timeout. */
+const REQUEST_TIMEOUT_MS = 120_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 interface Fixtures {
@@ -46,7 +48,8 @@ export const test = base.extend<Fixtures>({
     });
 
     const position = { lat: 52.3731, lng: 4.8926 };
-    await use(createAppDriver(page, apiFaults, { apiUrl: api.url, position, ...defaultScenario }));
+    const scenario = { apiUrl: api.url, position, requestTimeoutMs: REQUEST_TIMEOUT_MS, ...defaultScenario };
+    await use(createAppDriver(page, apiFaults, scenario));
   },
 });
 

@@ -9,8 +9,6 @@ import { createIdleWaiter } from './pageIdle';
 import { screenshotDirectory, screenshotTextScale } from './screenshotSettings';
 
 const SEED_TIMEOUT_MS = 300_000;
-/** Capturing both themes of a held request can take longer than the app's own timeout. */
-const REQUEST_TIMEOUT_MS = 120_000;
 
 interface Demo extends DemoData {
   /** The account with the largest garage. */
@@ -34,7 +32,7 @@ export const test = base.extend<ScreenshotFixtures, { demoTemplate: DemoTemplate
     { scope: 'worker', timeout: SEED_TIMEOUT_MS },
   ],
   templateUrl: ({ demoTemplate }, use) => use(demoTemplate.databaseUrl),
-  defaultScenario: { textScale: screenshotTextScale, requestTimeoutMs: REQUEST_TIMEOUT_MS },
+  defaultScenario: { textScale: screenshotTextScale },
 
   async api({ api, demoTemplate }, use) {
     for (const [key, content] of demoTemplate.mediaFiles) api.mediaStore.files.set(key, content);

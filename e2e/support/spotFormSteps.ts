@@ -22,3 +22,12 @@ export async function saveSpot(app: AppDriver, page: Page, newSpot: NewSpot) {
   await page.getByRole('button', { name: 'Save spot' }).click();
   await expect(page.getByRole('heading', { name: 'Unknown model' })).toBeVisible();
 }
+
+/** Saves the open form, and resolves to the spot that the API has published. */
+export async function publishSpot(page: Page) {
+  const [response] = await Promise.all([
+    page.waitForResponse((candidate) => candidate.url().endsWith('/v1/spots') && candidate.status() === 201),
+    page.getByRole('button', { name: 'Save spot' }).click(),
+  ]);
+  return response.json();
+}

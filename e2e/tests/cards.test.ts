@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import type { TestApi } from '../../apps/api/test/startTestApi';
 import { getDisplayedCard, shareDisplayedCard } from '../support/cardSteps';
 import { expect, test } from '../support/fixtures';
+import { signInByCode } from '../support/signInSteps';
 
 const F40 = { brandId: 'ferrari', modelName: 'F40' };
 
@@ -53,9 +54,6 @@ test('the QR code of a shared card opens its spot after sign-in', async ({ app, 
 
   expect(scannedUrl).toBe(`${api.url}/spots/${spot.id}`);
   await app.open({ path: new URL(scannedUrl!).pathname });
-  await page.getByRole('textbox', { name: 'Email address' }).fill(friend.email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-  await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
-  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(api.getLatestSignInCode(friend.email));
+  await signInByCode(page, api, friend.email);
   await expect(getSpotHeading(page)).toBeVisible();
 });

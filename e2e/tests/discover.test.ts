@@ -1,4 +1,5 @@
 import { expect, test as base } from '../support/fixtures';
+import { dragMouse } from '../support/gestures';
 
 const test = base.extend({
   /** Opens Discover on three unread spots of three owners. The Golf is the top card. */
@@ -17,12 +18,12 @@ const test = base.extend({
   },
 });
 
-async function dragCard(page, distance: number) {
-  const { x, y, width, height } = await page.getByRole('button', { name: /^New spot: / }).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+async function dragCard(page, carName: string, distance: number) {
+  const card = page.getByRole('button', { name: new RegExp(`^New spot: ${carName}`) });
+  // `hover` waits for the card's animation.
+  await card.hover();
+  const { x, y, width, height } = await card.boundingBox();
+  await dragMouse(page, x + width / 2, y + height / 2, distance, 0);
 }
 
 test('acceptance check 6: Mark all read, once confirmed, takes three unread spots to 0', async ({
@@ -58,9 +59,8 @@ test('acceptance check 10: a vote for A shows the results, and the reopened poll
 test('a swipe to either side marks the top card read, and Undo returns it', async ({ api, page, openDiscover }) => {
   const user = await openDiscover();
 
-  await dragCard(page, 160);
-  await expect(page.getByRole('button', { name: /^New spot: Bugatti Chiron/ })).toBeVisible();
-  await dragCard(page, -160);
+  await dragCard(page, 'Volkswagen Golf', 160);
+  await dragCard(page, 'Bugatti Chiron', -160);
   await expect(page.getByRole('img', { name: '1 unread' })).toBeVisible();
   await page.getByRole('button', { name: 'Undo' }).click();
 
@@ -68,18 +68,38 @@ test('a swipe to either side marks the top card read, and Undo returns it', asyn
   await expect.poll(() => api.fetchJson(user, '/v1/discover/new-spots')).toMatchObject({ unreadCount: 2 });
 });
 
-test('a story advances by itself, but not while it is held', async ({ page, openDiscover }) => {
-  await page.clock.install();
-  await openDiscover();
-  await page.getByRole('button', { name: /^Story: Ferrari F40/ }).click();
-  await page.getByRole('button', { name: 'Next photo' }).hover();
+test.describe('a story', () => {
+  // From here on, the page's time passes only when a test runs its clock.
+  test.beforeEach(async ({ page, openDiscover }) => {
+    await page.clock.install();
+    await openDiscover();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.getByRole('button', { name: /^Story: Ferrari F40/ }).click();
+  });
 
-  await page.mouse.down();
-  await page.clock.runFor(500);
-  await page.clock.fastForward(60_000);
-  await page.mouse.up();
-  await expect(page.getByRole('progressbar', { name: 'Photo 1 of 3' })).toBeVisible();
+  async function runClockUntilPhoto(page, photoNumber: number) {
+    await expect(async () => {
+      await page.clock.runFor(1000);
+      expect(await page.getByRole('progressbar', { name: `Photo ${photoNumber} of 3` }).isVisible()).toBe(true);
+    }).toPass({ intervals: [50] });
+  }
 
-  await page.clock.fastForward(5000);
-  await expect(page.getByRole('progressbar', { name: 'Photo 2 of 3' })).toBeVisible();
+  test('advances by itself', async ({ page }) => {
+    await expect(page.getByRole('progressbar', { name: 'Photo 1 of 3' })).toBeVisible();
+
+    await runClockUntilPhoto(page, 2);
+  });
+
+  test('does not advance while it is held', async ({ page }) => {
+    // The second photo loads while the first is shown, so its time starts at once.
+    await runClockUntilPhoto(page, 2);
+    await page.getByRole('button', { name: 'Next photo' }).hover();
+
+    await page.mouse.down();
+    await page.clock.runFor(500);
+    await page.clock.fastForward(60_000);
+    await page.mouse.up();
+
+    await expect(page.getByRole('progressbar', { name: 'Photo 2 of 3' })).toBeVisible();
+  });
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { createTestJpeg } from '../../apps/api/test/spotFactories';
 import { expect, test } from '../support/fixtures';
+import { publishSpot } from '../support/spotFormSteps';
 
 const HANDLE_RADIUS = 22;
 const EXIF_ROTATED_CLOCKWISE = 6;
@@ -31,15 +32,6 @@ async function dragTo(page: Page, { x, y }: Point) {
   await page.mouse.up();
 }
 
-async function publishSpot(page: Page) {
-  await page.getByRole('button', { name: 'Set brand to Porsche' }).click();
-  const [response] = await Promise.all([
-    page.waitForResponse((candidate) => candidate.url().endsWith('/v1/spots') && candidate.status() === 201),
-    page.getByRole('button', { name: 'Save spot' }).click(),
-  ]);
-  return response.json();
-}
-
 test('the API renders the corner that the editor shows inside the dragged crop', async ({ api, app, page }) => {
   const user = await api.createUser();
   await app.open({ user });
@@ -60,6 +52,7 @@ test('the API renders the corner that the editor shows inside the dragged crop',
   expect(await isAllRed(await page.screenshot({ clip }))).toBe(true);
   await page.getByRole('button', { name: 'Done' }).click();
 
+  await page.getByRole('button', { name: 'Set brand to Porsche' }).click();
   const [photo] = (await publishSpot(page)).photos;
   for (const url of [photo.url, photo.thumbnailUrl]) {
     expect(await isAllRed((await api.sendRequest(user, { url })).rawPayload)).toBe(true);
@@ -82,6 +75,7 @@ test('holding a photo and dragging it to the first cell makes it the cover', asy
   await expect.poll(async () => (await lastPhoto.boundingBox())!.width).toBeGreaterThan(restingWidth);
   await dragTo(page, { x: cover.x + cover.width / 2, y: cover.y + cover.height / 2 });
 
+  await page.getByRole('button', { name: 'Set brand to Porsche' }).click();
   const { thumbnailUrl } = await publishSpot(page);
   expect(await isAllRed((await api.sendRequest(user, { url: thumbnailUrl })).rawPayload)).toBe(true);
 });

@@ -1,27 +1,13 @@
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { createTestJpeg } from '../../apps/api/test/spotFactories';
 import { expect, test } from '../support/fixtures';
+import { dragMouse } from '../support/gestures';
+import { getButton } from '../support/locators';
 import { addPlate, PLATE_LINES } from '../support/platePhoto';
 import { dismissReward } from '../support/spotActions';
+import { publishSpot } from '../support/spotFormSteps';
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const createPlatePhoto = async () => addPlate(await createTestJpeg({ background: 'blue' }));
-
-async function publishSpot(page: Page) {
-  const [response] = await Promise.all([
-    page.waitForResponse((candidate) => candidate.url().endsWith('/v1/spots') && candidate.status() === 201),
-    getButton(page, 'Save spot').click(),
-  ]);
-  return response.json();
-}
-
-async function dragMouse(page: Page, x: number, y: number, dx: number, dy: number) {
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + dx, y + dy, { steps: 10 });
-  await page.mouse.up();
-}
 
 test('acceptance check 4: a Dutch plate fills brand and model, and Clear lookup empties them', async ({
   api,
@@ -83,8 +69,11 @@ test('the Cover plates setting keeps the plate out of the published photo', asyn
   await app.open({ user: await api.createUser(), scenario: { recognizedLines: PLATE_LINES } });
   await page.getByRole('tab', { name: 'Profile' }).click();
   await getButton(page, 'Settings').click();
-  await page.getByRole('switch', { name: 'Cover plates' }).click();
-  await expect(page.getByRole('switch', { name: 'Cover plates' })).toBeEnabled();
+  const coverSwitch = page.getByRole('switch', { name: 'Cover plates' });
+  await coverSwitch.click();
+  // The switch moves at once, and is disabled until the change is saved.
+  await expect(coverSwitch).toBeChecked();
+  await expect(coverSwitch).toBeEnabled();
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Garage' }).click();
 

@@ -1,5 +1,6 @@
 import { COPY_NUMBERED_SPOTS_SQL } from '../../apps/api/test/numberedSpots';
 import { expect, test } from '../support/fixtures';
+import { dragMouse } from '../support/gestures';
 import { getButton } from '../support/locators';
 
 const AMSTERDAM = { lat: 52.37, lng: 4.89, locationSource: 'manual', localityName: 'Amsterdam' };
@@ -17,10 +18,7 @@ async function expectOnlyFerrariPin(page) {
 
 async function dragLeft(page, y) {
   const { width } = page.viewportSize();
-  await page.mouse.move(width - 30, y);
-  await page.mouse.down();
-  await page.mouse.move(30, y, { steps: 8 });
-  await page.mouse.up();
+  await dragMouse(page, width - 30, y, 60 - width, 0);
 }
 
 test('acceptance check 3: a spot without a location is absent from both maps and present in Search', async ({
