@@ -103,6 +103,8 @@ test('account deletion', async ({ app, page, api, demo, captureScreenshot }) => 
   releaseRoute();
   await expect(page.getByText('One step left')).toBeVisible();
   await captureScreenshot('accountDeletion.manualAppleRevocation');
+  await getDialogButton(page, 'Close').click();
+  await captureScreenshot('accountDeletion.complete');
 });
 
 test('Apple sign-in', async ({ app, page, captureScreenshot }) => {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AccountDeletionToast } from './components/account/AccountDeletionToast';
 import type { Services } from './services/createServices';
 import { ServicesProvider } from './services/ServicesContext';
 import { ToastProvider } from './ui/Toast';
@@ -13,10 +12,7 @@ export function AppProviders({ services, children }: { services: Services; child
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ToastProvider>
-            <ServicesProvider services={services}>
-              {children}
-              <AccountDeletionToast />
-            </ServicesProvider>
+            <ServicesProvider services={services}>{children}</ServicesProvider>
           </ToastProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -15,6 +15,7 @@ import { TextField } from '../../ui/TextField';
 import { createStylesHook, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useHasLargeText } from '../../ui/useTextScaledWidth';
+import { AccountDeletionNotice } from './AccountDeletionNotice';
 import { AppleSignInButton } from './AppleSignInButton';
 import { CardFanIllustration } from './CardFanIllustration';
 import { useSendSignInCode } from './useSendSignInCode';
@@ -55,6 +56,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FormLayout footer={footer}>
+        <AccountDeletionNotice />
         <View style={[styles.illustration, hasLargeText && styles.shrinkableIllustration]}>
           <CardFanIllustration />
         </View>
