@@ -247,7 +247,7 @@ for (const { title, screenName, route } of LISTS) {
   test(`empty list: ${title}`, async ({ page, openDiscover, openWithoutSpots, captureScreenshot }) => {
     await openDiscover();
     await openWithoutSpots(`See all: ${title}`, route);
-    await expect(page.getByRole('button', { name: 'Add a spot' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Add spot' })).toBeVisible();
     await captureScreenshot(`${screenName}.empty`);
   });
 }

@@ -22,7 +22,7 @@ interface EmptyStateAction {
   onPress: () => void;
 }
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;

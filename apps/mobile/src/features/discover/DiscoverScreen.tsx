@@ -1,17 +1,16 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
 import Compass from 'lucide-react-native/icons/compass';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { AddSpotEmptyState } from '../../components/AddSpotEmptyState';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useApi } from '../../services/ServicesContext';
 import { useRefresh } from '../../services/useRefresh';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { spacing } from '../../ui/theme';
@@ -41,11 +40,10 @@ export function DiscoverScreen() {
     const sections = data.sections.map(renderSection).filter(Boolean);
     if (sections.length > 0) return sections;
     return (
-      <EmptyState
+      <AddSpotEmptyState
         icon={Compass}
         title="The street is yours"
         message="New spots, daily polls and the Car of the Day appear here as people post. Yours could be the first."
-        action={{ label: 'Add a spot', icon: Camera, onPress: () => navigation.navigate('SpotForm') }}
         secondaryAction={{ label: 'Find people', onPress: () => navigation.navigate('FindPeople') }}
       />
     );

@@ -1,11 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddSpotEmptyState } from '../../components/AddSpotEmptyState';
 import { AlphabetIndex } from '../../components/AlphabetIndex';
 import { GarageList } from '../../components/garage/GarageList';
 import { GarageListRow } from '../../components/garage/GarageListRow';
@@ -75,18 +75,13 @@ export function GarageScreen() {
     return 'brand' in row ? <SavedListRow row={row} /> : <GarageListRow userId={viewerId} row={row} />;
   }
 
-  function addSpot(): void {
-    navigation.navigate('SpotForm');
-  }
-
   function renderEmptyState(): ReactNode {
     if (isEmpty) {
       return (
-        <EmptyState
+        <AddSpotEmptyState
           icon={CarFront}
           title="Add your first spot"
           message={'A photo and a brand are all it takes.\nThe details can wait.'}
-          action={{ label: 'Add spot', icon: Camera, onPress: addSpot }}
         />
       );
     }
@@ -141,7 +136,7 @@ export function GarageScreen() {
         />
         {hasIndex && <AlphabetIndex letters={saved.letters} onSelectLetter={scrollToLetter} />}
       </View>
-      {isOwnView && !isEmpty && !isSearching && <AddSpotButton onPress={addSpot} />}
+      {isOwnView && !isEmpty && !isSearching && <AddSpotButton onPress={() => navigation.navigate('SpotForm')} />}
     </Screen>
   );
 }

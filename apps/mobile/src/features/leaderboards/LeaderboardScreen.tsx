@@ -1,8 +1,8 @@
-import Camera from 'lucide-react-native/icons/camera';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { AddSpotEmptyState } from '../../components/AddSpotEmptyState';
 import { BackHeader } from '../../components/BackHeader';
 import { RetryState } from '../../components/RetryState';
 import { Screen } from '../../components/Screen';
@@ -10,7 +10,6 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useViewerId } from '../../services/session/sessionHooks';
 import { useRefresh } from '../../services/useRefresh';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
@@ -62,11 +61,10 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
     if (!leaderboard) return error ? <RetryState error={error} onRetry={refetch} /> : <LeaderboardSkeleton />;
     if (leaderboard.items.length === 0) {
       return (
-        <EmptyState
+        <AddSpotEmptyState
           icon={Trophy}
           title="Pole position is open"
           message={`Nobody here has earned HP ${isWeekly ? 'this week' : 'yet'}. One spot puts you in the lead.`}
-          action={{ label: 'Add spot', icon: Camera, onPress: () => navigation.navigate('SpotForm') }}
           secondaryAction={findFriendsAction}
         />
       );

@@ -54,7 +54,7 @@ export function GarageMapScreen({ route, navigation }: RootScreenProps<'GarageMa
   const emptyMessage = bounds ? 'None of your spots is here.' : 'Give a spot a location, and it shows up on your map.';
   const emptyAction = bounds
     ? { label: 'Show all my spots', onPress: () => mapRef.current?.showRegion({ bounds }) }
-    : { label: 'Add a spot', onPress: () => navigation.navigate('SpotForm') };
+    : { label: 'Add spot', onPress: () => navigation.navigate('SpotForm') };
   return (
     <FullScreenMap
       ref={mapRef}

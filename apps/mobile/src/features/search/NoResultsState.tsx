@@ -1,7 +1,6 @@
-import Camera from 'lucide-react-native/icons/camera';
 import CarFront from 'lucide-react-native/icons/car-front';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AddSpotEmptyState } from '../../components/AddSpotEmptyState';
 import type { SearchFilters } from '../../services/search/useSpotSearch';
 import { EmptyState } from '../../ui/EmptyState';
 
@@ -12,7 +11,6 @@ interface NoResultsStateProps {
 }
 
 export function NoResultsState({ filters, onClearFilters, onSearchSpotters }: NoResultsStateProps) {
-  const navigation = useAppNavigation();
   if (filters.brandId) {
     return (
       <EmptyState
@@ -33,12 +31,5 @@ export function NoResultsState({ filters, onClearFilters, onSearchSpotters }: No
       />
     );
   }
-  return (
-    <EmptyState
-      icon={CarFront}
-      title="Be the first"
-      message="Every public spot ends up here."
-      action={{ label: 'Add a spot', icon: Camera, onPress: () => navigation.navigate('SpotForm') }}
-    />
-  );
+  return <AddSpotEmptyState icon={CarFront} title="Be the first" message="Every public spot ends up here." />;
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/history';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { getData } from '../../../api/apiClient';
+import { AddSpotEmptyState } from '../../../components/AddSpotEmptyState';
 import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
 import { SpotGrid } from '../../../components/tiles/SpotGrid';
@@ -9,7 +10,6 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccount } from '../../../services/ServicesContext';
 import { usePagedQuery } from '../../../services/usePagedQuery';
 import { IconButton } from '../../../ui/IconButton';
-import { AddSpotEmptyState } from '../lists/listParts';
 import { BallotHeader } from './BallotHeader';
 import { CandidateTile } from './CandidateTile';
 

@@ -1,12 +1,13 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { getData } from '../../../api/apiClient';
+import { AddSpotEmptyState } from '../../../components/AddSpotEmptyState';
 import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
 import { SpotGrid } from '../../../components/tiles/SpotGrid';
 import { SpotTile } from '../../../components/tiles/SpotTile';
 import { useApi } from '../../../services/ServicesContext';
 import { usePagedQuery } from '../../../services/usePagedQuery';
-import { AddSpotEmptyState, ListIntroduction } from './listParts';
+import { ListIntroduction } from './listParts';
 
 export function FirstAppearancesScreen() {
   const api = useApi();

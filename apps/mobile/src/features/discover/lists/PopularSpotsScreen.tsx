@@ -1,12 +1,13 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { getData } from '../../../api/apiClient';
+import { AddSpotEmptyState } from '../../../components/AddSpotEmptyState';
 import { BackHeader } from '../../../components/BackHeader';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useApi } from '../../../services/ServicesContext';
 import { usePagedQuery } from '../../../services/usePagedQuery';
 import { RankedCard } from '../sections/RankedCard';
-import { AddSpotEmptyState, CardCell, CardListSkeleton, ListIntroduction } from './listParts';
+import { CardCell, CardListSkeleton, ListIntroduction } from './listParts';
 
 const INTRODUCTIONS = { week: 'Ranked by likes in the last 7 days', allTime: 'Ranked by likes of all time' };
 

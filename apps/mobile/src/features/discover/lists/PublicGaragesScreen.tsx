@@ -1,12 +1,13 @@
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { getData } from '../../../api/apiClient';
+import { AddSpotEmptyState } from '../../../components/AddSpotEmptyState';
 import { BackHeader } from '../../../components/BackHeader';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useApi } from '../../../services/ServicesContext';
 import { usePagedQuery } from '../../../services/usePagedQuery';
 import { GarageCard } from '../sections/GarageCard';
-import { AddSpotEmptyState, CardCell, CardListSkeleton, ListIntroduction } from './listParts';
+import { CardCell, CardListSkeleton, ListIntroduction } from './listParts';
 
 export function PublicGaragesScreen() {
   const api = useApi();

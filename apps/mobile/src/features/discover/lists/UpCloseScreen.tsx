@@ -1,12 +1,13 @@
 import Images from 'lucide-react-native/icons/images';
 import { getData } from '../../../api/apiClient';
+import { AddSpotEmptyState } from '../../../components/AddSpotEmptyState';
 import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
 import { SpotGrid } from '../../../components/tiles/SpotGrid';
 import { useApi } from '../../../services/ServicesContext';
 import { usePagedQuery } from '../../../services/usePagedQuery';
 import { StoryCard } from '../upClose/StoryCard';
-import { AddSpotEmptyState, ListIntroduction } from './listParts';
+import { ListIntroduction } from './listParts';
 
 export function UpCloseScreen() {
   const api = useApi();

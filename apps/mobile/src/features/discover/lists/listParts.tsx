@@ -1,10 +1,6 @@
 import { THUMBNAIL_ASPECT_RATIO } from '@carspotting/domain/photoEdits';
-import type { LucideIcon } from 'lucide-react-native';
-import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { EmptyState } from '../../../ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
 import { radii } from '../../../ui/theme';
@@ -32,12 +28,6 @@ export function CardListSkeleton() {
       ))}
     </Skeleton>
   );
-}
-
-export function AddSpotEmptyState(props: { icon: LucideIcon; title: string; message: string }) {
-  const navigation = useAppNavigation();
-  const action = { label: 'Add a spot', icon: Camera, onPress: () => navigation.navigate('SpotForm') };
-  return <EmptyState {...props} action={action} />;
 }
 
 const styles = StyleSheet.create({ cell: { paddingBottom: CARD_GAP }, skeleton: { gap: CARD_GAP } });
