@@ -63,5 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.pill,
     backgroundColor: fixedColors.accent,
+    // Separates it from the badge of an overlapping pin.
+    boxShadow: '0 0 0 1px rgba(0, 0, 0, 0.45)',
   },
 });

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getData } from '../../api/apiClient';
 import { peopleQueryKeys, type ListedUser } from '../../services/people/peopleQueries';
@@ -10,6 +10,7 @@ import { usePagedQuery } from '../../services/usePagedQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { spacing } from '../../ui/theme';
 import { PagedList } from '../PagedList';
+import { RetryState } from '../RetryState';
 import { FollowButton } from './FollowButton';
 import { UserListSkeleton } from './UserListSkeleton';
 import { UserRow } from './UserRow';
@@ -20,6 +21,20 @@ function renderUser(user: ListedUser): ReactElement {
     <UserRow user={user}>
       <FollowButton user={user} followStatus={user.followStatus} />
     </UserRow>
+  );
+}
+
+/** Aligns `children` to the top, where the open keyboard does not cover them. */
+function AboveKeyboard({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -37,19 +52,21 @@ export function UserSearchResults({ searchText }: { searchText: string }) {
 
   if (query === '') {
     return (
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.prompt}
-      >
+      <AboveKeyboard>
         <EmptyState
           icon={UsersRound}
           title="Spot with friends"
           message="Search by handle, or send them a link to your profile."
           action={inviteAction}
         />
-      </ScrollView>
+      </AboveKeyboard>
+    );
+  }
+  if (!users.items && users.error) {
+    return (
+      <AboveKeyboard>
+        <RetryState error={users.error} onRetry={users.refresh} />
+      </AboveKeyboard>
     );
   }
 
@@ -67,4 +84,4 @@ export function UserSearchResults({ searchText }: { searchText: string }) {
   return <PagedList query={users} renderItem={renderUser} skeleton={<UserListSkeleton />} emptyState={emptyState} />;
 }
 
-const styles = StyleSheet.create({ prompt: { paddingHorizontal: spacing.screenMargin } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.screenMargin } });

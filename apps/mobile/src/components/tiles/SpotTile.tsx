@@ -44,7 +44,7 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
       isBrandHidden={isBrandHidden}
       isWide={isWide}
       rarity={spot.rarity}
-      titleAccessory={hasInlineLikes && <LikeCount spot={spot} />}
+      titleAccessory={hasInlineLikes && <LikeCount spot={spot} style={styles.inlineLikes} />}
       accessoryDescription={likeDescription}
       caption={caption}
       captionLineCount={captionLineCount}
@@ -56,6 +56,8 @@ export const SpotTile = memo(function SpotTile(props: SpotTileProps) {
 
 const styles = StyleSheet.create({
   hiddenBadge: { position: 'absolute', left: 8, bottom: 8, pointerEvents: 'none' },
+  // Separates the count from the title of the next tile.
+  inlineLikes: { marginRight: 6 },
   likesOnPhoto: {
     position: 'absolute',
     bottom: 6,

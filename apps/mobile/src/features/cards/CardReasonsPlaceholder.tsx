@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import { getErrorMessage } from '../../api/apiError';
 import { Notice } from '../../ui/Notice';
@@ -11,7 +12,7 @@ export function CardReasonsPlaceholder({ error, onRetry }: { error: Error | null
   if (error) {
     return (
       <Notice icon={TrafficCone} title="Couldn’t load the details" message={getErrorMessage(error)}>
-        <TextButton label="Retry" onPress={onRetry} />
+        <TextButton label="Retry" icon={RotateCw} onPress={onRetry} />
       </Notice>
     );
   }

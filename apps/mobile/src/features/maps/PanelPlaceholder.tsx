@@ -45,7 +45,7 @@ export function PanelPlaceholder({ isLoading, error, onRetry, emptyMessage, empt
       ) : (
         <Icon icon={MapPinned} size={28} color="textSecondary" />
       )}
-      <Text color="textSecondary" align="center" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
         {error ? getErrorMessage(error) : emptyMessage}
       </Text>
       {!!error && onRetry && <TextButton label="Retry" icon={RotateCw} onPress={onRetry} />}
