@@ -20,6 +20,17 @@ test('garage with spots', async ({ app, page, demo, captureScreenshot }) => {
   await captureScreenshot('garage.noMatch');
 });
 
+test('garage with a toast', async ({ app, page, api, demo, captureScreenshot }) => {
+  await api.createSpot(demo.mainUser, { brandId: 'porsche', modelName: 'Taycan' });
+  await app.open({ user: demo.mainUser });
+  await page.getByRole('button', { name: 'Porsche Taycan' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Delete spot' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('Spot deleted')).toBeVisible();
+  await captureScreenshot('garage.toast');
+});
+
 test('empty garage', async ({ app, page, api, captureScreenshot }) => {
   await app.open({ user: await api.createUser() });
   await expect(page.getByText('Add your first spot')).toBeVisible();
