@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { renderSearch } from '../../../test/browseSteps';
+import { renderSearch } from '../../../test/searchSteps';
 import { createSpotScenario } from '../../../test/socialSteps';
 
 /** Compares paths, since the test helpers receive URLs with another origin than the app does. */
