@@ -31,7 +31,7 @@ test('answers for an invisible photo as for a missing one, without a cache lifet
 
   expect(invisibleResponse.statusCode).toBe(404);
   expect(invisibleResponse.body).toBe(missingResponse.body);
-  expect(invisibleResponse.headers['cache-control']).toBeUndefined();
+  expect(invisibleResponse.headers['cache-control']).toBe('no-store');
 });
 
 test('serves a followers-only photo to a follower', async () => {
