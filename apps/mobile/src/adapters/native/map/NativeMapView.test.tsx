@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 import { NativeMapView } from './NativeMapView';
-import { configureTileCache } from './tileCache';
 
 const mockViewState = { center: [4.9, 52.37], zoom: 12, bounds: [4.8, 52.3, 5, 52.4] };
 const mockNativeMethods = {
@@ -10,8 +9,9 @@ const mockNativeMethods = {
   setStop: jest.fn(async () => {}),
   refresh: jest.fn(),
 };
+/** Not reset between tests, like the native cache. */
+const mockTileCacheSizes = [];
 
-jest.mock('./tileCache', () => ({ configureTileCache: jest.fn() }));
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -26,6 +26,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     GeoJSONSource: createComponent('source'),
     Layer: createComponent('layer'),
     ViewAnnotation: createComponent('annotation'),
+    OfflineManager: { setMaximumAmbientCacheSize: async (byteCount) => mockTileCacheSizes.push(byteCount) },
   };
 });
 
@@ -174,8 +175,9 @@ test('keeps the attribution above the covered area', () => {
   expect(screen.getByTestId('map').props.attributionPosition.bottom).toBeGreaterThan(120);
 });
 
-test('configures the tile cache when it mounts', () => {
+test('sets the size of the tile cache once for all maps', () => {
+  renderMap();
   renderMap();
 
-  expect(configureTileCache).toHaveBeenCalled();
+  expect(mockTileCacheSizes).toEqual([157_286_400]);
 });
