@@ -43,6 +43,16 @@ test('returns the last card on Undo from the end of the stack', async () => {
   expect(await findTopCard('Ferrari F40')).toBeOnTheScreen();
 });
 
+test('returns the card to the top when the stack renders before the Undo is saved', async () => {
+  const { api, viewer } = await createCommunity([F40, GOLF]);
+  await renderDiscover(api, viewer);
+  await markTopCardRead(1);
+
+  fireEvent.press(screen.getByLabelText('Undo'));
+
+  expect(await findTopCard('Volkswagen Golf')).toBeOnTheScreen();
+});
+
 test('continues past the first 20 cards, and counts down to 0', async () => {
   const { api, viewer } = await createCommunity(Array(22).fill(GOLF));
   await renderDiscover(api, viewer);

@@ -22,12 +22,18 @@ export interface SpotStack {
   undoRead: () => void;
 }
 
-/** Keeps the top card on top when a refetch changes the order. */
-function useStableOrder(spots: SpotSummary[]): [SpotSummary[], (topSpotId: string) => void] {
+/**
+ * Keeps the top card on top when a refetch changes the order. The returned function moves a spot to the top as soon as
+ * it is in `spots`, which an undone spot is only after the queue's earlier writes have been saved.
+ */
+function useStableOrder(spots: SpotSummary[]): [SpotSummary[], (spotId: string) => void] {
   const [topSpotId, setTopSpotId] = useState<string>();
-  const topSpot = spots.find(({ id }) => id === topSpotId) ?? spots[0];
+  const [requestedSpotId, setRequestedSpotId] = useState<string>();
+  const requestedSpot = spots.find(({ id }) => id === requestedSpotId);
+  const topSpot = requestedSpot ?? spots.find(({ id }) => id === topSpotId) ?? spots[0];
+  if (requestedSpot) setRequestedSpotId(undefined);
   if (topSpot?.id !== topSpotId) setTopSpotId(topSpot?.id);
-  return [topSpot ? [topSpot, ...spots.filter((spot) => spot !== topSpot)] : [], setTopSpotId];
+  return [topSpot ? [topSpot, ...spots.filter((spot) => spot !== topSpot)] : [], setRequestedSpotId];
 }
 
 export function useSpotStack(newSpots: NewSpots): SpotStack {
@@ -36,7 +42,7 @@ export function useSpotStack(newSpots: NewSpots): SpotStack {
   const readSpotIds = useReadSpotIds();
   const setRead = useSetRead();
   const [undoSpotIds, setUndoSpotIds] = useState<string[]>([]);
-  const [unreadSpots, setTopSpotId] = useStableOrder(newSpots.spots.filter(({ id }) => !readSpotIds.has(id)));
+  const [unreadSpots, moveToTop] = useStableOrder(newSpots.spots.filter(({ id }) => !readSpotIds.has(id)));
   const lastReadSpot = newSpots.spots.find(({ id }) => id === undoSpotIds.at(-1) && readSpotIds.has(id));
 
   const loadedUnreadCount = unreadSpots.length;
@@ -67,7 +73,7 @@ export function useSpotStack(newSpots: NewSpots): SpotStack {
       if (!lastReadSpot) return;
       haptics.playFeedback('selection');
       setRead(lastReadSpot.id, false);
-      setTopSpotId(lastReadSpot.id);
+      moveToTop(lastReadSpot.id);
       setUndoSpotIds((spotIds) => spotIds.filter((id) => id !== lastReadSpot.id));
     },
   };
